@@ -1,0 +1,30 @@
+- {questionId: principles-air-properties-02, expression: '1.2 * 800 / 1000', value: 0.96}
+- {questionId: principles-air-properties-08, expression: '12 - (15 - 6.5 * 2000 / 1000)', value: 10}
+- {questionId: principles-air-properties-12, expression: '80 / 320', value: 0.25}
+- {questionId: principles-airflow-02, expression: '5 * (20 / 10) ^ 2', value: 20}
+- {questionId: principles-airflow-08, expression: '0.5 * 1.2 * 20 ^ 2', value: 240}
+- {questionId: principles-wing-geometry-03, expression: '30 / 250 * 100', value: 12}
+- {questionId: principles-wing-geometry-10, expression: '3 ^ 2 / 0.75', value: 12}
+- {questionId: principles-lift-04, expression: '80 * (30 / 20) ^ 2', value: 180}
+- {questionId: principles-lift-07, expression: '60 / (200 * 0.5)', value: 0.6}
+- {questionId: principles-lift-10, expression: '0.56 + (7 - 4) * (0.56 - 0.40) / (4 - 2)', value: 0.80}
+- {questionId: principles-stall-04, expression: '15 * sqrt(14.4 / 10)', value: 18.0}
+- {questionId: principles-polar-and-glide-03, expression: '180 / 12', value: 15}
+- {questionId: principles-polar-and-glide-06, expression: '(150 - 50) * 14', value: 1400}
+- {questionId: principles-axes-and-attitude-10, expression: '2 + 5', value: 7}
+- {questionId: principles-balance-01, expression: '(2 * 20 + 8 * 70) / (2 + 8)', value: 60}
+- {questionId: principles-balance-02, expression: '300 * 20 / 50', value: 120}
+- {questionId: principles-balance-03, expression: '(470 - 400) / 250 * 100', value: 28}
+- {questionId: principles-balance-04, expression: '2 * 40 / 8', value: 10}
+- {questionId: principles-balance-11, expression: '10 + 100 * sin(30 * pi / 180)', value: 60}
+- {questionId: principles-longitudinal-stability-10, expression: '(520 - 490) / 200 * 100', value: 15}
+- {questionId: principles-longitudinal-stability-12, expression: '80 * 0.03 / 0.8', value: 3}
+- {questionId: principles-control-surfaces-02, expression: '0.5 ^ 2 * 100', value: 25}
+- {questionId: principles-turns-04, expression: '14 * sqrt(1 / cos(60 * pi / 180))', value: 19.8}
+- {questionId: principles-turns-06, expression: '20 ^ 2 / (10 * tan(45 * pi / 180))', value: 40}
+- {questionId: principles-turns-09, expression: '150 / 50', value: 3}
+- {questionId: principles-performance-05, expression: '50 * 1.2 ^ 2', value: 72}
+- {questionId: principles-performance-07, expression: '(500 - 200) / 100', value: 3}
+- {questionId: fixed-wing-layouts-10, expression: '12 + 15', value: 27}
+- {questionId: fixed-wing-structure-and-servos-07, expression: '60 / 1.5', value: 40}
+- {questionId: fixed-wing-power-setup-01, expression: '0.15 * 8000 / 60', value: 20}
