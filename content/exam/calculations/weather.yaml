@@ -1,0 +1,29 @@
+- {questionId: weather-temperature-pressure-01, expression: '18 - (2400 - 400) / 100 * 0.65', value: 5}
+- {questionId: weather-temperature-pressure-07, expression: '2 * 8', value: 16}
+- {questionId: weather-humidity-02, expression: '18 / 24 * 100', value: 75}
+- {questionId: weather-wind-02, expression: '2 * 4 + 2', value: 10}
+- {questionId: weather-wind-05, expression: '8 * sin((120 - 90) * pi / 180)', value: 4}
+- {questionId: weather-convection-cloud-07, expression: '8 / 2', value: 4}
+- {questionId: weather-thunderstorms-05, expression: '340 * 15 / 1000', value: 5.1}
+- {questionId: planning-constraints-allocation-03, expression: '90 / 3 * 15', value: 450}
+- {questionId: planning-constraints-allocation-05, expression: '35 * (1 - 20 / 100) - 10', value: 18}
+- {questionId: planning-tracks-03, expression: '240 + 110 - 320', value: 30}
+- {questionId: planning-tracks-04, expression: '120 * (1 - 70 / 100)', value: 36}
+- {questionId: planning-tracks-06, expression: '3000 / (15 + 5) + 3000 / (15 - 5)', value: 450}
+- {questionId: planning-tracks-12, expression: '130 + 45 + 20 - 100', value: 95}
+- {questionId: planning-maps-07, expression: '6 * 25000 / 100', value: 1500}
+- {questionId: bvlos-route-geometry-01, expression: '65 + 180', value: 245}
+- {questionId: bvlos-route-geometry-02, expression: '40 + 360 / 3', value: 160}
+- {questionId: bvlos-route-geometry-03, expression: '(30 - 360 / 5 + 360) % 360', value: 318}
+- {questionId: bvlos-route-geometry-04, expression: '6 * 160 / 2', value: 480}
+- {questionId: bvlos-route-geometry-05, expression: '2 * 360 / 5', value: 144}
+- {questionId: bvlos-route-geometry-06, expression: '(320 + 70) % 360', value: 30}
+- {questionId: bvlos-route-geometry-07, expression: '100 + 6', value: 106}
+- {questionId: bvlos-route-geometry-08, expression: '5 * 200 + (5 - 1) * 30', value: 1120}
+- {questionId: bvlos-route-geometry-10, expression: '31 + 15 / 60 + 36 / 3600', value: 31.26}
+- {questionId: bvlos-route-geometry-11, expression: '0.004 * 111 * 1000', value: 444}
+- {questionId: bvlos-links-01, expression: '4.12 * (sqrt(4) + sqrt(100))', value: 49.4}
+- {questionId: bvlos-links-03, expression: '102 - 87', value: 15}
+- {questionId: bvlos-instrument-return-02, expression: '(30 - (90 + 180) + 360) % 360', value: 120}
+- {questionId: bvlos-instrument-return-04, expression: '315 - 180', value: 135}
+- {questionId: bvlos-instrument-return-06, expression: '1200 / (12 - 4)', value: 150}
