@@ -1,0 +1,31 @@
+- {questionId: systems-electrics-03, expression: '800 / (50 * 20) * 100', value: 80}
+- {questionId: systems-electrics-07, expression: '(24 / 48) ^ 2 * 100', value: 25}
+- {questionId: systems-engines-02, expression: '6000 / 2', value: 3000}
+- {questionId: systems-fuel-01, expression: '6 * 1000 / 40', value: 150}
+- {questionId: systems-ground-station-10, expression: '240 - 180', value: 60}
+- {questionId: systems-ground-station-11, expression: '(100 - 60) / 2', value: 20}
+- {questionId: systems-ground-station-12, expression: '100 - 70', value: 30}
+- {questionId: systems-payloads-06, expression: '2 * 120 / 80', value: 3}
+- {questionId: manuals-flight-manual-05, expression: '20 - 5', value: 15}
+- {questionId: manuals-flight-manual-06, expression: '80 + (100 - 80) * (26 - 20) / (30 - 20)', value: 92}
+- {questionId: manuals-loading-01, expression: '(8 * 40 + 2 * 60) / (8 + 2)', value: 44}
+- {questionId: manuals-loading-04, expression: '40 - 26 - 8 * 0.75', value: 8}
+- {questionId: manuals-maintenance-03, expression: '500 - 320 - 60', value: 120}
+- {questionId: multirotor-batteries-03, expression: '12000 / 1000 * 15', value: 180}
+- {questionId: multirotor-batteries-04, expression: '22.2 * 12000 / 1000', value: 266.4}
+- {questionId: multirotor-batteries-06, expression: '20000 / 1000 * (1 - 0.2) / 40 * 60', value: 24}
+- {questionId: multirotor-batteries-07, expression: '22.2 * 2', value: 44.4}
+- {questionId: multirotor-batteries-08, expression: '4 * 4.2', value: 16.8}
+- {questionId: multirotor-control-setup-07, expression: '40 + 35 - 60', value: 15}
+- {questionId: multirotor-escs-03, expression: '40 * 1.25', value: 50}
+- {questionId: multirotor-escs-07, expression: '60 / 6', value: 10}
+- {questionId: multirotor-imaging-05, expression: '1 / 100 / 10 * 1000', value: 1}
+- {questionId: multirotor-motion-04, expression: '100 / cos(30 * pi / 180)', value: 115}
+- {questionId: multirotor-motors-03, expression: '400 * 22.2', value: 8880}
+- {questionId: multirotor-motors-05, expression: '16 - 12', value: 4}
+- {questionId: multirotor-motors-08, expression: '6 * 5 / 2 - 11', value: 4}
+- {questionId: multirotor-motors-10, expression: '8 * 1000 / 10', value: 800}
+- {questionId: multirotor-propellers-01, expression: '30 * 18 / 6', value: 90}
+- {questionId: multirotor-propellers-02, expression: 'pi * 0.5 * 4800 / 60', value: 126}
+- {questionId: multirotor-propellers-04, expression: '(1.1 ^ 2 - 1) * 100', value: 21}
+- {questionId: multirotor-propellers-11, expression: '18 * 25.4', value: 457}
