@@ -1,0 +1,16 @@
+- {questionId: handling-launch-and-recovery-05, expression: '100 / 5 * 4', value: 80}
+- {questionId: handling-wind-01, expression: '18 - 5', value: 13}
+- {questionId: handling-wind-08, expression: '10 * sin(30 * pi / 180)', value: 5.0}
+- {questionId: handling-wind-12, expression: '100 * ((20 + 4) / 20) ^ 2', value: 144}
+- {questionId: handling-power-failure-03, expression: '(120 - 40) * 10', value: 800}
+- {questionId: helicopter-layouts-and-torque-04, expression: '18 / 1.2', value: 15}
+- {questionId: helicopter-layouts-and-torque-10, expression: '18000 / (120 / 12)', value: 1800}
+- {questionId: helicopter-performance-02, expression: '(140 + 20) - (140 - 20)', value: 40}
+- {questionId: helicopter-flight-test-05, expression: '2 * pi * 12', value: 75}
+- {questionId: helicopter-flight-test-07, expression: '2 * 1.15', value: 2.3}
+- {questionId: vtol-transition-02, expression: '(1 - (10 / 20) ^ 2) * 100', value: 75}
+- {questionId: vtol-transition-03, expression: '15 * 1.2', value: 18}
+- {questionId: vtol-transition-09, expression: '20 ^ 2 / (2 * 2)', value: 100}
+- {questionId: vtol-energy-and-wind-02, expression: '2 * 2000 / 500', value: 8}
+- {questionId: vtol-energy-and-wind-03, expression: '(800 * 0.8 - 140) / 500 * 60', value: 60}
+- {questionId: vtol-flight-test-11, expression: '20 ^ 2 / (9.8 * tan(30 * pi / 180))', value: 71}
