@@ -1,0 +1,17 @@
+import type { Role } from '@hoverbook/core/account/user';
+import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
+
+@Entity('users')
+export class UserEntity {
+  @PrimaryGeneratedColumn('uuid') id!: string;
+  @Column('text') email!: string;
+  @Column('text') nickname!: string;
+  @Column('boolean') needsNickname!: boolean;
+  @Column('text', { nullable: true }) avatarUrl!: string | null;
+  @Column('text') role!: Role;
+  @Column('text', { nullable: true }) city!: string | null;
+  @Column('text', { array: true }) ownedModelIds!: string[];
+  @Column('text', { array: true }) interests!: string[];
+  @Column('boolean') shareLocation!: boolean;
+  @Column('timestamptz') createdAt!: Date;
+}

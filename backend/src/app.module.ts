@@ -1,0 +1,19 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import { ScheduleModule } from '@nestjs/schedule';
+import { AccountModule } from './account/account.module';
+import { MonitoringModule } from './monitoring/monitoring.module';
+import { PlatformModule, type ServerDependencies } from './platform/platform.module';
+
+@Module({
+  imports: [
+    // Periodic jobs only reclaim space: every time-dependent rule is also applied when reading.
+    ScheduleModule.forRoot(),
+    AccountModule,
+    MonitoringModule,
+  ],
+})
+export class AppModule {
+  static register(dependencies: ServerDependencies): DynamicModule {
+    return { module: AppModule, imports: [PlatformModule.register(dependencies)] };
+  }
+}

@@ -1,0 +1,18 @@
+import { getErrorCode } from '../operator-error';
+
+// Socket errors, then SQLSTATE classes 08 (connection), 53 (resources) and 57P (shutdown).
+const UNAVAILABLE_CODE_PATTERN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08|53|57P)/;
+// pg and TypeORM raise these without a distinct code.
+const UNAVAILABLE_MESSAGE_PATTERN =
+  /Connection terminated|timeout exceeded when trying|not queryable|already released|connect ENOENT/;
+
+export function isDatabaseUnavailable(error: unknown): boolean {
+  return (
+    UNAVAILABLE_CODE_PATTERN.test(getErrorCode(error) ?? '') ||
+    (error instanceof Error && UNAVAILABLE_MESSAGE_PATTERN.test(error.message))
+  );
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return getErrorCode(error) === '23503';
+}

@@ -1,0 +1,2 @@
+// TypeORM orders migrations by the timestamp that ends each class name.
+export * from './1799000000001-account';

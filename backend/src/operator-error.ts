@@ -1,0 +1,12 @@
+/** A failure that the person running a command can fix. It is printed without a stack trace. */
+export class OperatorError extends Error {}
+
+export function exitWithError(error: unknown): never {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exit(1);
+}
+
+export function getErrorCode(error: unknown): string | undefined {
+  const hasCode = typeof error === 'object' && error !== null && 'code' in error;
+  return hasCode ? String(error.code) : undefined;
+}

@@ -1,0 +1,25 @@
+import type { DataSource, EntityManager } from 'typeorm';
+import { UserEntity } from '../../backend/src/account/user.entity';
+import { TEST_LOGINS } from '../test-logins';
+import { insertDemoUsers } from './demo-users';
+
+export interface DemoContext {
+  manager: EntityManager;
+  mediaDirectory: string;
+  nowMs: number;
+  /** The test logins, in order, then the fictional members. */
+  users: UserEntity[];
+}
+
+const DEMO_SEEDERS: ((context: DemoContext) => Promise<void>)[] = [
+  // Each runs once for a database, after the shipped content is loaded.
+];
+
+export function seedDemoData(dataSource: DataSource, mediaDirectory: string): Promise<void> {
+  return dataSource.transaction(async manager => {
+    if (await manager.existsBy(UserEntity, { email: TEST_LOGINS[0].email })) return;
+    const nowMs = Date.now();
+    const users = await insertDemoUsers(manager, nowMs);
+    for (const seedArea of DEMO_SEEDERS) await seedArea({ manager, mediaDirectory, nowMs, users });
+  });
+}
