@@ -1,0 +1,4 @@
+/** Maps any angle to the range from 0 (inclusive) to 360 (exclusive). */
+export function normalizeDegrees(degrees: number): number {
+  return ((degrees % 360) + 360) % 360;
+}

@@ -1,0 +1,51 @@
+import * as z from 'zod';
+import { contentIdSchema } from '../common/schemas';
+import { AIRCRAFT_TYPES, LICENCE_LEVELS, splitCategory, type LicenceCategory } from './categories';
+
+export const GUIDE_ANIMATIONS = ['yaw', 'figure-eight'] as const;
+export type GuideAnimation = (typeof GUIDE_ANIMATIONS)[number];
+
+const textSchema = z.object({ zh: z.string().min(1), en: z.string().min(1) });
+
+/** The licence categories that a guide, or one entry of it, serves. An absent list means all. */
+const scopeSchema = z.object({
+  aircraft: z.array(z.enum(AIRCRAFT_TYPES)).min(1).optional(),
+  levels: z.array(z.enum(LICENCE_LEVELS)).min(1).optional(),
+});
+type Scope = z.infer<typeof scopeSchema>;
+
+export const guideSchema = scopeSchema.extend({
+  id: contentIdSchema,
+  order: z.int(),
+  title: textSchema,
+  summary: textSchema,
+  source: textSchema,
+  figureId: contentIdSchema.optional(),
+  animation: z.enum(GUIDE_ANIMATIONS).optional(),
+  tolerances: z.array(scopeSchema.extend({ label: textSchema, value: textSchema })),
+  steps: z.array(scopeSchema.extend({ title: textSchema, body: textSchema })),
+  failures: z.array(scopeSchema.extend({ fault: textSchema, correction: textSchema })),
+  /** Phones store checked items by `id`, so an id outlives any rewording of its text. */
+  checklist: z.array(scopeSchema.extend({ id: contentIdSchema, text: textSchema })),
+});
+export type Guide = z.infer<typeof guideSchema>;
+
+function isInScope(scope: Scope, category: LicenceCategory): boolean {
+  const { aircraft, level } = splitCategory(category);
+  return (scope.aircraft?.includes(aircraft) ?? true) && (scope.levels?.includes(level) ?? true);
+}
+
+/** The guides for `category` in order, each reduced to the entries that apply to it. */
+export function getCategoryGuides(guides: readonly Guide[], category: LicenceCategory): Guide[] {
+  const isApplicable = (scope: Scope) => isInScope(scope, category);
+  return guides
+    .filter(isApplicable)
+    .sort((first, second) => first.order - second.order)
+    .map(guide => ({
+      ...guide,
+      tolerances: guide.tolerances.filter(isApplicable),
+      steps: guide.steps.filter(isApplicable),
+      failures: guide.failures.filter(isApplicable),
+      checklist: guide.checklist.filter(isApplicable),
+    }));
+}
