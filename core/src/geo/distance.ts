@@ -1,0 +1,38 @@
+import type { BoundingBox, Coordinate } from './coordinate';
+
+export const EARTH_RADIUS_KM = 6371.0088;
+
+export const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
+export const toDegrees = (radians: number) => (radians * 180) / Math.PI;
+
+/** The great-circle distance, by the haversine formula. */
+export function getDistanceKm(from: Coordinate, to: Coordinate): number {
+  const haversine =
+    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(toRadians(from.lat)) *
+      Math.cos(toRadians(to.lat)) *
+      Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+// About 10 cm, so that rounding never leaves a point at exactly `radiusKm` outside the box.
+const BOX_MARGIN_DEGREES = 1e-6;
+
+/**
+ * A box that contains every point within `radiusKm` of `center`, for use as an index condition.
+ * A circle that reaches a pole or the antimeridian gets all longitudes.
+ */
+export function getBoundingBox(center: Coordinate, radiusKm: number): BoundingBox {
+  const latRadius = toDegrees(radiusKm / EARTH_RADIUS_KM) + BOX_MARGIN_DEGREES;
+  const south = Math.max(-90, center.lat - latRadius);
+  const north = Math.min(90, center.lat + latRadius);
+  const allLongitudes = { south, north, west: -180, east: 180 };
+  if (south === -90 || north === 90) return allLongitudes;
+
+  const lngRadius = toDegrees(
+    Math.asin(Math.sin(toRadians(latRadius)) / Math.cos(toRadians(center.lat))),
+  );
+  const west = center.lng - lngRadius;
+  const east = center.lng + lngRadius;
+  return west < -180 || east > 180 ? allLongitudes : { south, north, west, east };
+}
