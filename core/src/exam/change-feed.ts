@@ -1,0 +1,28 @@
+import * as z from 'zod';
+
+/** A cursor is `<sequence>.<token>` of the last row read. The token detects a restored database. */
+export const feedQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}\.[0-9a-f-]{36}$/)
+    .optional(),
+});
+export type FeedQuery = z.infer<typeof feedQuerySchema>;
+
+export interface FeedPage<Item> {
+  items: Item[];
+  /** The cursor for the next request, now if `hasMore` and otherwise at the next sync. */
+  nextCursor: string | null;
+  hasMore: boolean;
+  /** The server does not know the request's cursor, so this page starts from the beginning. */
+  isReset: boolean;
+}
+
+export function createFeedPageSchema<Item extends z.ZodType>(itemSchema: Item) {
+  return z.object({
+    items: z.array(itemSchema),
+    nextCursor: z.string().nullable(),
+    hasMore: z.boolean(),
+    isReset: z.boolean(),
+  });
+}
