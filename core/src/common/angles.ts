@@ -2,3 +2,7 @@
 export function normalizeDegrees(degrees: number): number {
   return ((degrees % 360) + 360) % 360;
 }
+
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
