@@ -1,6 +1,7 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { ScheduleModule } from '@nestjs/schedule';
 import { AccountModule } from './account/account.module';
+import { ExamModule } from './exam/exam.module';
 import { MonitoringModule } from './monitoring/monitoring.module';
 import { PlatformModule, type ServerDependencies } from './platform/platform.module';
 
@@ -9,6 +10,7 @@ import { PlatformModule, type ServerDependencies } from './platform/platform.mod
     // Periodic jobs only reclaim space: every time-dependent rule is also applied when reading.
     ScheduleModule.forRoot(),
     AccountModule,
+    ExamModule,
     MonitoringModule,
   ],
 })

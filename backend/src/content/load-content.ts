@@ -1,4 +1,5 @@
 import type { DataSource, EntityManager } from 'typeorm';
+import { loadExamContent } from '../exam/content/load-exam-content';
 import { CONTENT_DIRECTORY } from './content-files';
 
 export interface ContentContext {
@@ -12,6 +13,7 @@ export type LoadedCounts = Record<string, number>;
 
 const CONTENT_LOADERS: ((context: ContentContext) => Promise<LoadedCounts>)[] = [
   // Each loader writes only what claimChangedContent returns.
+  loadExamContent,
 ];
 
 export function loadContent(

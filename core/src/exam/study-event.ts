@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { contentIdSchema } from '../common/schemas';
+import { DRILL_KINDS } from './drills/drill';
 import { revisionSchema, selectionSchema } from './question';
 
 const MAX_TIME_MS = Date.UTC(9999, 0);
@@ -39,7 +40,7 @@ export const bookmarkEventSchema = eventBaseSchema.extend({
 
 export const drillEventSchema = eventBaseSchema.extend({
   kind: z.literal('drill'),
-  drillId: contentIdSchema,
+  drillKind: z.enum(DRILL_KINDS),
   seed: z.uint32(),
   selection: selectionSchema.min(1),
   isCorrect: z.boolean(),

@@ -1,8 +1,10 @@
+import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { contentIdSchema } from '@hoverbook/core/common/schemas';
 import { AIRCRAFT_TYPES, joinCategory, LICENCE_LEVELS } from '@hoverbook/core/exam/categories';
 import { CHAPTERS } from '@hoverbook/core/exam/chapters';
+import { guideSchema } from '@hoverbook/core/exam/guide';
 import { predictedPaperSchema } from '@hoverbook/core/exam/predicted-paper';
 import { questionInputSchema } from '@hoverbook/core/exam/question';
 import {
@@ -48,7 +50,7 @@ const ruleChangesFileSchema = z
   .transform(ruleChanges => ruleChanges.map((ruleChange, order) => ({ ...ruleChange, order })));
 
 /** `{id, order, title, reason, sections: [{aircraft?, levels?, questionIds}]}` */
-export const predictedPaperFileSchema = z
+const predictedPaperFileSchema = z
   .looseObject({ sections: z.array(scopedFieldsSchema) })
   .transform((fields): unknown => fields)
   .pipe(predictedPaperSchema);
@@ -82,5 +84,11 @@ export async function readExamContent(contentDirectory: string) {
     ),
     ruleChanges: await readYamlFile(resolvePath('rule-changes.yaml'), ruleChangesFileSchema),
     figures: await readFigures(resolvePath('figures')),
+    guides: existsSync(resolvePath('guides'))
+      ? await readYamlDirectory(resolvePath('guides'), guideSchema)
+      : [],
+    predictedPapers: existsSync(resolvePath('predicted-papers'))
+      ? await readYamlDirectory(resolvePath('predicted-papers'), predictedPaperFileSchema)
+      : [],
   };
 }

@@ -1,0 +1,39 @@
+import type { FeedPage, FeedQuery } from '@hoverbook/core/exam/change-feed';
+import type { PaperRule } from '@hoverbook/core/exam/paper-rule';
+import type { StudyChange } from '@hoverbook/core/exam/study-content';
+import {
+  createPage,
+  getPageOffset,
+  type Page,
+  type PageQuery,
+} from '@hoverbook/core/common/paging';
+import { Injectable } from '@nestjs/common';
+import { DataSource } from 'typeorm';
+import { readFeed } from './read-feed';
+import { StudyRevisionEntity } from './study-revision.entity';
+import { findCurrentRevisions } from './study-revisions';
+
+const FEED_PAGE_SIZE = 400;
+
+function createChange({ kind, itemId, content }: StudyRevisionEntity): StudyChange {
+  const isUnpublished = content !== null && 'status' in content && content.status !== 'published';
+  return { kind, id: itemId, content: isUnpublished ? null : content } as StudyChange;
+}
+
+@Injectable()
+export class StudyContentService {
+  constructor(private readonly dataSource: DataSource) {}
+
+  async listChanges({ cursor }: FeedQuery): Promise<FeedPage<StudyChange>> {
+    const rows = this.dataSource.createQueryBuilder(StudyRevisionEntity, 'revision');
+    const page = await readFeed(rows, cursor, FEED_PAGE_SIZE);
+    return { ...page, items: page.items.filter(row => row.isCurrent).map(createChange) };
+  }
+
+  async listPaperRules(query: PageQuery): Promise<Page<PaperRule>> {
+    const revisions = await findCurrentRevisions(this.dataSource.manager, 'paper-rule');
+    const rules = revisions.flatMap(({ content }) => content ?? []);
+    const offset = getPageOffset(query);
+    return createPage(query, rules.slice(offset, offset + query.pageSize), rules.length);
+  }
+}

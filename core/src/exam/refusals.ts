@@ -1,0 +1,19 @@
+import { Refusal } from '../common/refusal';
+
+export const examRefusals = {
+  staleRevision: () =>
+    new Refusal(409, 'stale_revision', {
+      zh: '其他编辑刚刚修改了这项内容',
+      en: 'Another editor has changed this in the meantime',
+    }),
+  unknownRevision: () =>
+    new Refusal(400, 'unknown_revision', {
+      zh: '服务器上没有这个版本的题目',
+      en: 'The server does not have this version of the question',
+    }),
+  unknownOption: () =>
+    new Refusal(400, 'unknown_option', {
+      zh: '作答的选项与题目不符',
+      en: 'The options do not match the question',
+    }),
+};
