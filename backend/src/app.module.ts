@@ -3,6 +3,7 @@ import { ScheduleModule } from '@nestjs/schedule';
 import { AccountModule } from './account/account.module';
 import { ExamModule } from './exam/exam.module';
 import { MonitoringModule } from './monitoring/monitoring.module';
+import { PlacesModule } from './places/places.module';
 import { PlatformModule, type ServerDependencies } from './platform/platform.module';
 
 @Module({
@@ -12,6 +13,7 @@ import { PlatformModule, type ServerDependencies } from './platform/platform.mod
     AccountModule,
     ExamModule,
     MonitoringModule,
+    PlacesModule,
   ],
 })
 export class AppModule {

@@ -5,3 +5,4 @@ export { QuestionReportEntity } from '../exam/question-report.entity';
 export { QuestionEntity } from '../exam/question.entity';
 export { StudyRecordEntity } from '../exam/study-record.entity';
 export { StudyRevisionEntity } from '../exam/study-revision.entity';
+export { PlaceEntity } from '../places/place.entity';

@@ -1,3 +1,4 @@
 // TypeORM orders migrations by the timestamp that ends each class name.
 export * from './1799000000001-account';
 export * from './1799000000002-exam';
+export * from './1799000000004-places';

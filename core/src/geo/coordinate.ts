@@ -20,6 +20,11 @@ export function isInsideBox({ lat, lng }: Coordinate, box: BoundingBox): boolean
   return lat >= box.south && lat <= box.north && lng >= box.west && lng <= box.east;
 }
 
+/** Rounds to six decimals, about 10 cm. */
+export function roundCoordinate({ lat, lng }: Coordinate): Coordinate {
+  return { lat: Number(lat.toFixed(6)), lng: Number(lng.toFixed(6)) };
+}
+
 /** Latitude first, to about a metre: "22.54310, 114.05790". */
 export function formatCoordinate({ lat, lng }: Coordinate): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

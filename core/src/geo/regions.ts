@@ -51,6 +51,12 @@ export const cityCodeSchema = z
     createIssueOptions({ zh: '没有这个城市代码', en: 'No city has this code' }),
   );
 
+export function getProvince(city: City): Province {
+  const province = findProvince(city.provinceCode);
+  if (!province) throw new Error(`No province has the code ${city.provinceCode}`);
+  return province;
+}
+
 export function listCities(provinceCode: string): City[] {
   return CITIES.filter(city => city.provinceCode === provinceCode);
 }
