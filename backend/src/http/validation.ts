@@ -1,25 +1,10 @@
-import { describeIssue } from '@hoverbook/core/common/issue-text';
-import type { Language } from '@hoverbook/core/common/language';
-import { commonRefusals, type Refusal } from '@hoverbook/core/common/refusal';
+import { createValidationRefusal } from '@hoverbook/core/common/issue-text';
+import { commonRefusals } from '@hoverbook/core/common/refusal';
 import { type PipeTransform, StandardSchemaValidationPipe } from '@nestjs/common';
 import type * as z from 'zod';
 
-const MAX_REPORTED_ISSUES = 3;
-
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\p{Surrogate}]/u;
-
-export function createValidationRefusal(issues: readonly z.core.$ZodIssue[]): Refusal {
-  const formatIssues = (language: Language) =>
-    issues
-      .slice(0, MAX_REPORTED_ISSUES)
-      .map(issue => {
-        const message = describeIssue(issue)[language];
-        return issue.path.length > 0 ? `${issue.path.join('.')}: ${message}` : message;
-      })
-      .join('; ');
-  return commonRefusals.invalidInput({ zh: formatIssues('zh'), en: formatIssues('en') });
-}
 
 function hasUnstorableText(value: unknown): boolean {
   if (typeof value === 'string') return UNSTORABLE_CHARACTER_PATTERN.test(value);

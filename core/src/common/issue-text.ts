@@ -1,5 +1,8 @@
 import type * as z from 'zod';
-import type { LocalizedText } from './language';
+import type { Language, LocalizedText } from './language';
+import { commonRefusals, type Refusal } from './refusal';
+
+const MAX_REPORTED_ISSUES = 3;
 
 type Issue = z.core.$ZodIssue | z.core.$ZodRawIssue;
 
@@ -57,4 +60,16 @@ export function describeIssue(issue: Issue): LocalizedText {
       return text ?? { zh: '内容无效', en: 'The value is not valid' };
     }
   }
+}
+
+export function createValidationRefusal(issues: readonly z.core.$ZodIssue[]): Refusal {
+  const formatIssues = (language: Language) =>
+    issues
+      .slice(0, MAX_REPORTED_ISSUES)
+      .map(issue => {
+        const message = describeIssue(issue)[language];
+        return issue.path.length > 0 ? `${issue.path.join('.')}: ${message}` : message;
+      })
+      .join('; ');
+  return commonRefusals.invalidInput({ zh: formatIssues('zh'), en: formatIssues('en') });
 }

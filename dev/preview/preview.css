@@ -1,0 +1,81 @@
+@font-face {
+  font-family: NotoSansSC-Regular;
+  src: url('../../mobile/assets/fonts/NotoSansSC-Regular.ttf');
+}
+@font-face {
+  font-family: NotoSansSC-Bold;
+  src: url('../../mobile/assets/fonts/NotoSansSC-Bold.ttf');
+}
+
+html,
+body,
+#phone {
+  height: 100%;
+  margin: 0;
+}
+#phone {
+  display: flex;
+  flex-direction: column;
+  overflow: hidden;
+}
+#panel {
+  display: none;
+}
+* {
+  scrollbar-width: none;
+}
+
+/* On a wide window the body is the phone. Its transform keeps the app's modals inside the frame. */
+@media (min-width: 800px) {
+  html {
+    display: grid;
+    place-items: center;
+    background: #0b1626;
+  }
+  body {
+    width: 390px;
+    height: min(844px, 100vh - 48px);
+    transform: translateX(-170px);
+    border-radius: 28px;
+    box-shadow:
+      0 0 0 10px #000,
+      0 0 0 12px #33415a;
+  }
+  #phone {
+    border-radius: 28px;
+  }
+  #panel {
+    display: block;
+    position: absolute;
+    inset: 0 auto 0 calc(100% + 48px);
+    width: 292px;
+    overflow: auto;
+    color: #b6c2d6;
+    font:
+      13px/20px NotoSansSC-Regular,
+      sans-serif;
+  }
+  #panel h2 {
+    margin: 24px 0 8px;
+    color: #fff;
+    font:
+      15px/22px NotoSansSC-Bold,
+      sans-serif;
+  }
+  #panel ul {
+    margin: 0;
+    padding: 0;
+  }
+  #panel li {
+    display: flex;
+    justify-content: space-between;
+    gap: 12px;
+    padding: 8px 0;
+    border-top: 1px solid #22304a;
+  }
+  #panel code {
+    color: #7df3d8;
+    overflow-wrap: anywhere;
+    user-select: all;
+  }
+}

@@ -1,0 +1,40 @@
+import { afterAll, beforeAll, describe } from 'vitest';
+import { createApiClient, signInClient } from '../../backend/test/api-client';
+import { startTestServer } from '../../backend/test/test-server';
+import { startInMemoryServer } from '../../mobile/test/server/inMemoryServer';
+
+interface Seeders {
+  seedBackend?(backend): Promise<unknown>;
+  seedInMemoryServer?(server): unknown;
+}
+
+/**
+ * Runs `defineTests` against the real backend and against the app's in-memory server, which keeps
+ * the two in agreement. The seeders give both the same data.
+ */
+export function describeContract(name: string, defineTests, seeders: Seeders = {}) {
+  const implementations = [
+    { label: 'backend', startServer: startTestServer, seedServer: seeders.seedBackend },
+    {
+      label: 'in-memory server',
+      startServer: startInMemoryServer,
+      seedServer: seeders.seedInMemoryServer,
+    },
+  ];
+
+  describe.each(implementations)(`${name}: $label`, ({ startServer, seedServer }) => {
+    let server;
+    beforeAll(async () => {
+      server = await startServer();
+      await seedServer?.(server);
+    });
+    afterAll(() => server.close());
+
+    const findLatestCode = (email: string) => server.inbox.findLatestCode(email);
+    defineTests({
+      findLatestCode,
+      createVisitor: () => createApiClient(server.url),
+      signInMember: () => signInClient(server.url, findLatestCode),
+    });
+  });
+}

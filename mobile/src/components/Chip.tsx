@@ -1,0 +1,76 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { PropsWithChildren } from 'react';
+import { ScrollView } from 'react-native';
+import { createStyles } from '../theme/ThemeContext';
+import { radius, size, space } from '../theme/tokens';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress(): void;
+  /** Omit for a chip that is an action rather than a choice. */
+  selected?: boolean;
+  icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
+}
+
+export function Chip({ label, onPress, selected, icon, trailingIcon }: ChipProps) {
+  const styles = useStyles();
+  const color = selected ? 'accent' : 'secondary';
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <Row gap="xs" style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon icon={icon} size="sm" color={color} />}
+        <Text variant="footnote" color={color} numberOfLines={1} bold>
+          {label}
+        </Text>
+        {trailingIcon && <Icon icon={trailingIcon} size="sm" color={color} />}
+      </Row>
+    </Touchable>
+  );
+}
+
+/** One line of chips or cards that scrolls sideways, through the screen's gutters. */
+export function HorizontalScroller({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  target: {
+    minHeight: size.touchTarget,
+    minWidth: size.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
+  chip: {
+    minHeight: size.chip,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.pill,
+    borderWidth: size.border,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  scrollerContent: { gap: space.sm, paddingHorizontal: space.lg },
+}));

@@ -1,0 +1,21 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { commonStrings } from '../i18n/commonStrings';
+import { describeError } from '../i18n/describeError';
+import { useLanguage, useStrings } from '../i18n/strings';
+import { isApiError } from '../services/apiError';
+import { EmptyState } from './EmptyState';
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }) {
+  const t = useStrings(commonStrings);
+  const isOffline = isApiError(error) && error.status === null;
+  return (
+    <EmptyState
+      icon={isOffline ? WifiOff : TriangleAlert}
+      tone={isOffline ? 'orange' : 'red'}
+      title={t(isOffline ? 'offlineTitle' : 'loadFailedTitle')}
+      message={describeError(error, useLanguage())}
+      action={{ label: t('retry'), onPress: onRetry }}
+    />
+  );
+}

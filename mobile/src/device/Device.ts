@@ -1,0 +1,81 @@
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import type { ComponentType } from 'react';
+import type { Metrics } from 'react-native-safe-area-context';
+
+export type Unsubscribe = () => void;
+
+/** `setMany` is atomic: it writes every entry or none. */
+export type KeyValueStorage = Pick<
+  AsyncStorage,
+  'getMany' | 'setMany' | 'removeMany' | 'getAllKeys'
+>;
+
+export interface TokenStore {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  clearToken(): Promise<void>;
+}
+
+export type HapticKind = 'selection' | 'success' | 'error';
+
+export interface LocalFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+  sizeBytes: number | null;
+}
+
+export interface FileContent {
+  name: string;
+  mimeType: string;
+  base64: string;
+}
+
+/** The picker opens when it mounts, and calls exactly one of the two callbacks. */
+export interface DatePickerProps {
+  title: string;
+  mode: 'date' | 'datetime';
+  initialValue: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onConfirm(value: Date): void;
+  onCancel(): void;
+}
+
+/** Everything that only a phone has. Each entry point hands its own to `<App>`. */
+export interface Device {
+  apiUrl: string;
+  appVersion: string;
+  safeAreaMetrics: Metrics | null;
+  getLocale(): string;
+
+  /** Wall-clock time, which the user can change. */
+  getTimeMs(): number;
+  /** Never decreases while the app runs. It may pause while the phone sleeps. */
+  getMonotonicTimeMs(): number;
+
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+
+  subscribeToAppState(listener: (isForeground: boolean) => void): Unsubscribe;
+  /** Also reports the current state soon after subscribing. */
+  subscribeToConnectivity(listener: (isConnected: boolean) => void): Unsubscribe;
+
+  triggerHaptic(kind: HapticKind): void;
+  copyText(text: string): void;
+  /** Rejects when no app handles `url`. */
+  openUrl(url: string): Promise<void>;
+  /** The share methods also resolve when the user cancels. */
+  shareText(title: string, message: string): Promise<void>;
+  shareFile(file: FileContent): Promise<void>;
+
+  /** Resolves to an empty list when the user cancels. */
+  pickImages(maxCount: number): Promise<LocalFile[]>;
+  /** Returns an upright JPEG whose longest side is at most `maxSidePx`. Never enlarges. */
+  resizeImage(image: LocalFile, maxSidePx: number): Promise<LocalFile>;
+  /** Resolves to null when the user cancels. */
+  pickFile(): Promise<LocalFile | null>;
+  appendFormFile(form: FormData, fieldName: string, file: LocalFile): Promise<void>;
+
+  DatePicker: ComponentType<DatePickerProps>;
+}

@@ -1,0 +1,21 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useConfirmDiscard } from '../components/form/useConfirmDiscard';
+import { useAppNavigation } from './useAppNavigation';
+
+/** Asks before the screen closes with unsaved changes. Call `allowLeaving` after a save. */
+export function useDiscardGuard(hasUnsavedChanges: boolean) {
+  const navigation = useAppNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const isLeavingAllowedRef = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    if (isLeavingAllowedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  return {
+    allowLeaving() {
+      isLeavingAllowedRef.current = true;
+    },
+  };
+}

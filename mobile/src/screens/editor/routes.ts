@@ -1,0 +1,7 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type EditorParamList = {
+  Editor: undefined;
+};
+
+export const editorRoutes: RouteTable<EditorParamList> = {};

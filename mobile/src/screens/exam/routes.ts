@@ -1,0 +1,7 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type ExamParamList = {
+  ExamHistory: undefined;
+};
+
+export const examRoutes: RouteTable<ExamParamList> = {};

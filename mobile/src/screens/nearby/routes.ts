@@ -1,0 +1,9 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type NearbyParamList = {
+  Pilot: { id: string };
+  Invitations: undefined;
+  BlockedMembers: undefined;
+};
+
+export const nearbyRoutes: RouteTable<NearbyParamList> = {};

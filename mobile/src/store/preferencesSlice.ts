@@ -1,0 +1,49 @@
+import type { Language } from '@hoverbook/core/common/language';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { getDeviceKey } from '../services/storageKeys';
+import type { AppThunk } from './createAppStore';
+import type { RootState } from './rootReducer';
+import { saveValues } from './saveValues';
+
+const PREFERENCES_KEY = getDeviceKey('preferences');
+
+export interface Preferences {
+  language: Language | 'system';
+  theme: 'light' | 'dark' | 'system';
+  sendsDiagnostics: boolean;
+}
+
+const initialState: Preferences = {
+  language: 'system',
+  theme: 'system',
+  sendsDiagnostics: true,
+};
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    preferencesChanged(state, action: PayloadAction<Partial<Preferences>>) {
+      Object.assign(state, action.payload);
+    },
+  },
+});
+
+const { preferencesChanged } = preferencesSlice.actions;
+
+export function selectLanguage({ preferences, environment }: RootState): Language {
+  return preferences.language === 'system' ? environment.systemLanguage : preferences.language;
+}
+
+export function restorePreferences(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { storage }) => {
+    dispatch(preferencesChanged((await storage.readValue<Preferences>(PREFERENCES_KEY)) ?? {}));
+  };
+}
+
+export function updatePreferences(changes: Partial<Preferences>): AppThunk<Promise<boolean>> {
+  return (dispatch, getState) => {
+    dispatch(preferencesChanged(changes));
+    return dispatch(saveValues({ [PREFERENCES_KEY]: getState().preferences }));
+  };
+}

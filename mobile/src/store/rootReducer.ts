@@ -1,0 +1,17 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { api } from './api';
+import { environmentSlice } from './environmentSlice';
+import { preferencesSlice } from './preferencesSlice';
+import { sessionSlice } from './sessionSlice';
+import { toastSlice } from './toastSlice';
+
+export const rootReducer = combineSlices(
+  // Server data lives in `api`; the slices hold only what the phone owns.
+  api,
+  environmentSlice,
+  preferencesSlice,
+  sessionSlice,
+  toastSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;

@@ -1,0 +1,20 @@
+import type { AppThunk } from './createAppStore';
+import { toastShown } from './toastSlice';
+
+const SAVE_FAILED_TEXT = {
+  zh: '保存失败，请清理手机存储空间',
+  en: 'Could not save. Free up some storage on this phone',
+};
+
+/** Writes `values` atomically and tells the user of a failure. Resolves to whether it succeeded. */
+export function saveValues(values: Record<string, unknown>): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { storage }) => {
+    try {
+      await storage.writeValues(values);
+      return true;
+    } catch {
+      dispatch(toastShown({ message: SAVE_FAILED_TEXT, kind: 'error' }));
+      return false;
+    }
+  };
+}

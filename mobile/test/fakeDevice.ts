@@ -1,0 +1,96 @@
+import type { Device } from '../src/device/Device';
+
+const ANDROID_MAX_ROW_BYTES = 2 * 1024 * 1024;
+
+const countBytes = (values: Iterable<string>) =>
+  [...values].reduce((total, value) => total + Buffer.byteLength(value), 0);
+
+/** In-memory storage with Android's row limit. Lower `capacityBytes` to simulate a full phone. */
+export function createFakeStorage() {
+  const storage = {
+    entries: new Map<string, string>(),
+    capacityBytes: Infinity,
+    getAllKeys: async () => [...storage.entries.keys()],
+    getMany: async keys =>
+      Object.fromEntries(keys.map(key => [key, storage.entries.get(key) ?? null])),
+    removeMany: async keys => keys.forEach(key => storage.entries.delete(key)),
+    async setMany(values: Record<string, string>) {
+      if (Object.values(values).some(value => countBytes([value]) > ANDROID_MAX_ROW_BYTES)) {
+        throw new Error('Row too big to fit into CursorWindow');
+      }
+      const entries = new Map([...storage.entries, ...Object.entries(values)]);
+      if (
+        storage.capacityBytes < Infinity &&
+        countBytes(entries.values()) > storage.capacityBytes
+      ) {
+        throw new Error('database or disk is full');
+      }
+      storage.entries = entries;
+    },
+  };
+  return storage;
+}
+
+function createSignal(initialValue: boolean) {
+  const listeners = new Set<(value: boolean) => void>();
+  let currentValue = initialValue;
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(currentValue);
+      return () => void listeners.delete(listener);
+    },
+    setValue(value: boolean) {
+      currentValue = value;
+      listeners.forEach(listener => listener(value));
+    },
+  };
+}
+
+/** A phone for tests. Starting the app twice with the same one is a restart. */
+export function createFakeDevice(apiUrl: string, overrides: Partial<Device> = {}) {
+  const connectivity = createSignal(true);
+  const appState = createSignal(true);
+  let token = null;
+  let elapsedMs = 0;
+  let clockOffsetMs = 0;
+
+  return {
+    apiUrl,
+    appVersion: '1.0.0',
+    safeAreaMetrics: {
+      frame: { x: 0, y: 0, width: 390, height: 844 },
+      insets: { top: 47, right: 0, bottom: 34, left: 0 },
+    },
+    getLocale: () => 'en-GB',
+    getTimeMs: () => Date.now() + elapsedMs + clockOffsetMs,
+    getMonotonicTimeMs: () => process.uptime() * 1000 + elapsedMs,
+    storage: createFakeStorage(),
+    tokenStore: {
+      readToken: async () => token,
+      writeToken: async value => void (token = value),
+      clearToken: async () => void (token = null),
+    },
+    subscribeToAppState: appState.subscribe,
+    subscribeToConnectivity: connectivity.subscribe,
+    triggerHaptic: jest.fn(),
+    copyText: jest.fn(),
+    openUrl: jest.fn(async () => {}),
+    shareText: jest.fn(async () => {}),
+    shareFile: jest.fn(async () => {}),
+    pickImages: async () => [],
+    resizeImage: async image => image,
+    pickFile: async () => null,
+    appendFormFile: async (form, fieldName, file) =>
+      form.append(fieldName, new Blob([file.uri]), file.name),
+    DatePicker: () => null,
+
+    setConnected: connectivity.setValue,
+    setForeground: appState.setValue,
+    /** Time passes: both clocks advance. */
+    advanceTime: (durationMs: number) => void (elapsedMs += durationMs),
+    /** The user changes the wall clock: the monotonic clock does not move. */
+    shiftWallClock: (offsetMs: number) => void (clockOffsetMs += offsetMs),
+    ...overrides,
+  };
+}

@@ -1,0 +1,26 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../src/App';
+import { createAppStore } from '../src/store/createAppStore';
+import { startSession } from '../src/store/sessionThunks';
+
+/** Starts the whole app and waits for its tabs. */
+export async function renderApp(device) {
+  const view = render(<App device={device} />);
+  await screen.findByLabelText('Me');
+  return view;
+}
+
+export async function openTab(name: string) {
+  fireEvent.press(await screen.findByLabelText(name));
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Leaves `device` as an earlier sign-in would have, and returns `{token, user}`. */
+export async function storeSession(server, device, email = 'pilot@example.test', profile = {}) {
+  const login = server.createSession(email, { needsNickname: false, ...profile });
+  await createAppStore(device).dispatch(startSession(login));
+  return login;
+}
