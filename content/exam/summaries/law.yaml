@@ -18,7 +18,7 @@ body:
     - **Classes**: micro is under 0.25 kg empty; light is up to 4 kg empty and 7 kg at take-off; small up to 15 kg and 25 kg; medium up to 150 kg at take-off; anything heavier is large.
     - **Thresholds**: every drone is registered; an organisation's operator certificate starts at light, the licence at small and airworthiness approval at medium. Commercial flights and small or larger drones need liability cover.
     - **Licence**: valid for 6 years, with a check every 24 calendar months; the instructor rating lasts 36. Routine farm work uses an operating certificate.
-    - **Airspace**: it is controlled above 120 m true height and over airports, borders and key sites; the rest is flyable for micro, light and small. True height is measured from the ground directly below.
+    - **Airspace**: it is controlled above 120 m AGL and over airports, borders and key sites; the rest is flyable for micro, light and small. Height AGL is measured from the ground directly below.
     - **Deadlines**: apply by 12:00 the day before, decision by 21:00, report 1 hour before take-off. Urgent missions apply 30 minutes ahead, with a decision 10 minutes ahead. Report a safety problem within 24 hours of landing.
     - **Apply even in flyable airspace** for relay flight, dangerous goods or drops, flight over crowds, piloting from a moving vehicle, and distributed or swarm flight.
     - **Give way** to manned and unpowered aircraft and to vehicles. A single drone yields to a swarm, and micro to other drones.

@@ -18,7 +18,7 @@ body:
     - **Advance planning** is thorough and done before take-off; **replanning** is done in flight and must be workable in time.
     - Turn radius, climb angle, minimum leg length and range are physical limits. Timing and approach direction are mission constraints.
     - Allocate by payload and endurance first. Give each aircraft its own return height and landing spot.
-    - **True height = flight altitude − ground elevation**. Check each whole leg, not just its waypoints.
+    - **Height AGL = flight altitude − ground elevation**. Check each whole leg, not just its waypoints.
     - **Line spacing = swath × (1 − side overlap)**. Wind along the route lengthens a round trip.
     - Emergency routes avoid people and obstacles. Return height covers the rise of the ground, the obstacle and a margin.
     - Map marks show sites, warnings and task areas. A mark is not a geofence.

@@ -78,7 +78,7 @@ questions:
       stem: Why does a flying wing need a particularly careful CG check after a payload change?
       options:
         - Its pitch damping is excessive and its response slow
-        - Its CG must be set behind the neutral point
+        - With no tailplane, its CG must be set behind the neutral point
         - Its pitch control arm is short and its CG range narrow
       explanation: With no tail on a long arm it has little trim authority or damping, so a few millimetres matter. For static stability its CG must still be ahead of the neutral point.
   - id: fixed-wing-layouts-03

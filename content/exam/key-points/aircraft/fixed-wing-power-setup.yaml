@@ -251,22 +251,6 @@ questions:
         - Lean the high-speed needle slightly
         - Lean the low-speed needle slightly
       explanation: Smoke and hesitation show fuel loading up at idle, so the low-speed mixture is rich. Full throttle is already right, and leaning it would overheat the engine.
-  - id: fixed-wing-power-setup-12
-    type: judge
-    topic: 固定翼发动机调整
-    yearTag: 2026
-    stem: 油动固定翼的怠速调得过高，会使着陆时的平飘和滑跑距离变长。
-    options:
-      - 正确
-      - 错误
-    answer: [0]
-    explanation: 怠速过高时仍有明显拉力，飞机难以减速。为防熄火而一味调高怠速并不可取，应调到运转可靠又不拉动飞机。
-    en:
-      stem: Too high an idle lengthens a piston aeroplane's float and landing roll.
-      options:
-        - 'True'
-        - 'False'
-      explanation: 'A fast idle still gives real thrust, so the aircraft is slow to lose speed. Do not just raise it to prevent stopping: it should be reliable without pulling the aircraft along.'
   - id: fixed-wing-power-setup-13
     type: single
     topic: 固定翼发动机调整

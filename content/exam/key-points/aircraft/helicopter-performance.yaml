@@ -208,7 +208,7 @@ questions:
     topic: 直升机性能
     yearTag: 2027
     isScenario: true
-    stem: 高原午后，满载的无人直升机用接近最大的功率才能在0.5米高度悬停，而任务要求在30米高度悬停。应（　）。
+    stem: 高原炎热的午后，满载的无人直升机用接近最大的功率才能在0.5米高度悬停，而任务要求在30米高度悬停。应（　）。
     options:
       - 落地减载，核对无地效悬停性能
       - 先前飞爬升，到作业高度再减速悬停
@@ -218,7 +218,7 @@ questions:
     en:
       stem: On a hot afternoon at altitude, a loaded helicopter needs nearly full power to hover at 0.5 m. The job calls for a hover at 30 m. What do you do?
       options:
-        - Land, unload and check out-of-ground-effect performance
+        - Land, reduce the load and check out-of-ground-effect performance
         - Climb in forward flight, then slow to a hover at that height
         - Raise collective quickly and let momentum carry it up
       explanation: With almost no margin in ground effect, it cannot hover outside it. Forward flight might get it up there, but on slowing it loses translational lift, then rotor speed and height.
@@ -284,7 +284,7 @@ questions:
       - 向前倾，产生低头趋势
       - 向后倾，产生抬头趋势
     answer: [2]
-    explanation: 前行一侧升力增大，桨叶约再转90°到机头上方时挥得最高，桨盘因而后倒。它不会自己越倾越前，继续增速需要继续向前压杆。
+    explanation: 前行一侧升力增大，桨叶约再转90°到机头上方时挥得最高，桨盘因而后倒。它不会自己越倾越前，继续增速需要继续向前推杆。
     en:
       stem: As a helicopter gains forward speed with cyclic unchanged, what does blade flapping do to the disc?
       options:

@@ -126,7 +126,7 @@ questions:
     type: single
     topic: 直升机操纵
     yearTag: 2026
-    stem: 直升机在悬停中向前压杆，总距不变。在刚开始前移、尚未获得过渡升力时，高度往往会（　）。
+    stem: 直升机在悬停中向前推杆，总距不变。在刚开始前移、尚未获得过渡升力时，高度往往会（　）。
     options:
       - 不变，因为桨叶的总距没有改变
       - 降低，因为拉力的垂直分量减小
@@ -172,10 +172,10 @@ questions:
     en:
       stem: Which hinge of a fully articulated rotor lets a blade move up and down?
       options:
-        - The feathering hinge
-        - The lead-lag hinge
-        - The flapping hinge
-      explanation: The flapping hinge has a horizontal axis and lets the blade rise and fall. The lead-lag hinge has a vertical axis and allows fore-and-aft movement instead.
+        - The axial hinge
+        - The vertical hinge
+        - The horizontal hinge
+      explanation: Hinges are named for the direction of their pin. The horizontal hinge lets the blade flap up and down; the vertical hinge, despite its name, lets it lead and lag, and the axial hinge changes its pitch.
   - id: helicopter-rotor-controls-08
     type: single
     topic: 旋翼结构

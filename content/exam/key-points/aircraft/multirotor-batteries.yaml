@@ -134,24 +134,6 @@ questions:
         - 266.4 Wh
         - 302.4 Wh
       explanation: 'Rated energy uses nominal voltage: 22.2 × 12 = 266.4 Wh. The full-charge 25.2 V wrongly gives 302.4 Wh, and 44.4 Wh is just one cell.'
-  - id: multirotor-batteries-05
-    type: single
-    topic: 放电倍率
-    yearTag: 2026
-    stem: 某机最大总电流为150 A。哪块电池的持续放电能力满足要求？
-    options:
-      - 22000 mAh、5C
-      - 4000 mAh、30C
-      - 16000 mAh、10C
-    answer: [2]
-    explanation: 持续电流＝容量×倍率：16×10＝160 A，满足要求。4×30＝120 A和22×5＝110 A都不够，只看倍率或只看容量都会选错。
-    en:
-      stem: A drone draws up to 150 A. Which battery's continuous rating is sufficient?
-      options:
-        - 22,000 mAh, 5C
-        - 4,000 mAh, 30C
-        - 16,000 mAh, 10C
-      explanation: 'Current is capacity × C: 16 × 10 = 160 A is enough. Both 4 × 30 = 120 A and 22 × 5 = 110 A fall short, so neither figure can be judged alone.'
   - id: multirotor-batteries-06
     type: single
     topic: 电池容量

@@ -67,18 +67,18 @@ questions:
     isScenario: true
     stem: 准备拍摄一个贴近山坡、边后退边上升的镜头，该机没有后向避障。最重要的准备是（　）。
     options:
-      - 调高图传清晰度，专心看画面
-      - 把前向避障的距离调到最大
+      - 开启下视定高，靠它与山坡保持距离
+      - 盯住相对起飞点的高度，保证它在增加
       - 先勘察后方航线，并安排观察员
     answer: [2]
-    explanation: 倒飞时镜头朝前，运动方向上的障碍物不在画面里，只能靠事先勘察和目视观察。图传再清晰、前向避障再灵敏，也看不到后方。
+    explanation: 后退时画面里看不到飞行方向，只能靠事先勘察和观察员把关。山坡可能比无人机升得更快，相对起飞点的高度增加不代表离坡更远，下视传感器也看不到后方的树木和电线。
     en:
       stem: You plan a rising, backward shot close to a hillside with a drone that has no rear sensors. What preparation matters most?
       options:
-        - Raising video quality and watching the screen
-        - Setting forward avoidance to maximum range
+        - Turn on the downward sensor and rely on it to clear the slope
+        - Watch that the height above take-off keeps increasing
         - Checking the path behind and posting an observer
-      explanation: Flying backwards, obstacles in the path are out of shot, so only a survey and direct observation reveal them. Neither a sharper picture nor forward sensors look behind.
+      explanation: Flying backwards, the camera does not show where the aircraft is going, so a survey and an observer are the safeguards. The slope may rise faster than the aircraft, so height above take-off proves nothing, and a downward sensor cannot see trees or wires behind.
   - id: multirotor-imaging-03
     type: single
     topic: 航拍操作

@@ -163,25 +163,6 @@ questions:
         - The distance between adjacent motor shafts
         - The distance between opposite motor shafts
       explanation: Wheelbase is measured diagonally between motor shafts. Adjacent motors are closer, about 0.71 of it on a square frame, and that gap is what limits propeller size.
-  - id: multirotor-layout-08
-    type: single
-    topic: 机架与脚架
-    yearTag: 2027
-    isScenario: true
-    stem: 展开折叠式六旋翼时，发现一个机臂锁紧后仍能绕自身轴线扭动。应当（　）。
-    options:
-      - 照常起飞，六旋翼有动力余度
-      - 修复锁紧机构后再飞
-      - 调高飞控增益以补偿晃动
-    answer: [1]
-    explanation: 机臂扭动会改变拉力方向并引起振动，甚至在空中折叠。动力余度用于应对意外，不是带故障起飞的理由；调高增益还可能激起振荡。
-    en:
-      stem: While unfolding a hexacopter you find that one arm can still twist about its own axis when locked. What should you do?
-      options:
-        - Fly, as a hexacopter has redundancy
-        - Repair the lock before flying
-        - Raise the gains to compensate for it
-      explanation: A twisting arm redirects thrust, vibrates and may fold in flight. Redundancy is for unexpected failures rather than known defects, and higher gain may cause oscillation.
   - id: multirotor-layout-09
     type: single
     topic: 机架与脚架
@@ -204,15 +185,15 @@ questions:
     type: judge
     topic: 多轴定义与布局
     yearTag: 2026
-    stem: 一架有三个机臂、每臂上下各装一副桨的Y6无人机，属于三轴六桨的多旋翼。
+    stem: Y6布局的多旋翼有六副螺旋桨，但只有三个机臂。
     options:
       - 正确
       - 错误
     answer: [0]
-    explanation: 上下两副桨共用一条轴线，所以是三轴六桨。轴数按旋翼轴线计，不能见到六副桨就称为六轴。
+    explanation: Y6的三个机臂上各有一对上下共轴、转向相反的螺旋桨，称为三轴六桨。名称中的6是桨数而不是机臂数，不要与六个机臂各装一副桨的六旋翼混淆。
     en:
-      stem: A Y6 drone, with three arms and an upper and lower propeller on each, is a multirotor with three axes and six propellers.
+      stem: A Y6 multirotor has six propellers but only three arms.
       options:
         - 'True'
         - 'False'
-      explanation: Each pair shares one axis, giving three axes and six propellers. Axes are counted by rotor centre lines, so six propellers need not mean six axes.
+      explanation: Each of the three arms of a Y6 carries a coaxial, counter-rotating pair. The 6 counts propellers, not arms, so it is not a hexacopter with one propeller on each of six arms.

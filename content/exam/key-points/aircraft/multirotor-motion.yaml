@@ -232,18 +232,18 @@ questions:
     yearTag: 2026
     stem: 多旋翼的偏航响应通常比俯仰和横滚慢，原因是（　）。
     options:
-      - 偏航时电机必须先停转再反转
+      - 磁罗盘的更新率低于陀螺仪
       - 反扭矩差形成的力矩较小
-      - 偏航指令在链路中传得较慢
+      - 偏航时只有一半电机改变转速
     answer: [1]
-    explanation: 俯仰和横滚由拉力差乘以机臂长度产生，力矩大；偏航只靠较小的反扭矩差。偏航时各电机只变转速，并不反转。
+    explanation: 偏航靠两组旋翼的反扭矩之差，比拉力差乘以机臂长度得到的俯仰、横滚力矩小得多。偏航时一组电机加速、另一组减速，全部参与；偏航角速度同样由陀螺仪测量。
     en:
       stem: Why does a multirotor usually respond more slowly in yaw than in pitch or roll?
       options:
-        - The motors must stop and reverse to yaw
+        - The compass updates more slowly than the gyros do
         - Torque differences give only a small moment
-        - Yaw commands travel more slowly on the link
-      explanation: Pitch and roll use thrust differences acting on long arms, whereas yaw has only the much smaller torque difference. The motors change speed and never reverse.
+        - Only half of the motors change speed in a yaw
+      explanation: Yaw comes from the difference in reaction torque, which is far weaker than the thrust difference times arm length that gives pitch and roll. All the motors take part, half speeding up and half slowing, and yaw rate is also measured by a gyro.
   - id: multirotor-motion-12
     type: single
     topic: 反扭矩与航向控制

@@ -49,18 +49,18 @@ questions:
     yearTag: 2026
     stem: 无刷电机通常比有刷电机寿命长，主要因为它（　）。
     options:
-      - 绕组中没有电流，不会发热
+      - 绕组随转子一起旋转，散热更好
       - 用电子换向代替了机械换向
-      - 用磁悬浮代替了滚动轴承
+      - 工作转速低得多，轴承磨损小
     answer: [1]
-    explanation: 无刷电机由电调换向，没有电刷与换向器的磨损和火花。它仍有轴承，绕组也会发热，照样需要检查。
+    explanation: 无刷电机由电调换向，没有电刷与换向器之间的磨损和火花。它的绕组固定在定子上，旋转的是磁钢，转速也并不比有刷电机低。
     en:
       stem: Why does a brushless motor usually outlast a brushed one?
       options:
-        - Its windings carry no current and stay cool
+        - Its windings turn with the rotor and so cool better
         - It is commutated electronically, not mechanically
-        - It floats on magnets instead of bearings
-      explanation: The ESC commutates it, so there are no brushes or commutator to wear and spark. It still has bearings and warm windings that need checking.
+        - It runs at much lower rpm, sparing the bearings
+      explanation: The ESC commutates a brushless motor, so there is no brush wear or sparking. Its windings are fixed to the stator while the magnets turn, and it runs no slower than a brushed motor.
   - id: multirotor-motors-02
     type: single
     topic: 无刷与有刷电机

@@ -243,18 +243,18 @@ questions:
     yearTag: 2026
     stem: 复合翼的升力电机装在快拆机翼的机臂上。现场装好机翼后，除了机械锁定，还应重点确认（　）。
     options:
-      - 机翼接缝留有间隙，便于吸收振动
+      - 已重新校准全部电调的油门行程
       - 对接插头到位，电机和舵机响应正确
-      - 机臂能够绕轴转动，便于自动找正
+      - 已把遥控器与机上接收机重新对频
     answer: [1]
-    explanation: 动力线和信号线都经过翼根接头，接触不良会使电机或舵面在空中失效。接缝松旷和机臂扭转会改变拉力方向、引起振动，都是缺陷。
+    explanation: 快拆机翼每次拆装都会断开动力线和信号线，插头不到位会使升力电机或舵机在空中失效，须逐一通电确认。油门行程和对频信息保存在设备里，不会因拆装机翼而改变。
     en:
       stem: A VTOL's lift motors sit on booms attached to quick-release wings. After fitting the wings, what needs particular attention besides the mechanical locks?
       options:
-        - The wing joints have some play to absorb the vibration
+        - That the throttle range of every ESC has been recalibrated
         - Connectors are seated and motors and servos respond
-        - The booms can twist freely to align themselves
-      explanation: Power and signals cross the wing joint, and a poor contact can stop a motor or servo in flight. Play in joints or booms misdirects thrust and causes vibration, and is a defect.
+        - That the transmitter has been bound to the receiver again
+      explanation: Removing the wing breaks its power and signal connections, and a half-seated plug can stop a lift motor or servo in flight, so each is tested. ESC calibration and binding are stored in the equipment and are not affected by assembly.
   - id: vtol-failures-13
     type: judge
     topic: 垂起故障处置

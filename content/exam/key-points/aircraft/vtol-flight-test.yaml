@@ -280,24 +280,6 @@ questions:
         - 41 m
         - 141 m
       explanation: Radius = V² ÷ (g × tan bank) = 400 ÷ (9.8 × 0.577) ≈ 71 m; any tighter and it cannot follow the route. 41 m needs 45° of bank, and 141 m is the diameter.
-  - id: vtol-flight-test-12
-    type: single
-    topic: 垂起实践考试
-    yearTag: 2026
-    stem: 习惯多旋翼的学员练习垂起，在固定翼姿态模式下把横滚、俯仰摇杆回中并保持巡航油门，飞机将（　）。
-    options:
-      - 自动减速，在原地悬停
-      - 改平姿态，继续向前飞行
-      - 绕当前位置自动定点盘旋
-    answer: [1]
-    explanation: 姿态模式下回中只是让飞机改平，机翼飞行必须保持前进速度。它不会像定位模式的多旋翼那样刹停，所以转弯和边界都要提前考虑。
-    en:
-      stem: A student used to multirotors is flying a VTOL in wing attitude mode. They centre roll and pitch and keep cruise power. What does it do?
-      options:
-        - It slows down and hovers on the spot
-        - It levels out and keeps flying forward
-        - It circles its present position by itself
-      explanation: Centring only levels it, and wing-borne flight must keep moving. It will not stop like a multirotor in position mode, so turns and boundaries need thinking ahead.
   - id: vtol-flight-test-13
     type: single
     topic: 垂起实践考试

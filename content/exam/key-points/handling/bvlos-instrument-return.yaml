@@ -57,25 +57,6 @@ questions:
         - Nose down, banked right
         - Nose up, banked right
       explanation: The symbol's centre is in the sky, so the nose is up, and its right wing dips towards the ground. The horizon tilts the opposite way to the aircraft, and reading it as the wings suggests left bank.
-  - id: bvlos-instrument-return-02
-    type: single
-    topic: 仪表返航
-    yearTag: 2027
-    figureId: handling-bvlos-heading
-    stem: 无人机位于起飞点的正东方，航向表如图。无风时要以最小的转角对准起飞点，应当（　）。
-    options:
-      - 右转120°
-      - 左转120°
-      - 右转60°
-    answer: [1]
-    explanation: 航向表顶端指示030°，返航航向为270°，左转120°即可到达。右转60°得到090°，正好背离起飞点。
-    en:
-      stem: The drone is due east of take-off with the heading shown. In still air, what is the smallest turn that points it home?
-      options:
-        - Right through 120°
-        - Left through 120°
-        - Right through 60°
-      explanation: The top of the card reads 030° and home is 270°, which is 120° to the left. Turning right 60° gives 090°, directly away from home.
   - id: bvlos-instrument-return-03
     type: single
     topic: 仪表返航

@@ -44,20 +44,20 @@ questions:
     type: single
     topic: 着陆目测
     yearTag: 2026
-    stem: 固定翼无人机着陆时所说的“目测低”，其结果是（　）。
+    stem: 固定翼无人机以正常速度进近，下滑线始终低于正常下滑线且未作修正。这属于（　）。
     options:
-      - 越过预定点才接地
-      - 在中线的下风侧接地
-      - 未到预定点就接地
+      - 目测高，应适当收油门
+      - 目测低，应只拉杆延长下滑
+      - 目测低，应适当加油门
     answer: [2]
-    explanation: 目测低是指高度或能量不足以飞到预定点，因而提前接地。越过预定点是目测高；偏离中线属于方向偏差。
+    explanation: 低于正常下滑线会在预定点之前接地，称为目测低，应加油门减小下滑角。只拉杆不加油门会损失空速，下沉反而加快，甚至失速。
     en:
-      stem: What is the result of an undershoot on an aeroplane's approach?
+      stem: An aeroplane approaches at normal speed but stays below the normal glide path, uncorrected. What is this, and what corrects it?
       options:
-        - It touches down beyond the chosen point
-        - It touches down downwind of the centreline
-        - It touches down before the chosen point
-      explanation: An undershoot has too little height or energy to reach the point. Landing beyond it is an overshoot, and missing the centreline is an error of direction.
+        - An overshoot; reduce the power a little
+        - An undershoot; stretch the glide with elevator alone
+        - An undershoot; add some power
+      explanation: Staying below the glide path leads to a touchdown short of the chosen point, and power is what flattens the descent. Elevator alone trades away airspeed, which increases the sink and can stall the wing.
   - id: handling-approach-and-throttle-02
     type: single
     topic: 着陆目测
@@ -152,7 +152,7 @@ questions:
     type: single
     topic: 收油门时机
     yearTag: 2026
-    stem: 固定翼无人机在平稳气流中正常着陆，油门一般应在何时收到慢车？
+    stem: 固定翼无人机在平稳气流中带油门进近并正常着陆，油门一般应在何时收到慢车？
     options:
       - 拉平过程中至接地之前
       - 前轮接地并开始刹车之后

@@ -183,19 +183,3 @@ questions:
         - Feel how hot each of the motors is
         - Switch off the transmitter and stow its antenna
       explanation: A motor can start while power is connected, so disarm and disconnect before touching anything. Switching off the transmitter first removes no power and may trigger the failsafe.
-  - id: handling-checks-and-crew-09
-    type: judge
-    topic: 飞行后检查
-    yearTag: 2026
-    stem: 重着陆后即使外观完好，也应检查起落架连接处和承力结构，并作记录。
-    options:
-      - 正确
-      - 错误
-    answer: [0]
-    explanation: 冲击可能造成内部裂纹、复合材料分层或紧固件松动。这些损伤从外表不易看出，不能凭“看着没事”就继续飞行。
-    en:
-      stem: After a hard landing, the gear mounts and load-bearing structure should be inspected and the event recorded even if nothing looks damaged.
-      options:
-        - 'True'
-        - 'False'
-      explanation: An impact can crack inner structure, delaminate composites or loosen fasteners. Such damage is often hidden, so looking fine is not enough to fly again.

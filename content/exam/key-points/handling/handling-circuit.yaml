@@ -22,6 +22,8 @@ body:
 
     跑道被占、进近不稳定时应 **复飞** ：加足油门，制止下沉，稳定上升后分次收襟翼。
 
+    机场标高是着陆区最高点的海拔；跑道号是起降方向的磁方位除以10后取整。
+
     易错点：复飞时先拉杆或一次收光襟翼，都会掉高度。
   en: |
     An aeroplane's circuit is a rectangle round the runway, normally with **left turns**.
@@ -35,6 +37,8 @@ body:
     The turn from base to final is low and slow. Never force it with steep bank or a bootful of rudder.
 
     If the runway is blocked or the approach unstable, **go around**: full power, stop the sink, and raise flap in stages once climbing.
+
+    Aerodrome elevation is that of the highest point of the landing area. A runway number is its magnetic direction divided by ten and rounded.
 
     The trap: pulling before adding power, or raising all flap at once, loses height.
 numbers:
@@ -136,7 +140,7 @@ questions:
       options:
         - Steepen the bank and pull back to the centreline
         - Add inside rudder to swing the nose round
-        - Add power, level the wings and go around for another approach
+        - Apply full power, level the wings and go around for another approach
       explanation: Low and slow, more bank raises the stall speed and inside rudder causes a skid; either can start a stall or spin with no room to recover. A go-around costs only one more circuit.
   - id: handling-circuit-06
     type: single
@@ -226,3 +230,39 @@ questions:
         - 'True'
         - 'False'
       explanation: With normal power and room ahead, a go-around is possible in the flare and even just after touchdown. It needs more care low down, but having flared is no reason to land into danger.
+  - id: handling-circuit-11
+    type: single
+    topic: 机场标高与跑道使用
+    yearTag: 2026
+    stem: 航行资料中的“机场标高”是指（　）的海拔高度。
+    options:
+      - 塔台所在地面
+      - 着陆区最高点
+      - 主跑道的中心点
+    answer: [1]
+    explanation: 机场标高取着陆区最高点的标高，这样按它计算的高度对整条跑道都偏于安全。跑道通常有坡度，中心点不一定最高。
+    en:
+      stem: The published aerodrome elevation is the elevation of which point?
+      options:
+        - The ground at the foot of the control tower
+        - The highest point of the landing area
+        - The midpoint of the main runway
+      explanation: Aerodrome elevation is that of the highest point of the landing area, so heights based on it are safe along the whole runway. Runways usually slope, so the midpoint need not be the highest.
+  - id: handling-circuit-12
+    type: single
+    topic: 机场标高与跑道使用
+    yearTag: 2026
+    stem: 在号码为27的跑道上起飞，起飞方向的磁航向约为（　）。
+    options:
+      - 027°
+      - 090°
+      - 270°
+    answer: [2]
+    explanation: 跑道号是起降方向的磁方位除以10后取整，27号即约270°。它不是027°；090°是同一条跑道反向使用时的09号。
+    en:
+      stem: About what magnetic heading does an aircraft have when it takes off from runway 27?
+      options:
+        - 027°
+        - 090°
+        - 270°
+      explanation: A runway number is the magnetic direction of take-off divided by ten and rounded, so 27 means about 270°. It does not mean 027°, and 090° is the same strip used the other way, as runway 09.

@@ -93,22 +93,6 @@ questions:
         - It has reached the autopilot's bank limit
         - The aileron servo has jammed at full travel
       explanation: Full stick commands the preset maximum bank, a normal protection. An aileron jammed at full travel would keep the aircraft rolling rather than hold one angle.
-  - id: handling-control-modes-04
-    type: judge
-    topic: 姿态遥控
-    yearTag: 2026
-    stem: 姿态遥控模式下摇杆回中后，飞控会抵消侧风造成的漂移，使无人机保持原来的地面航迹。
-    options:
-      - 正确
-      - 错误
-    answer: [1]
-    explanation: 姿态遥控只稳定姿态，不控制位置，无人机仍随空气一起漂移。保持航迹要靠操控员修正，或改用带导航的模式。
-    en:
-      stem: In attitude control with the sticks centred, the autopilot cancels crosswind drift and holds the ground track.
-      options:
-        - 'True'
-        - 'False'
-      explanation: Attitude control stabilises attitude and not position, so the drone still moves with the air. Holding a track takes pilot corrections or a navigation mode.
   - id: handling-control-modes-05
     type: single
     topic: 姿态遥控
@@ -183,20 +167,20 @@ questions:
     type: single
     topic: 摇杆操作
     yearTag: 2026
-    stem: 无人机机头正对操控员正飞。要让它向操控员的左手一侧倾斜，横滚摇杆应（　）。
+    stem: 无人机对头飞行（非倒飞）。要让它向操控员的左手一侧倾斜，应（　）。
     options:
-      - 向左压
-      - 先向左压再回中
-      - 向右压
+      - 向左压杆，使机体左侧下沉
+      - 向左压杆，使机体右侧下沉
+      - 向右压杆，使机体右侧下沉
     answer: [2]
-    explanation: 摇杆指令以机体为基准；对头时，操控员的左侧是无人机的右侧，所以向右压杆。按自己的左右向左压杆，它会倒向相反的一侧。
+    explanation: 摇杆始终以机体为基准，向右压杆使机体右侧下沉；对头时机体的右侧正好在操控员的左手边。按自己的左右向左压杆，无人机会倒向操控员的右手边。
     en:
-      stem: A drone is upright with its nose pointing at the pilot. Which roll input banks it towards the pilot's left?
+      stem: A drone is flying upright, nose-in. How do you bank it towards your own left?
       options:
-        - Stick to the left
-        - Stick left, then centre
-        - Stick to the right
-      explanation: Commands refer to the aircraft's own axes. Nose-in, the pilot's left is its right, so move the stick right; left stick sends it the other way.
+        - Stick left, lowering its left side
+        - Stick left, which lowers its right side
+        - Stick right, lowering its right side
+      explanation: 'The stick always acts in the frame of the aircraft: right stick lowers its right side, which is on your left when it is nose-in. Moving the stick to your own left banks it towards your right.'
   - id: handling-control-modes-10
     type: single
     topic: 摇杆操作

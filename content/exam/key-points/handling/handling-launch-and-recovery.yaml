@@ -190,14 +190,14 @@ questions:
     stem: 没有起落架的轻型固定翼无人机采用机腹擦地回收，宜选择（　）。
     options:
       - 平坦、无石块的短草地
-      - 粗糙、坚硬的水泥地
-      - 垄沟横贯着陆方向的耕地
+      - 能缓冲的茂密高秆作物地
+      - 开阔、松软的干沙地
     answer: [0]
-    explanation: 短草地既能缓冲，又能让机腹平顺地滑行减速。水泥地适合机轮，却会磨坏机腹；横向垄沟容易使飞机骤停翻转。
+    explanation: 平坦的短草地能让机腹平顺滑行减速。高秆作物看似柔软，却会先挂住翼尖使机体急转或翻倒；松沙会让机头扎入，沙粒还会进入电机和空速管。
     en:
       stem: Which surface suits the belly landing of a light aeroplane with no undercarriage?
       options:
         - Level short grass that is free of stones
-        - Hard concrete with a rough finish
-        - Farmland furrowed across the path
-      explanation: Short grass cushions the belly and lets it slide to a stop. Concrete suits wheels but grinds a belly, and furrows across the path can flip the aircraft.
+        - Dense, tall crops that cushion the impact
+        - Open, loose, dry sand
+      explanation: Level, short grass lets the belly slide smoothly to a stop. Tall crops look soft but catch a wingtip and cartwheel the aircraft, while loose sand digs the nose in and gets into the motor and pitot tube.

@@ -161,26 +161,6 @@ questions:
         - Easy access for the recovery vehicle
         - Saving the airframe and its payload
       explanation: Nobody is on board, so the main risk is on the ground. Sacrifice the aircraft if need be rather than go near people or roads to save it.
-  - id: handling-power-failure-08
-    type: single
-    topic: 迫降
-    yearTag: 2027
-    isScenario: true
-    figureId: handling-forced-landing-sites
-    stem: 固定翼无人机失去动力，图中虚线是已计入风的可滑翔范围。应选择哪一处迫降？
-    options:
-      - 场地Q
-      - 场地R
-      - 场地P
-    answer: [1]
-    explanation: R在可滑翔范围之内，而且没有人。跑道P条件最好，却在范围之外，勉强飞去会中途坠地；Q虽然最近，但有人活动。
-    en:
-      stem: An aeroplane has lost power. The dashed line shows its gliding range, allowing for wind. Which site should it use?
-      options:
-        - Site Q
-        - Site R
-        - Site P
-      explanation: R is within range and empty. The runway at P is the best surface but out of reach, and Q is nearest but has people on it.
   - id: handling-power-failure-09
     type: single
     topic: 迫降

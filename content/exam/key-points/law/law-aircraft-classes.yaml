@@ -38,7 +38,7 @@ body:
     | Medium | not set | ≤ 150 kg |
     | Large | not set | over 150 kg |
 
-    - Micro is also limited to **50 m** true height and **40 km/h** in level flight.
+    - Micro is also limited to **50 m** AGL and **40 km/h** in level flight.
     - Light is limited to **100 km/h** in level flight.
     - Light and small need airspace-keeping and reliable surveillance capability.
     - Micro, light and small must allow manual takeover at any moment.
@@ -126,7 +126,7 @@ questions:
     explanation: 57千米/小时超过了微型40千米/小时的上限，而各项指标都符合轻型。只看“不到250克”就判为微型是常见错误。
     source: 《无人驾驶航空器飞行管理暂行条例》第62条
     en:
-      stem: Zhou's camera drone weighs 249 g empty and 300 g at most, and reaches 57 km/h in level flight. It has airspace keeping, reliable surveillance and manual takeover. Which class's rules apply?
+      stem: Zhou's camera drone weighs 249 g empty and 300 g at most, and reaches 57 km/h in level flight. It has airspace keeping and manual takeover, and can be reliably monitored. Which class's rules apply?
       options:
         - Light
         - Small
@@ -206,12 +206,12 @@ questions:
     explanation: 最大飞行真高不超过50米是微型的定义条件之一。120米是适飞空域的上限，30米是农用无人机的指标。
     source: 《无人驾驶航空器飞行管理暂行条例》第62条
     en:
-      stem: A micro drone's maximum true height may not exceed what figure?
+      stem: A micro drone's maximum height AGL may not exceed what figure?
       options:
         - 30 m
         - 50 m
         - 120 m
-      explanation: A ceiling of 50 m true height is part of the micro definition. The top of flyable airspace is 120 m, and 30 m is the limit for farm drones.
+      explanation: A ceiling of 50 m AGL is part of the micro definition. The top of flyable airspace is 120 m, and 30 m is the limit for farm drones.
       source: Interim Regulation on Unmanned Aircraft Flight, art. 62
   - id: law-aircraft-classes-08
     type: single
@@ -249,7 +249,7 @@ questions:
     en:
       stem: Besides weight, what does the definition of a small drone require?
       options:
-        - Reliable surveillance capability
+        - It can be reliably monitored
         - Manual takeover at any moment
         - A top level speed of no more than 100 km/h
         - Airspace-keeping capability

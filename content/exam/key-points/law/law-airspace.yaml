@@ -6,7 +6,7 @@ title:
   en: Controlled and flyable airspace
 summary:
   zh: 真高120米以上和敏感区域上方是管制空域，其余是微型、轻型、小型的适飞空域。
-  en: Airspace above 120 m true height and over sensitive places is controlled; the rest is flyable for micro, light and small drones.
+  en: Airspace above 120 m AGL and over sensitive places is controlled; the rest is flyable for micro, light and small drones.
 source:
   zh: 《无人驾驶航空器飞行管理暂行条例》第19、20条；《国家空域基础分类方法》第二部分
   en: Interim Regulation on Unmanned Aircraft Flight, art. 19, 20; National Airspace Classification Method, part 2
@@ -28,7 +28,7 @@ body:
   en: |
     **Controlled airspace** needs approval. It includes:
 
-    - Everything **above 120 m true height**, prohibited and restricted zones with their surroundings, and military very-low-level airspace.
+    - Everything **above 120 m AGL**, prohibited and restricted zones with their surroundings, and military very-low-level airspace.
     - Airspace over airports, the home side of borders, classified sites, nuclear sites and hazardous stores.
     - Airspace over power plants, substations, fuel stations, ports, expressways, electrified railways and drinking-water reserves.
     - Airspace over radar stations, radio observatories, major revolutionary memorials and major immovable relics.
@@ -37,14 +37,14 @@ body:
 
     National airspace also has seven classes: A to E controlled, G and W uncontrolled.
 
-    **Trap**: true height is measured from the ground directly below, not from the take-off point.
+    **Trap**: height AGL is measured from the ground directly below, not from the take-off point.
 numbers:
   - label:
       zh: 适飞空域上限
       en: Top of flyable airspace
     value:
       zh: 真高120米
-      en: 120 m true height
+      en: 120 m AGL
   - label:
       zh: 临时管制公告：大型活动
       en: 'Notice of temporary control: major event'
@@ -73,10 +73,10 @@ questions:
     en:
       stem: Which airspace is controlled for drones whatever lies beneath it?
       options:
-        - Above 120 m true height
+        - Above 120 m AGL
         - Above 120 m over the take-off point
         - Above 120 m over sea level
-      explanation: The Regulation uses true height, the distance to the ground directly below. A controller usually shows height over the take-off point, which differs over uneven ground.
+      explanation: The Regulation uses height AGL, the distance to the ground directly below. A controller usually shows height over the take-off point, which differs over uneven ground.
       source: Interim Regulation on Unmanned Aircraft Flight, art. 19
   - id: law-airspace-02
     type: single
@@ -92,7 +92,7 @@ questions:
     explanation: ②在普通农田上方90米，属于适飞空域。①虽只有40米，却在变电站上方；③在草地上方但真高150米，两者都在管制空域内。
     source: 《无人驾驶航空器飞行管理暂行条例》第19条
     en:
-      stem: The figure gives the true heights of three light drones, and no other restriction applies nearby. Which is in flyable airspace?
+      stem: The figure gives the heights AGL of three light drones, and no other restriction applies nearby. Which is in flyable airspace?
       options:
         - Drone ②
         - Drone ①
@@ -113,12 +113,12 @@ questions:
     explanation: P点海拔为400＋60＝460米，减去谷底海拔300米，真高为160米，已进入管制空域。60米只是相对起飞点的高度，460米是海拔。
     source: 《无人驾驶航空器飞行管理暂行条例》第19条
     en:
-      stem: In the figure, a drone takes off from the hilltop and flies level to point P over the valley. What is its true height at P?
+      stem: In the figure, a drone takes off from the hilltop and flies level to point P over the valley. What is its height AGL at P?
       options:
         - 60 m
         - 460 m
         - 160 m
-      explanation: P is at 400 + 60 = 460 m above sea level; less the valley's 300 m, that is 160 m true height, inside controlled airspace. The 60 m is only the height over the take-off point.
+      explanation: P is at 400 + 60 = 460 m above sea level; less the valley's 300 m, that is 160 m AGL, inside controlled airspace. The 60 m is only the height over the take-off point.
       source: Interim Regulation on Unmanned Aircraft Flight, art. 19
   - id: law-airspace-04
     type: multi
@@ -134,7 +134,7 @@ questions:
     explanation: 高速公路等公共基础设施、饮用水水源保护区、重要不可移动文物都在条例列举之内。普通果园不在其列，没有其他管制因素时属于适飞空域。
     source: 《无人驾驶航空器飞行管理暂行条例》第19条
     en:
-      stem: Over which of these is the airspace controlled even below 120 m true height?
+      stem: Over which of these is the airspace controlled even below 120 m AGL?
       options:
         - A drinking-water reserve
         - A major immovable relic

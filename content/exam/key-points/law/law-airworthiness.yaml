@@ -28,7 +28,7 @@ body:
 
     GB 42590-2023 sets safety requirements for micro, light and small drones, including geofence, remote identification, emergency handling and strength. It excludes model aircraft.
 
-    If a **modification** changes speed, height, airspace keeping or surveillance, the owner updates the national platform promptly and follows the rules of the **new** class.
+    If a **modification** changes speed, height, airspace keeping or ability to be monitored, the owner updates the national platform promptly and follows the rules of the **new** class.
 
     Designated frequencies with type-approved transmitters need no frequency permit or station licence.
 

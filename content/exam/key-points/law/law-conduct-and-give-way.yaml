@@ -171,12 +171,12 @@ questions:
     explanation: 条例对微型无人机明确规定保持视距内飞行。轻型、小型并未被一概禁止超视距，但须满足相应条件并掌握其他航空器的动态。
     source: 《无人驾驶航空器飞行管理暂行条例》第32条
     en:
-      stem: Which class do the Interim Regulation's rules of conduct confine to visual range?
+      stem: Which class do the Interim Regulation's rules of conduct confine to visual line of sight?
       options:
         - Light
         - Small
         - Micro
-      explanation: Micro drones must be kept within visual range. Light and small ones are not barred from BVLOS outright, though conditions apply and other traffic must be tracked.
+      explanation: Micro drones must be kept within visual line of sight. Light and small ones are not barred from BVLOS outright, though conditions apply and other traffic must be tracked.
       source: Interim Regulation on Unmanned Aircraft Flight, art. 32
   - id: law-conduct-and-give-way-08
     type: single

@@ -36,7 +36,7 @@ body:
     - Piloting from a moving vehicle
     - Distributed operation (several stations) or swarm flight
 
-    **Integrated flight** puts drones and manned aircraft in the same airspace at the same time; otherwise flight is **segregated**. Micro and light drones in flyable airspace and routine farm work may integrate without approval. Small and airworthiness-approved medium drones may do so with approval up to 300 m true height.
+    **Integrated flight** puts drones and manned aircraft in the same airspace at the same time; otherwise flight is **segregated**. Micro and light drones in flyable airspace and routine farm work may integrate without approval. Small and airworthiness-approved medium drones may do so with approval up to 300 m AGL.
 
     **Trap**: a small drone needs no application in flyable airspace, but needs approval to integrate.
 numbers:
@@ -45,7 +45,7 @@ numbers:
       en: Approved integrated flight, medium and small
     value:
       zh: 不超过真高300米
-      en: up to 300 m true height
+      en: up to 300 m AGL
 questions:
   - id: law-exemptions-and-integration-01
     type: single
@@ -62,9 +62,9 @@ questions:
     en:
       stem: Which flight needs no application to ATM?
       options:
-        - A light drone filming at 150 m true height
+        - A light drone filming at 150 m AGL
         - One small drone filming an orchard in flyable airspace
-        - One medium drone surveying farmland at 80 m true height
+        - One medium drone surveying farmland at 80 m AGL
       explanation: Ordinary flights of micro, light and small drones in flyable airspace are exempt. A medium survey drone is not exempt by being low, and 150 m is controlled airspace.
       source: Interim Regulation on Unmanned Aircraft Flight, art. 31
   - id: law-exemptions-and-integration-02
@@ -85,7 +85,7 @@ questions:
       options:
         - Carrying dangerous goods
         - Relaying control through a base station
-        - Flying preset waypoints within visual range
+        - Flying preset waypoints within visual line of sight
         - Flying as part of a swarm
       explanation: Relay, dangerous goods and swarms are all exceptions to the exemption. Waypoint flight is just a control method and does not itself call for an application.
       source: Interim Regulation on Unmanned Aircraft Flight, art. 31
@@ -129,7 +129,7 @@ questions:
         - Just fit guards to the propellers
         - Apply to ATM beforehand and obtain its approval
         - Just get the organiser's written consent and warn the crowd
-      explanation: Flying over an assembled crowd needs an application, even for a micro drone. The organiser cannot approve a flight, and guards do not replace approval. CCAR-92 further restricts visual operations over crowds, so the sound choice is to film from outside the crowd.
+      explanation: Flying over an assembled crowd needs an application, even for a micro drone. The organiser cannot approve a flight, and guards do not replace approval. CCAR-92 further restricts VLOS operations over crowds, so the sound choice is to film from outside the crowd.
       source: Interim Regulation on Unmanned Aircraft Flight, art. 31; CCAR-92, §92.631
   - id: law-exemptions-and-integration-05
     type: judge
@@ -223,12 +223,12 @@ questions:
     explanation: 小型无人机不超过真高300米的飞行，经批准可以与有人机融合。120米是适飞空域的上限，不是融合飞行的上限。
     source: 《无人驾驶航空器飞行管理暂行条例》第22条
     en:
-      stem: Up to what true height may a small drone be approved for integrated flight?
+      stem: Up to what height AGL may a small drone be approved for integrated flight?
       options:
         - 600 m
         - 120 m
         - 300 m
-      explanation: A small drone may be approved to integrate up to 300 m true height. The 120 m figure is the top of flyable airspace, not of integrated flight.
+      explanation: A small drone may be approved to integrate up to 300 m AGL. The 120 m figure is the top of flyable airspace, not of integrated flight.
       source: Interim Regulation on Unmanned Aircraft Flight, art. 22
   - id: law-exemptions-and-integration-10
     type: single

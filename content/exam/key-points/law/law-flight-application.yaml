@@ -64,26 +64,6 @@ numbers:
       zh: 降落后24小时内
       en: within 24 hours of landing
 questions:
-  - id: law-flight-application-01
-    type: single
-    topic: 飞行申请时限
-    yearTag: 2026
-    stem: 需要申请的一般无人机飞行活动，最迟应在何时提出申请？
-    options:
-      - 拟飞行前1日15时前
-      - 拟飞行前1日12时前
-      - 计划起飞时刻的12小时前
-    answer: [1]
-    explanation: 申请截止于飞行前1日的12时，这是固定钟点，不是“提前12小时”。15时是旧题库沿用的通用航空时限。
-    source: 《无人驾驶航空器飞行管理暂行条例》第26条
-    en:
-      stem: What is the deadline for applying for an ordinary drone flight that needs approval?
-      options:
-        - 15:00 on the day before
-        - 12:00 on the day before
-        - 12 hours before take-off
-      explanation: The deadline is noon on the previous day, a clock time and not a 12-hour lead. The 15:00 in old banks is the general aviation deadline.
-      source: Interim Regulation on Unmanned Aircraft Flight, art. 26
   - id: law-flight-application-02
     type: single
     topic: 飞行申请时限

@@ -139,7 +139,7 @@ questions:
       stem: The pre-flight self-test reports a failed identification module. The client urges "just five minutes in flyable airspace". What should the pilot do?
       options:
         - Fix the fault or change aircraft before taking off
-        - Stay in visual range and upload the data later
+        - Stay in visual line of sight and upload the data later
         - Take off with the height limited to 50 m
       explanation: The standard requires a failed module to prevent take-off, in flyable airspace too. Flying low or uploading afterwards gives no live identification.
       source: GB 46750-2025
@@ -298,7 +298,7 @@ questions:
     en:
       stem: The city has announced temporary controlled airspace over a park today, but the drone's geofence shows nothing. What should a pilot with no approval do?
       options:
-        - Fly below 50 m true height and keep a good lookout
+        - Fly below 50 m AGL and keep a good lookout
         - Trust the geofence, fly and keep a screenshot as evidence
         - Obey the notice, stay grounded and update the geofence
       explanation: The published notice fixes the status of the airspace, and a geofence can lag behind it. Updating the geofence is the pilot's duty, so its silence is no defence.

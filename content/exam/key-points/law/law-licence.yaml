@@ -73,27 +73,6 @@ questions:
         - Light, small, medium and large
       explanation: The licence requirement starts at small; micro and light need none. Medium and large is the range that needs airworthiness approval.
       source: Interim Regulation on Unmanned Aircraft Flight, art. 16, 17
-  - id: law-licence-02
-    type: single
-    topic: 执照与合格证
-    yearTag: 2027
-    isScenario: true
-    stem: 老赵只有行业协会颁发的合格证，公司安排他用小型无人机巡线。他上岗前还须（　）。
-    options:
-      - 取得公安机关对合格证的备案回执
-      - 取得民航局颁发的操控员执照
-      - 取得生产厂家颁发的操作证书
-    answer: [1]
-    explanation: 操控小型无人机的法定资质是民航主管部门颁发的执照，协会合格证不能代替。厂家操作证书只适用于常规农用作业。
-    source: 《无人驾驶航空器飞行管理暂行条例》第16条
-    en:
-      stem: Zhao holds only a trade association certificate. His firm wants him to inspect power lines with a small drone. What must he obtain first?
-      options:
-        - A police filing receipt for his certificate
-        - A pilot licence issued by CAAC
-        - An operating certificate from the maker
-      explanation: The legal qualification for a small drone is the CAAC licence, and an association certificate cannot replace it. A maker's certificate serves only for routine farm work.
-      source: Interim Regulation on Unmanned Aircraft Flight, art. 16
   - id: law-licence-03
     type: single
     topic: 执照与等级
@@ -211,9 +190,9 @@ questions:
     en:
       stem: Which flight may the holder of a medium multirotor licence with no other rating make?
       options:
-        - A small multirotor within visual range
-        - A medium helicopter within visual range
-        - A small multirotor beyond visual range
+        - A small multirotor within visual line of sight
+        - A medium helicopter within visual line of sight
+        - A small multirotor beyond visual line of sight
       explanation: A medium licence covers small aircraft of the same category and class. BVLOS needs its own rating, and helicopter is a different class rating.
       source: CCAR-92, §92.95
   - id: law-licence-09

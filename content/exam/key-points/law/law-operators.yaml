@@ -249,7 +249,7 @@ questions:
     en:
       stem: Which figure is outside the legal limits for a farm drone?
       options:
-        - A maximum true height of 25 m
+        - A maximum height AGL of 25 m
         - A top level speed of 45 km/h
         - A maximum flight radius of 3,000 m
       explanation: The limits are 30 m, 50 km/h and a 2,000 m radius, so only the 3,000 m is out. A speed of 45 km/h breaks the micro limit of 40, not the farm one.
@@ -292,6 +292,6 @@ questions:
       options:
         - All civil aviation other than public air transport
         - Civil aviation that is not carried on for profit
-        - Civil aviation below 1,000 m true height
+        - Civil aviation below 1,000 m AGL
       explanation: General aviation is whatever is not public air transport, including inspection, spraying and filming. It may be commercial or not, and height plays no part.
       source: Civil Aviation Law (2025 revision), art. 157

@@ -3,7 +3,7 @@ chapter: law
 order: 110
 title:
   zh: 机长职责、酒精与视距内运行
-  en: Command, alcohol and visual operation
+  en: Command, alcohol and VLOS operation
 summary:
   zh: 机长对运行有最终决定权；饮酒后8小时内、血液酒精达0.04%或能力受损都不得操控。
   en: The pilot in command has the final say; nobody flies within 8 hours of drinking, at 0.04% blood alcohol, or while impaired.
@@ -54,7 +54,7 @@ numbers:
       en: 0.04% or more
   - label:
       zh: 视距内范围（训练规范）
-      en: Visual range (school standard)
+      en: Visual line of sight (school standard)
     value:
       zh: 半径500米、相对高度120米
       en: 500 m radius, 120 m relative height
@@ -254,7 +254,7 @@ questions:
     explanation: 视距内运行要求操控员或观测员与无人机保持直接的肉眼接触。图传和望远镜视野狭窄，难以同时观察周围空域，不能代替。
     source: CCAR-92 第92.631条
     en:
-      stem: Which meets the visual contact requirement of a visual operation?
+      stem: Which meets the visual contact requirement of a VLOS operation?
       options:
         - An observer keeps it in sight through binoculars
         - An observer keeps the drone in unaided sight
@@ -274,10 +274,10 @@ questions:
     explanation: 视距内的范围是半径不大于500米且相对高度不大于120米，两项须同时满足。650米超出了半径，150米超出了高度。
     source: T/AOPA 0008—2025 第3.7条
     en:
-      stem: By the school standard's figures, and with the drone visible to the eye, which flight is within visual range?
+      stem: By the school standard's figures, and with the drone visible to the eye, which flight is within visual line of sight?
       options:
         - 200 m from the pilot and 150 m above
         - 650 m from the pilot and 60 m above
         - 450 m from the pilot and 100 m above
-      explanation: Visual range means a radius up to 500 m and a relative height up to 120 m, both at once. The 650 m flight is too far and the 150 m one too high.
+      explanation: Visual line of sight means a radius up to 500 m and a relative height up to 120 m, both at once. The 650 m flight is too far and the 150 m one too high.
       source: T/AOPA 0008—2025, §3.7

@@ -126,7 +126,7 @@ questions:
       stem: Under GB 46761-2025, what state must a drone be in after deactivation?
       options:
         - Able to fly in flyable airspace
-        - Able to fly below 30 m true height
+        - Able to fly below 30 m AGL
         - Unable to fly in any kind of airspace
       explanation: The standard requires that the drone cannot fly before activation or after deactivation. It allows no halfway mode with limited height or airspace.
       source: GB 46761-2025

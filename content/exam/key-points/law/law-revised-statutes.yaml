@@ -222,23 +222,3 @@ questions:
         - The logistics firm, as the operator
       explanation: The operator is liable for third-party damage from an aircraft or anything falling from it. Use by an employee at work counts as the operator's use, so the claim is not against the pilot.
       source: Civil Aviation Law (2025 revision), art. 185, 186
-  - id: law-revised-statutes-09
-    type: single
-    topic: 民用航空法与法规层级
-    yearTag: 2027
-    stem: 按新《民用航空法》，下列哪架属于“民用航空器”？
-    options:
-      - 执行海关缉私任务的无人机
-      - 执行消防救援任务的无人机
-      - 国有电网企业执行巡线任务的无人机
-    answer: [2]
-    explanation: 民用航空器是执行军事、海关、警务、消防救援任务以外的航空器。区分看任务性质而不是所有制，国有企业的巡线机仍是民用航空器。
-    source: 《民用航空法》（2025年修订）第11条
-    en:
-      stem: Under the revised Civil Aviation Law, which of these is a civil aircraft?
-      options:
-        - A drone on a customs anti-smuggling mission
-        - A drone on a fire and rescue mission
-        - A state-owned grid company's drone inspecting lines
-      explanation: Civil aircraft are all those not on military, customs, police or fire and rescue missions. The mission decides, not the ownership, so a state firm's inspection drone is civil.
-      source: Civil Aviation Law (2025 revision), art. 11

@@ -158,7 +158,7 @@ questions:
     options:
       - 大写字母UAS
       - 大写字母CN
-      - 罗马体大写字母B
+      - 大写字母B
     answer: [2]
     explanation: 中国民用航空器的国籍标志是字母B。UAS是实名登记标志的开头，不表示国籍。
     source: CCAR-92 第92.229条

@@ -84,18 +84,18 @@ questions:
     yearTag: 2026
     stem: 总重量和静止时的重心都合格，没有隔板的半箱药液仍会影响飞行，主要因为（　）。
     options:
-      - 液体的密度随飞行速度明显变化
-      - 液面上方的空气使全机浮力增大
+      - 药液减少后重心下移，超出重心包线
+      - 药箱上部是空的，迎风阻力比满箱时大
       - 加减速时液体晃动，使重心来回移动
     answer: [2]
-    explanation: 未装满的液体会涌向一侧，产生变化的力矩，因此要柔和操纵并采用防晃隔板。变的是液体的位置，而不是它的密度或重量。
+    explanation: 加减速时半箱药液前后涌动，重心随之来回移动，飞控不得不反复修正。药液减少带来的重心变化缓慢且已在装载检查之内，药箱外形不变，阻力也不变。
     en:
       stem: Weight and static CG are within limits. Why can a half-full spray tank with no baffles still upset the aircraft?
       options:
-        - The liquid's density changes with flight speed
-        - The air above the liquid adds to its buoyancy
+        - The CG sinks out of its envelope as the tank empties
+        - The empty top of the tank makes more drag than a full one
         - Sloshing moves the CG as the speed changes
-      explanation: Liquid in a part-filled tank surges and creates changing moments, so fly smoothly and use baffles. Its position changes, not its density or weight.
+      explanation: A half-full tank surges under acceleration, moving the CG back and forth and forcing constant correction. The slow CG change as it empties is already covered by the loading check, and the drag of the tank does not depend on its contents.
   - id: manuals-loading-04
     type: single
     topic: 装载与配平

@@ -97,7 +97,7 @@ questions:
     type: single
     topic: 物理与任务约束
     yearTag: 2026
-    stem: 客户要求在10时至11时之间由南向北拍摄大坝。这在规划中属于（　）。
+    stem: 为与往年影像比对，大坝须在10时至11时之间由南向北拍摄。这在规划中属于（　）。
     options:
       - 任务要求约束
       - 飞机性能约束
@@ -105,7 +105,7 @@ questions:
     answer: [0]
     explanation: 时间窗口和进入方向由任务本身提出，换一种机型也不会改变。环境约束指地形、空域、天气等外部条件。
     en:
-      stem: A client wants a dam filmed from south to north between 10:00 and 11:00. What kind of constraint is that?
+      stem: To match earlier imagery, a dam is to be filmed from south to north between 10:00 and 11:00. What kind of planning constraint is this?
       options:
         - A mission constraint
         - A performance constraint

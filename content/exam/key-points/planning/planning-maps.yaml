@@ -100,32 +100,32 @@ questions:
     type: single
     topic: 图元标注
     yearTag: 2026
-    stem: 对一座带拉线的通信塔作警示标注，除位置外最应记录（　）。
+    stem: 对一座细高的桅杆式通信塔作警示标注，除位置外最应记录（　）。
     options:
-      - 塔身颜色和所用的材料
+      - 塔基的海拔和塔身的横向宽度
       - 塔顶高度和拉线的伸展范围
-      - 建成年份和所属的单位
+      - 塔顶高度和障碍灯的闪光频率
     answer: [1]
-    explanation: 高度和水平范围决定了需要多大的避让空间，细拉线在图传中几乎看不见。颜色、权属等信息不能用来确定安全间隔。
+    explanation: 细高的桅杆多靠拉线固定，拉线伸出很远，肉眼和避障传感器都难以发现，须与塔顶高度一起标出。只按塔身宽度留间隔，航线可能正好穿过拉线。
     en:
-      stem: Besides its position, what should a warning mark for a guyed mast record?
+      stem: When marking a tall, slender radio mast as a hazard, what matters most besides its position?
       options:
-        - Its colour and what it is made of
+        - The elevation of its base and the width of the mast itself
         - Its top height and how far the guy wires spread
-        - Its age and who owns it
-      explanation: Height and spread decide how much room to leave, and thin wires barely show on video. Colour and ownership do not set a safe distance.
+        - Its top height and the flash rate of its obstacle light
+      explanation: Slender masts are usually held by guy wires, which reach far out and are hard for eyes and sensors to see, so they are marked along with the top height. Clearing only the width of the mast can route the aircraft through a wire.
   - id: planning-maps-05
     type: judge
     topic: 图元标注
     yearTag: 2026
-    stem: 在地面站地图上画出仅供显示的警示标注后，飞控便会自动绕开该区域。
+    stem: 在地面站地图上画出警示标注后，即使没有把它作为电子围栏上传，飞控也会绕开该区域。
     options:
       - 正确
       - 错误
     answer: [1]
     explanation: 显示用的标注只提醒操控员，不会改变飞控的行为。要自动限制飞行，须设置电子围栏、上传并确认已生效。
     en:
-      stem: Once a display-only warning mark is drawn on the ground station map, the flight controller steers round that area.
+      stem: Once a warning mark is drawn on the ground station map, the autopilot avoids the area even if it has not been uploaded as a geofence.
       options:
         - 'True'
         - 'False'

@@ -148,24 +148,6 @@ questions:
         - Check the name and date of the file on the computer
         - Read it back from the aircraft and compare it
       explanation: A read-back shows what the aircraft really stores, revealing a broken upload or an old route. The right file name and a good signal do not prove that the upload worked.
-  - id: planning-process-07
-    type: single
-    topic: 任务规划目标与流程
-    yearTag: 2026
-    stem: 在任务计划中，哪一条中止条件写得最便于执行？
-    options:
-      - 电量偏低时由机组商量决定
-      - 感到电量不太够时考虑返航
-      - 剩余电量降到35%即返航
-    answer: [2]
-    explanation: 中止条件应有可观测的阈值和明确的动作，临场才不会犹豫。“不太够”“偏低”因人而异，容易在任务压力下一拖再拖。
-    en:
-      stem: Which abort criterion in a mission plan is easiest to act on?
-      options:
-        - Let the crew discuss it once the battery is low
-        - Consider returning if the battery seems low
-        - Return when the battery reaches 35%
-      explanation: A criterion needs a measurable threshold and a definite action. “Low” means different things to different people and invites delay under pressure.
   - id: planning-process-08
     type: judge
     topic: 任务规划目标与流程

@@ -23,7 +23,7 @@ body:
     **Track planning** fixes position, height and speed from start to target within the constraints. Plan coarsely overall, refine locally, then **smooth** the corners to suit the aircraft.
 
     - No-fly boundaries and obstacle clearance are **hard constraints**. Distance, time and energy are costs to trade.
-    - Check the terrain under each whole leg. **True height = flight altitude − ground elevation**.
+    - Check the terrain under each whole leg. **Height AGL = flight altitude − ground elevation**.
     - Run scan lines along the long side for fewer turns. **Line spacing = swath × (1 − side overlap)**.
     - Wind along the route makes a round trip longer than in still air.
 
@@ -80,7 +80,7 @@ questions:
     answer: [0]
     explanation: 飞行海拔为240＋110＝350米，过山顶时真高为350－320＝30米。110米是相对起飞点的高度，80米是山顶与起飞点的高差。
     en:
-      stem: The drone flies level at the height shown above its take-off point. What is its true height over the summit?
+      stem: The drone flies level at the height shown above its take-off point. What is its height AGL over the summit?
       options:
         - 30 m
         - 110 m
@@ -156,8 +156,8 @@ questions:
       options:
         - One at constant altitude with varied speed
         - One at constant height above take-off
-        - One that follows the terrain at constant true height
-      explanation: For a given camera, resolution depends on distance to the ground, so true height must stay constant. In level flight the top is near and the valley far, whatever the speed.
+        - One that follows the terrain at constant height AGL
+      explanation: For a given camera, resolution depends on distance to the ground, so height AGL must stay constant. In level flight the top is near and the valley far, whatever the speed.
   - id: planning-tracks-08
     type: judge
     topic: 航迹规划与优化
@@ -192,25 +192,6 @@ questions:
         - Arrival time
         - Nose direction
       explanation: The fourth dimension is time, used to separate aircraft at one point or bring them to a target together. Heading and gimbal angle are just waypoint actions.
-  - id: planning-tracks-10
-    type: single
-    topic: 应急航线
-    yearTag: 2027
-    figureId: planning-return-routes
-    stem: 为作业点P预设应急返航航线，图中三条航线的电量都足够。应选择（　）。
-    options:
-      - 航线②
-      - 航线③
-      - 航线①
-    answer: [1]
-    explanation: 航线③经过空旷的农田，故障加重时还能就地迫降。航线②最短却飞越集市人群，航线①则穿过禁飞区。
-    en:
-      stem: An emergency return is being planned from work point P, and the battery allows all three routes shown. Which should be chosen?
-      options:
-        - Route ②
-        - Route ③
-        - Route ①
-      explanation: Route ③ crosses empty fields, where a worsening fault still allows a forced landing. Route ② is shortest but crosses a crowded market, and route ① enters a no-fly zone.
   - id: planning-tracks-11
     type: multi
     topic: 应急航线

@@ -84,22 +84,6 @@ questions:
         - 1.50 kg/m³
         - 0.96 kg/m³
       explanation: 'At constant temperature density is proportional to pressure: 1.2 × 800 ÷ 1,000 = 0.96 kg/m³. The figure 1.50 comes from inverting the ratio.'
-  - id: principles-air-properties-03
-    type: judge
-    topic: 空气密度与状态方程
-    yearTag: 2026
-    stem: 温度和气压相同时，潮湿空气的密度比干燥空气大。
-    options:
-      - 正确
-      - 错误
-    answer: [1]
-    explanation: 水蒸气的分子量约为18，小于干空气的平均值29。水汽取代了较重的分子，所以湿空气密度更小，“潮湿就沉”只是错觉。
-    en:
-      stem: At the same temperature and pressure, moist air is denser than dry air.
-      options:
-        - 'True'
-        - 'False'
-      explanation: Water vapour has a molecular mass of about 18, against 29 for dry air. It displaces heavier molecules, so moist air is less dense however heavy it feels.
   - id: principles-air-properties-04
     type: single
     topic: 空气密度与状态方程
@@ -118,25 +102,6 @@ questions:
         - The air is thinner than standard for that elevation
         - The air is denser than standard for that elevation
       explanation: Density altitude is the ISA height that has the local density, so a high value means thin air. It does not mean high density, and cold air would lower it.
-  - id: principles-air-properties-05
-    type: single
-    topic: 空气密度与状态方程
-    yearTag: 2027
-    isScenario: true
-    stem: 夏季在高原测绘，无人机满载时动力余量偏小。当天气压和风基本不变，哪个时段起飞性能最好？
-    options:
-      - 日照最强的正午
-      - 气温最低的清晨
-      - 相对湿度最低的炎热午后
-    answer: [1]
-    explanation: 气压相同时，气温越低空气密度越大，机翼和螺旋桨的性能越好。午后相对湿度虽低，但高温使密度减小的作用大得多。
-    en:
-      stem: On a summer survey on a plateau, the loaded drone has little power in reserve. Pressure and wind hardly change all day. When is take-off performance best?
-      options:
-        - Midday, when the sunshine is strongest
-        - Early morning, when it is coolest
-        - The hot afternoon, when relative humidity is lowest
-      explanation: At a given pressure, cooler air is denser, so wings and propellers perform better. The afternoon's low relative humidity matters far less than its heat.
   - id: principles-air-properties-06
     type: single
     topic: 国际标准大气

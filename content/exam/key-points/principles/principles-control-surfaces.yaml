@@ -109,7 +109,7 @@ questions:
     answer: [1]
     explanation: 升降舵位置决定平衡迎角。迎角增大后升力系数增大，支持同样重量所需的空速就减小，不能保持原速。
     en:
-      stem: A stable aircraft with no stabiliser system is trimmed slightly nose-up at the same throttle. How does it fly once settled?
+      stem: A statically stable aircraft with no stability augmentation is trimmed slightly nose-up at the same throttle. How does it fly once settled?
       options:
         - At a higher angle of attack and the original airspeed
         - At a higher angle of attack and a lower airspeed

@@ -53,7 +53,7 @@ questions:
     type: single
     topic: 升阻比与极曲线
     yearTag: 2027
-    figureId: principles-polar
+    figureId: principles-polar-points
     stem: 图示极曲线上，升阻比最大的是哪一点？
     options:
       - R点

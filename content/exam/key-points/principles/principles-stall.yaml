@@ -209,22 +209,6 @@ questions:
         - The lift coefficient drops straight to zero
         - The lift coefficient falls and the drag coefficient rises
       explanation: Wide separation weakens the suction and sharply raises form drag. A stalled wing still makes some lift; it does not drop to zero.
-  - id: principles-stall-10
-    type: judge
-    topic: 临界迎角
-    yearTag: 2026
-    stem: 机翼在临界迎角下升力系数最大，因此升阻比也最大。
-    options:
-      - 正确
-      - 错误
-    answer: [1]
-    explanation: 临界迎角下阻力系数已经很大，升阻比并不高。最大升阻比出现在小得多的有利迎角。
-    en:
-      stem: The lift coefficient peaks at the critical angle, so the lift-to-drag ratio peaks there too.
-      options:
-        - 'True'
-        - 'False'
-      explanation: Drag is already very high at the critical angle. The best lift-to-drag ratio comes at a much smaller angle.
   - id: principles-stall-11
     type: single
     topic: 螺旋及改出
@@ -261,26 +245,6 @@ questions:
         - Ailerons neutral, left rudder, stick forward
         - Ailerons neutral, right rudder, stick forward
       explanation: Opposite rudder stops the rotation and forward stick unstalls the wing; ease out afterwards. Opposite aileron with back stick stalls the inner wing more deeply.
-  - id: principles-stall-13
-    type: multi
-    topic: 翼面污染
-    yearTag: 2026
-    stem: 机翼前缘粘有大量泥点和虫尸，可能造成哪些变化？
-    options:
-      - 阻力增大
-      - 失速速度增大
-      - 最大升力系数减小
-      - 附面层的层流段延长
-    answer: [0, 1, 2]
-    explanation: 前缘严重粗糙使附面层增厚并提前分离，升力受损、阻力增加，失速速度随之增大。污物使转捩提前，层流段是缩短而不是延长。
-    en:
-      stem: What can heavy mud and insect debris on the leading edge cause?
-      options:
-        - More drag
-        - A higher stall speed
-        - A lower maximum lift coefficient
-        - A longer laminar run in the boundary layer
-      explanation: Heavy roughness thickens the boundary layer and brings separation earlier, costing lift, adding drag and raising the stall speed. It trips the flow early, so the laminar run is shorter.
   - id: principles-stall-14
     type: single
     topic: 翼面污染

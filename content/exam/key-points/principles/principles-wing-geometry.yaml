@@ -159,18 +159,18 @@ questions:
     yearTag: 2026
     stem: 要求正飞和倒飞时气动特性基本相同的特技机，宜选用（　）。
     options:
-      - 大弯度的凹凸翼型
-      - 较厚的平凸翼型
-      - 相对弯度为零的双凸翼型
+      - 凹凸翼型
+      - 平凸翼型
+      - 对称翼型
     answer: [2]
-    explanation: 弯度为零即上下对称，正、负迎角下的特性互为镜像。有弯度的翼型正飞效率高，倒飞却需要大得多的迎角。
+    explanation: 对称翼型上下表面形状相同，正、负迎角下的升力特性一致，正飞和倒飞手感接近。平凸和凹凸翼型带正弯度，正飞升力较好，倒飞却要用大得多的迎角。
     en:
       stem: Which aerofoil suits an aerobatic aircraft that must behave alike upright and inverted?
       options:
-        - A strongly undercambered section
-        - A thick flat-bottomed section
-        - A biconvex section with no camber at all
-      explanation: With no camber the section is symmetrical and behaves alike at positive and negative angles. A cambered one is efficient upright but needs a much larger angle inverted.
+        - An undercambered section
+        - A flat-bottomed section
+        - A symmetrical section
+      explanation: A symmetrical section has the same shape above and below, so it lifts alike at positive and negative angles of attack. Flat-bottomed and undercambered sections lift well upright, but their camber demands a much larger angle when inverted.
   - id: principles-wing-geometry-08
     type: single
     topic: 翼型参数

@@ -196,20 +196,20 @@ questions:
     type: single
     topic: 飞行控制方式
     yearTag: 2026
-    stem: 摇杆量直接对应舵面偏角，松杆后飞控不自动改平。这种控制方式是（　）。
+    stem: 采用舵面遥控方式时，横滚摇杆的偏移量直接对应（　）。
     options:
-      - 舵面遥控
-      - 程序控制
-      - 姿态遥控
+      - 副翼的偏转角
+      - 飞机的目标坡度
+      - 航向的改变量
     answer: [0]
-    explanation: 舵面遥控即手动模式，姿态完全由操控员维持。姿态遥控时摇杆给出的是目标姿态角，松杆后飞控会自动改平。
+    explanation: 舵面遥控时摇杆量直接对应舵面偏角，持续压杆飞机就持续滚转，松杆也不会自动改平。摇杆量对应目标坡度是姿态遥控的特点。
     en:
-      stem: Stick travel sets control-surface angle directly, and nothing levels the aircraft when the stick is released. Which mode is this?
+      stem: In manual remote control with no stabilisation, what does the deflection of the roll stick set?
       options:
-        - Direct manual control
-        - Programmed control
-        - Attitude control
-      explanation: In direct manual control the pilot alone maintains attitude. In attitude control the stick sets a target angle and the controller levels the aircraft on release.
+        - The aileron deflection
+        - The target bank angle of the aircraft
+        - The change of heading
+      explanation: In manual control the stick sets the surface deflection, so the aircraft keeps rolling while it is held and does not level itself on release. A stick that sets a target bank angle belongs to attitude control.
   - id: systems-flight-control-10
     type: single
     topic: 飞行控制方式

@@ -34,25 +34,6 @@ body:
 
     **The trap:** a strong signal can still lose packets to interference.
 questions:
-  - id: systems-links-01
-    type: single
-    topic: 通信链路
-    yearTag: 2027
-    figureId: systems-link-directions
-    stem: 图中P、Q、R为三条信号通道。地面站显示的机载电池电压经哪条通道传来？
-    options:
-      - 通道R
-      - 通道Q
-      - 通道P
-    answer: [1]
-    explanation: 电池电压是遥测数据，沿无人机到地面站的下行链路Q传送。P是传送指令的上行链路，R是导航卫星的单向广播。
-    en:
-      stem: P, Q and R are three signal paths. Which one brings the aircraft's battery voltage to the ground station?
-      options:
-        - Path R
-        - Path Q
-        - Path P
-      explanation: Battery voltage is telemetry and travels on the downlink, Q. P is the command uplink and R is the navigation satellite's one-way broadcast.
   - id: systems-links-02
     type: multi
     topic: 通信链路
@@ -182,24 +163,6 @@ questions:
         - To limit the effect of interference on any one channel
         - To help the signal pass through buildings
       explanation: Both ends change channel in step, so one noisy channel costs little data. Hopping stays within the band and changes neither penetration nor propagation speed.
-  - id: systems-links-09
-    type: single
-    topic: 通信链路
-    yearTag: 2026
-    stem: 与视距电台相比，经地球静止轨道卫星中继操控无人机时，要特别考虑（　）。
-    options:
-      - 指令和画面的时延明显增大
-      - 只能下传数据而不能上传指令
-      - 作用距离受地面站视距限制
-    answer: [0]
-    explanation: 信号往返数万千米，时延可达数百毫秒，不利于直接手动起降。卫星中继是双向的，其优点正是突破地面站的视距限制。
-    en:
-      stem: Compared with a line-of-sight radio, what needs particular allowance when controlling through a geostationary satellite?
-      options:
-        - Much longer delay in commands and video
-        - Data coming down but no commands going up
-        - Range being limited by the station's own horizon
-      explanation: The signal travels tens of thousands of kilometres, adding hundreds of milliseconds that hinder manual landing. The relay is two-way, and its purpose is to reach beyond the station's horizon.
   - id: systems-links-10
     type: judge
     topic: 通信链路

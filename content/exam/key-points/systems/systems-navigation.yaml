@@ -202,24 +202,6 @@ questions:
         - 'True'
         - 'False'
       explanation: One is measured from the reference ellipsoid and the other from a sea-level datum. The gap is a datum difference, not a receiver fault, so never mix them in a route.
-  - id: systems-navigation-10
-    type: single
-    topic: 卫星导航
-    yearTag: 2026
-    stem: 无人机飞入宽大的混凝土桥底后退出了卫星定位，遥控信号仍为满格。原因最可能是（　）。
-    options:
-      - 桥下气压变化使接收机复位
-      - 遥控信号占用了卫星频道
-      - 桥面遮挡了来自上空的卫星信号
-    answer: [2]
-    explanation: 卫星信号很弱，难以穿透钢筋混凝土，而遥控信号可从侧面直达。两者频段和路径都不同，遥控满格不代表定位可用。
-    en:
-      stem: Under a wide concrete bridge a drone loses its satellite fix while the control signal stays full. What is the likeliest reason?
-      options:
-        - A pressure change has reset the receiver
-        - The control link has taken the satellite channel
-        - The deck is blocking the signals from the sky
-      explanation: Weak satellite signals cannot penetrate reinforced concrete, while the control signal arrives from the side. They use different bands and paths, so a full control signal says nothing about the fix.
   - id: systems-navigation-11
     type: single
     topic: 导航与惯导

@@ -40,7 +40,7 @@ body:
 
     By mission height: **very low** up to 100 m, **low** 100–1,000 m, **medium** 1,000–7,000 m, then high and very high.
 
-    **The trap:** close range is nearer than short range, and the 100 m band is not the legal 120 m true height.
+    **The trap:** close range is nearer than short range, and the 100 m band is not the legal 120 m AGL.
 numbers:
   - label:
       zh: 超近程/近程/短程/中程半径上限
@@ -229,11 +229,11 @@ questions:
     answer: [1]
     explanation: 超低空的上限是100米，只用来描述机型；适飞空域的上限是真高120米，是法规界限。两个数值接近，来源和用途却不同。
     en:
-      stem: The top of the textbook very-low-altitude band is the same figure as the true-height ceiling of flyable airspace.
+      stem: The top of the textbook very-low-altitude band is the same figure as the AGL ceiling of flyable airspace.
       options:
         - 'True'
         - 'False'
-      explanation: Very low altitude ends at 100 m and only describes a type. Flyable airspace ends at 120 m true height, which is a legal boundary.
+      explanation: Very low altitude ends at 100 m and only describes a type. Flyable airspace ends at 120 m AGL, which is a legal boundary.
   - id: systems-overview-11
     type: single
     topic: 按活动半径分类

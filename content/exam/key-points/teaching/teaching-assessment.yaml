@@ -63,17 +63,17 @@ questions:
     stem: 飞行后先请学员评价自己的表现，主要好处是（　）。
     options:
       - 培养其自己发现和分析偏差的能力
-      - 可以减轻教员对结果的责任
-      - 可以用自评代替教员的评价
+      - 使不同学员的成绩更便于横向比较
+      - 缩短讲评时间，多安排飞行
     answer: [0]
-    explanation: 学员将来要独立飞行，必须学会自我评估，教员也能借此了解其判断。自评之后仍需要教员补充和纠正。
+    explanation: 自评让学员练习发现偏差、分析原因，这正是日后独立飞行所需的能力。它通常更费时间，而且各人尺度不同，不能用来比较成绩。
     en:
       stem: What is the main benefit of asking students to assess their own flight first?
       options:
         - It builds their ability to spot and analyse their own errors
-        - It lessens the instructor's responsibility
-        - It can replace the instructor's assessment
-      explanation: Students will fly alone and must learn to judge themselves, and the instructor sees how they think. The instructor still adds to and corrects the self-assessment.
+        - It makes the marks of different students easier to compare
+        - It shortens the debrief, leaving more time to fly
+      explanation: Self-assessment trains students to notice and explain their own errors, which they must do once they fly alone. It usually takes longer, and each student applies a different standard, so it does not help to compare marks.
   - id: teaching-assessment-03
     type: single
     topic: 讲评与评价
@@ -209,18 +209,18 @@ questions:
     yearTag: 2026
     stem: 学员问到一条教员拿不准的新规定。恰当的做法是（　）。
     options:
-      - 按旧规定作答，以维护威信
-      - 告诉学员不考的内容不必问
+      - 以本校题库的答案为准作答
+      - 请资深同事凭经验当场作答
       - 坦言不确定，查证原文后答复
     answer: [2]
-    explanation: 诚实并及时查证，既保证内容正确，也示范了职业态度。凭旧知识硬答，一旦出错就会先入为主，更损害威信。
+    explanation: 坦言不确定并查证规章原文，既保证内容准确，也示范了严谨的态度。题库和同事的经验都可能停留在旧规定上，不能代替原文。
     en:
       stem: A student asks about a new rule of which the instructor is unsure. What is the proper response?
       options:
-        - Answer from the old rule to keep authority
-        - Say that unexamined matters need not be asked
+        - Give the answer that the school question bank has
+        - Have a senior colleague answer from experience on the spot
         - Admit the doubt, check the text and then reply
-      explanation: Honesty and a prompt check give the right answer and model a professional attitude. Bluffing from old knowledge plants an error and costs more authority.
+      explanation: Admitting doubt and checking the text of the rule keeps the teaching accurate and models good practice. A question bank or the memory of a colleague may still reflect the old rule.
   - id: teaching-assessment-11
     type: judge
     topic: 教员职业素养

@@ -63,17 +63,17 @@ questions:
     stem: 要弥补讲座法难以了解学员掌握程度的缺点，较好的做法是（　）。
     options:
       - 穿插提问和简短的随堂练习
-      - 放慢语速并把讲稿逐字宣读清楚
-      - 增加每节课的信息量
+      - 下课前统一问一句还有没有问题
+      - 留意学员是否点头和记笔记
     answer: [0]
-    explanation: 讲座以单向传递为主，提问和练习能带来反馈，也能维持注意。放慢宣读仍然是单向的，教员还是不知道学员懂了多少。
+    explanation: 提问和随堂练习要求学员作出回答，能直接暴露误解。点头、记笔记或无人提问都不等于理解，理解错了的学员往往并不自知。
     en:
       stem: A lecture tells the instructor little about what students have grasped. What best makes up for that?
       options:
         - Mixing in questions and short exercises
-        - Reading the script out more slowly and clearly
-        - Putting more content in each lesson
-      explanation: A lecture is mostly one-way, and questions and exercises bring feedback and hold attention. Slower reading is still one-way.
+        - Ask at the end whether anyone has a question
+        - Watch whether students nod and take notes
+      explanation: Questions and short exercises make students produce an answer, which exposes misunderstanding. Nodding, note-taking and silence do not show understanding, since a student who has misunderstood seldom knows it.
   - id: teaching-methods-03
     type: single
     topic: 讨论法

@@ -138,7 +138,7 @@ questions:
     answer: [0]
     explanation: 术语只有在双方具备相同经验时才传递同样的意思。学员不是没听清或不愿听，教员应先用他熟悉的说法解释术语。
     en:
-      stem: An instructor tells a complete beginner, "The gains are high, so ease off the cyclic," and gets a blank look. What is the main barrier?
+      stem: An instructor tells a complete beginner, "The gains are high, so go easy on the sticks," and gets a blank look. What is the main barrier?
       options:
         - A lack of common experience
         - Outside interference
@@ -205,17 +205,17 @@ questions:
     stem: 要帮助初学者理解机头朝向改变后横滚方向的变化，最合适的教具是（　）。
     options:
       - 可手持转动的无人机模型
-      - 详细的整机性能参数表
-      - 精美的航拍作品视频
+      - 标有各通道名称的摇杆挂图
+      - 机载第一视角的飞行录像
     answer: [0]
-    explanation: 教具应针对教学目标，空间方位关系用可转动的模型最直观。参数表和航拍作品信息虽多，却不显示要讲的关系。
+    explanation: 难点在于机体与操控员之间的方位关系，转动模型可以直接看到对头时左右为何相反。摇杆挂图不体现机头朝向，第一视角下左右始终与机体一致，恰好看不到这种变化。
     en:
       stem: Which aid best helps a beginner to see how roll direction changes as the nose turns?
       options:
         - A hand-held model drone that can be turned
-        - A detailed table of performance data
-        - A polished aerial showreel
-      explanation: An aid must fit the objective, and a model shows spatial relations directly. The table and showreel are rich in content but do not show this relation.
+        - A wall chart of the sticks with each channel named
+        - First-person footage from the aircraft
+      explanation: The difficulty is the orientation of the aircraft relative to the pilot, and turning a model shows why left and right swap nose-in. A stick chart shows no heading, and in first-person footage left and right never swap.
   - id: teaching-planning-and-communication-11
     type: judge
     topic: 教具

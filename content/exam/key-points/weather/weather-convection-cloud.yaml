@@ -170,11 +170,11 @@ questions:
     answer: [0]
     explanation: 民航采用八分制，一半天空为8×1/2＝4个量。记作5是套用了一般地面气象观测的十分制。
     en:
-      stem: Cloud covers half the sky. How does an aviation observer record the amount?
+      stem: Cloud covers half the sky. Which figure does an aviation observer record as the cloud amount?
       options:
-        - 4 oktas
-        - 5 oktas
-        - 6 oktas
+        - '4'
+        - '5'
+        - '6'
       explanation: Aviation divides the sky into eighths, so half is 8 × 1/2 = 4. Five comes from the tenths used in China's general surface observations.
   - id: weather-convection-cloud-08
     type: single

@@ -158,7 +158,7 @@ questions:
     type: single
     topic: 积冰
     yearTag: 2026
-    stem: 在0 ℃以下的湿空气中平飞，油门、姿态、高度和地速都稳定，空速读数却逐渐降到接近零。最可能是（　）。
+    stem: 空速管带有排水孔的无人机在0 ℃以下的湿空气中平飞，油门、姿态、高度和地速都稳定，空速读数却逐渐降到接近零。最可能是（　）。
     options:
       - 空速管进气口被冰堵塞
       - 卫星天线结冰导致定位丢失
@@ -166,7 +166,7 @@ questions:
     answer: [0]
     explanation: 其他参数都正常而只有空速异常，应怀疑空速管结冰。若真的失速，高度和姿态不会保持稳定；空速也不是由卫星测得的。
     en:
-      stem: In damp air below 0 °C, power, attitude, height and ground speed are steady, yet indicated airspeed fades almost to zero. What is likeliest?
+      stem: A drone has a pitot probe with a drain hole. In damp air below 0 °C, power, attitude, height and ground speed are steady, yet indicated airspeed fades almost to zero. What is likeliest?
       options:
         - Ice has blocked the pitot inlet
         - Ice on the satellite antenna has lost the fix

@@ -100,18 +100,18 @@ questions:
     yearTag: 2026
     stem: 同样强度的风切变，在起降阶段比巡航阶段更危险，主要因为起降时（　）。
     options:
-      - 空气密度大，舵面难以偏转
-      - 卫星数量少，定位精度差
+      - 地面效应会放大风速的变化
+      - 放下襟翼使失速速度增大
       - 高度低、速度小，改出余地少
     answer: [2]
-    explanation: 起降时空速接近失速速度，离地又近，稍一掉速掉高就来不及改出。空气密度和卫星定位都不是主要原因。
+    explanation: 起降时空速接近失速速度，离地又近，空速一旦突降，几乎没有高度和时间改出。放襟翼是减小而不是增大失速速度，地面效应也不会放大风切变。
     en:
       stem: Why is the same wind shear more dangerous at take-off and landing than in the cruise?
       options:
-        - Dense air makes the controls hard to move
-        - Fewer satellites make positioning poor
+        - Ground effect amplifies any change in the wind speed
+        - Lowered flaps raise the stall speed
         - Height and speed leave little room to recover
-      explanation: The aircraft is near both the stall and the ground, so a small loss of speed or height may be unrecoverable. Air density and satellite coverage are not the issue.
+      explanation: On take-off and landing the aircraft is near both the stall and the ground, so a sudden loss of airspeed leaves little height or time to recover. Flaps lower the stall speed rather than raise it, and ground effect does not amplify shear.
   - id: weather-shear-turbulence-05
     type: multi
     topic: 风切变
@@ -203,24 +203,6 @@ questions:
         - Strong wind over rough ground
         - Light wind over unevenly heated ground
       explanation: Mechanical turbulence comes from wind striking obstacles, and grows with wind speed and roughness. Uneven heating causes thermal turbulence instead.
-  - id: weather-shear-turbulence-10
-    type: single
-    topic: 湍流与颠簸
-    yearTag: 2026
-    stem: 固定翼无人机进入较强颠簸区，正确的操纵方法是（　）。
-    options:
-      - 按手册的颠簸速度飞行，柔和修正
-      - 大幅度快速动杆，严格保持原有高度
-      - 加速到最大平飞速度，尽快冲过去
-    answer: [0]
-    explanation: 规定的颠簸速度兼顾失速余度和结构载荷，柔和操纵可避免附加过载。高速飞行或猛烈修正都会加大结构受力。
-    en:
-      stem: How should a fixed-wing drone be flown in marked turbulence?
-      options:
-        - At the manual's rough-air speed, with gentle inputs
-        - With large, quick inputs to hold the height exactly
-        - At maximum level speed, to get through sooner
-      explanation: The rough-air speed balances stall margin against structural load, and gentle inputs add little load. High speed or harsh corrections increase the stress on the airframe.
   - id: weather-shear-turbulence-11
     type: judge
     topic: 湍流与颠簸

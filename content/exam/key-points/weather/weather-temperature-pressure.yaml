@@ -232,29 +232,11 @@ questions:
         - Land and cut the load, or wait for cooler air
         - Add another battery and carry the same payload
       explanation: Thin, hot air gives less thrust at the same rpm, so only less weight or cooler air restores the margin. Another battery adds weight, and higher gains add no thrust.
-  - id: weather-temperature-pressure-11
-    type: single
-    topic: 气温对性能的影响
-    yearTag: 2026
-    stem: 某场地海拔1500米，当天的密度高度为2600米。这表示无人机的性能（　）。
-    options:
-      - 相当于在标准大气2600米处
-      - 相当于在标准大气1100米处
-      - 相当于在标准大气4100米处
-    answer: [0]
-    explanation: 密度高度是标准大气中与当前空气密度相同的那个高度，数值越大性能越差。它已包含海拔的影响，不必再与场地海拔相加或相减。
-    en:
-      stem: A site at 1,500 m has a density altitude of 2,600 m today. How will a drone perform?
-      options:
-        - As at 2,600 m in standard air
-        - As at 1,100 m in standard air
-        - As at 4,100 m in standard air
-      explanation: Density altitude is the level in standard air with today's density; the higher it is, the worse the performance. It already includes the elevation, so nothing is added or subtracted.
   - id: weather-temperature-pressure-12
     type: single
     topic: 气温对性能的影响
     yearTag: 2026
-    stem: 为避开高温对载重能力的影响，晴天在内陆作业时应注意，日最高气温一般出现在当地时间（　）。
+    stem: 为避开高温对载重能力的影响，晴天在内陆作业时应注意，日最高气温一般出现在地方时（　）。
     options:
       - 18时前后
       - 12时前后

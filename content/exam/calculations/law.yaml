@@ -1,3 +1,0 @@
-- {questionId: law-training-and-exams-07, expression: '2 * 15', value: 30}
-- {questionId: law-airspace-03, expression: '400 + 60 - 300', value: 160}
-- {questionId: law-pilot-duties-01, expression: '23 + 8 - 24', value: 7}
