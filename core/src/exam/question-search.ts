@@ -1,4 +1,4 @@
-import type { QuestionInput } from './question';
+import type { Question, QuestionInput } from './question';
 
 /** Folds letter case and full-width forms, so that １２０Ｍ matches 120m. */
 function normalizeText(text: string): string {
@@ -14,4 +14,16 @@ export function getSearchText({ stem, options, topic, en }: QuestionInput): stri
   return normalizeText(
     [stem, ...options, topic, ...(en ? [en.stem, ...en.options] : [])].join('\n'),
   );
+}
+
+// Revisions are immutable, so each is normalised once rather than on every keystroke.
+const searchTextCache = new WeakMap<Question, string>();
+
+export function searchQuestions(questions: readonly Question[], query: string): Question[] {
+  const terms = splitSearchTerms(query);
+  return questions.filter(question => {
+    const searchText = searchTextCache.get(question) ?? getSearchText(question);
+    searchTextCache.set(question, searchText);
+    return terms.every(term => searchText.includes(term));
+  });
 }

@@ -1,0 +1,48 @@
+import { type Random, shuffleItems } from '../common/random';
+import { OPTION_LETTERS, type Question } from './question';
+
+type ShuffledQuestion = Pick<Question, 'type' | 'stem' | 'options' | 'explanation' | 'en'>;
+
+// 以上都对 and "None of the above" refer to the other options; 120米以上 does not.
+const SUMMARY_OPTION_PATTERN =
+  /^(以上|上述|前述|前?[两二三四]者)|^(全部?都?|都|均|皆)不?(对|是|正确|错误?|可以?|包括)。?$|\b(all|none|both|neither|any) of (the above|these|them)\b|^(both|neither)\.?$/i;
+
+const POSITION_REFERENCE_PATTERN =
+  /(第[一二三四五六\d]|最后一|前[两二三])个?选项|\b(first|second|third|last) option/i;
+
+const LETTER_RUN_PATTERN = /\b[A-H]+\b/g;
+
+// Letters that belong to a term or a unit, and the English article.
+const TERM_PATTERN =
+  /[A-H](类|级|型|区|点|波段)|[\d°] ?[A-H]\b|\b([Cc]lass|[Cc]ategory) [A-H]\b|\bA (?!(and|or|is)\b)[a-z\d]/g;
+
+/** Whether `text` names an option by letter or position, as 故选B and A和B do. */
+function hasOptionReference(text: string, optionCount: number): boolean {
+  const optionLetters = OPTION_LETTERS.slice(0, optionCount);
+  const letterRuns = text.normalize('NFKC').replace(TERM_PATTERN, ' ').match(LETTER_RUN_PATTERN);
+  // A key such as ABD lists letters in order; an abbreviation such as CAAC does not.
+  const isKey = (run: string) =>
+    [...optionLetters].filter(letter => run.includes(letter)).join('') === run;
+  return POSITION_REFERENCE_PATTERN.test(text) || (letterRuns ?? []).some(isKey);
+}
+
+/**
+ * The stored option indexes in display order. A question that names its options anywhere keeps the
+ * stored order, so its text never needs rewriting. Trailing summary options stay last.
+ */
+export function createOptionOrder(question: ShuffledQuestion, random: Random): number[] {
+  const indexes = [...question.options.keys()];
+  const versions = question.en ? [question, question.en] : [question];
+  const texts = versions.flatMap(({ stem, options, explanation }) => [
+    stem,
+    explanation,
+    ...options,
+  ]);
+  if (question.type === 'judge' || texts.some(text => hasOptionReference(text, indexes.length)))
+    return indexes;
+
+  const isSummary = (index: number) =>
+    versions.some(({ options }) => SUMMARY_OPTION_PATTERN.test(options[index] ?? ''));
+  const movableCount = indexes.find(isSummary) ?? indexes.length;
+  return [...shuffleItems(random, indexes.slice(0, movableCount)), ...indexes.slice(movableCount)];
+}
