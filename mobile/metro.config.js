@@ -1,11 +1,7 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // npm hoists packages to the workspace root, and Metro resolves only inside watched directories.
+  watchFolders: [path.join(__dirname, '../node_modules'), path.join(__dirname, '../core')],
+});

@@ -1,20 +1,30 @@
-import type { Device } from '../src/device/Device';
+import { type Device, MAX_KEYS_PER_STORAGE_CALL } from '../src/device/Device';
 
 const ANDROID_MAX_ROW_BYTES = 2 * 1024 * 1024;
 
 const countBytes = (values: Iterable<string>) =>
   [...values].reduce((total, value) => total + Buffer.byteLength(value), 0);
 
-/** In-memory storage with Android's row limit. Lower `capacityBytes` to simulate a full phone. */
+function assertKeyCount(keys: string[]) {
+  if (keys.length > MAX_KEYS_PER_STORAGE_CALL) throw new Error('too many SQL variables');
+}
+
+/** In-memory storage with Android's limits. Lower `capacityBytes` to simulate a full phone. */
 export function createFakeStorage() {
   const storage = {
     entries: new Map<string, string>(),
     capacityBytes: Infinity,
     getAllKeys: async () => [...storage.entries.keys()],
-    getMany: async keys =>
-      Object.fromEntries(keys.map(key => [key, storage.entries.get(key) ?? null])),
-    removeMany: async keys => keys.forEach(key => storage.entries.delete(key)),
+    async getMany(keys) {
+      assertKeyCount(keys);
+      return Object.fromEntries(keys.map(key => [key, storage.entries.get(key) ?? null]));
+    },
+    async removeMany(keys) {
+      assertKeyCount(keys);
+      keys.forEach(key => storage.entries.delete(key));
+    },
     async setMany(values: Record<string, string>) {
+      assertKeyCount(Object.keys(values));
       if (Object.values(values).some(value => countBytes([value]) > ANDROID_MAX_ROW_BYTES)) {
         throw new Error('Row too big to fit into CursorWindow');
       }
@@ -52,6 +62,7 @@ export function createFakeDevice(apiUrl: string, overrides: Partial<Device> = {}
   const connectivity = createSignal(true);
   const appState = createSignal(true);
   let token = null;
+  let uncaughtErrorListener = null;
   let elapsedMs = 0;
   let clockOffsetMs = 0;
 
@@ -73,6 +84,10 @@ export function createFakeDevice(apiUrl: string, overrides: Partial<Device> = {}
     },
     subscribeToAppState: appState.subscribe,
     subscribeToConnectivity: connectivity.subscribe,
+    subscribeToUncaughtErrors(listener) {
+      uncaughtErrorListener = listener;
+      return () => void (uncaughtErrorListener = null);
+    },
     triggerHaptic: jest.fn(),
     copyText: jest.fn(),
     openUrl: jest.fn(async () => {}),
@@ -87,6 +102,7 @@ export function createFakeDevice(apiUrl: string, overrides: Partial<Device> = {}
 
     setConnected: connectivity.setValue,
     setForeground: appState.setValue,
+    emitUncaughtError: (error: unknown) => uncaughtErrorListener(error),
     /** Time passes: both clocks advance. */
     advanceTime: (durationMs: number) => void (elapsedMs += durationMs),
     /** The user changes the wall clock: the monotonic clock does not move. */

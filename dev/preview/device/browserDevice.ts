@@ -36,6 +36,11 @@ export const browserDevice: Device = {
     listener(navigator.onLine);
     return subscribeToEvents(['online', 'offline'], () => listener(navigator.onLine));
   },
+  subscribeToUncaughtErrors: listener =>
+    subscribeToEvents(['error', 'unhandledrejection'], event => {
+      if (event instanceof ErrorEvent) void listener(event.error ?? event.message);
+      if (event instanceof PromiseRejectionEvent) void listener(event.reason);
+    }),
 
   // A desktop browser has no haptic engine.
   triggerHaptic: () => undefined,

@@ -4,6 +4,12 @@ import type { Metrics } from 'react-native-safe-area-context';
 
 export type Unsubscribe = () => void;
 
+/** The promise settles when the error has been reported. It must not reject. */
+export type UncaughtErrorListener = (error: unknown) => Promise<void>;
+
+/** Each key is an SQL variable, and SQLite before Android 12 allows 999 in a statement. */
+export const MAX_KEYS_PER_STORAGE_CALL = 999;
+
 /** `setMany` is atomic: it writes every entry or none. */
 export type KeyValueStorage = Pick<
   AsyncStorage,
@@ -60,6 +66,8 @@ export interface Device {
   subscribeToAppState(listener: (isForeground: boolean) => void): Unsubscribe;
   /** Also reports the current state soon after subscribing. */
   subscribeToConnectivity(listener: (isConnected: boolean) => void): Unsubscribe;
+  /** Errors that no error boundary sees: those of event handlers, timers and promises. */
+  subscribeToUncaughtErrors(listener: UncaughtErrorListener): Unsubscribe;
 
   triggerHaptic(kind: HapticKind): void;
   copyText(text: string): void;

@@ -1,5 +1,13 @@
-import type { KeyValueStorage } from '../device/Device';
+import { type KeyValueStorage, MAX_KEYS_PER_STORAGE_CALL } from '../device/Device';
 import { CACHE_KEY_PREFIX } from './storageKeys';
+
+function splitIntoBatches(keys: string[]): string[][] {
+  const batches: string[][] = [];
+  for (let offset = 0; offset < keys.length; offset += MAX_KEYS_PER_STORAGE_CALL) {
+    batches.push(keys.slice(offset, offset + MAX_KEYS_PER_STORAGE_CALL));
+  }
+  return batches;
+}
 
 /** JSON values in the device's storage. Operations run in the order in which they were called. */
 export class JsonStorage {
@@ -9,11 +17,8 @@ export class JsonStorage {
 
   async readValues<Value>(keys: string[]): Promise<(Value | undefined)[]> {
     await this.lastWrite;
-    const entries = await this.storage.getMany(keys);
-    return keys.map(key => {
-      const json = entries[key];
-      return json ? (JSON.parse(json) as Value) : undefined;
-    });
+    const reads = splitIntoBatches(keys).map(batch => this.readBatch<Value>(batch));
+    return (await Promise.all(reads)).flat();
   }
 
   async readValue<Value>(key: string): Promise<Value | undefined> {
@@ -26,7 +31,10 @@ export class JsonStorage {
     return this.findKeys(prefix);
   }
 
-  /** Writes every entry or none. After a failure it evicts the caches and tries once more. */
+  /**
+   * Writes every entry or none, so it takes at most `MAX_KEYS_PER_STORAGE_CALL` entries.
+   * After a failure it evicts the caches and tries once more.
+   */
   writeValues(values: Record<string, unknown>): Promise<void> {
     const entries = Object.fromEntries(
       Object.entries(values).map(([key, value]) => [key, JSON.stringify(value)]),
@@ -35,18 +43,30 @@ export class JsonStorage {
       try {
         await this.storage.setMany(entries);
       } catch {
-        await this.storage.removeMany(await this.findKeys(CACHE_KEY_PREFIX));
+        await this.removeInBatches(await this.findKeys(CACHE_KEY_PREFIX));
         await this.storage.setMany(entries);
       }
     });
   }
 
   removeKeys(keys: string[]): Promise<void> {
-    return this.enqueueWrite(() => this.storage.removeMany(keys));
+    return this.enqueueWrite(() => this.removeInBatches(keys));
   }
 
   removeByPrefix(prefix: string): Promise<void> {
-    return this.enqueueWrite(async () => this.storage.removeMany(await this.findKeys(prefix)));
+    return this.enqueueWrite(async () => this.removeInBatches(await this.findKeys(prefix)));
+  }
+
+  private async readBatch<Value>(keys: string[]): Promise<(Value | undefined)[]> {
+    const entries = await this.storage.getMany(keys);
+    return keys.map(key => {
+      const json = entries[key];
+      return json ? (JSON.parse(json) as Value) : undefined;
+    });
+  }
+
+  private async removeInBatches(keys: string[]): Promise<void> {
+    for (const batch of splitIntoBatches(keys)) await this.storage.removeMany(batch);
   }
 
   private async findKeys(prefix: string): Promise<string[]> {

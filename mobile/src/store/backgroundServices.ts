@@ -2,6 +2,7 @@ import type { Unsubscribe } from '../device/Device';
 import type { Services } from '../services/Services';
 import { api } from './api';
 import type { AppStore } from './createAppStore';
+import { startDiagnosticsService } from './diagnosticsService';
 import { startEnvironmentService } from './environmentService';
 import { startProfileService } from './profileService';
 import { combineSubscriptions } from './subscriptions';
@@ -11,6 +12,7 @@ export type BackgroundService = (store: AppStore, services: Services) => Unsubsc
 
 const BACKGROUND_SERVICES: BackgroundService[] = [
   // They start after the session and the preferences are restored.
+  startDiagnosticsService,
   startEnvironmentService,
   startProfileService,
 ];

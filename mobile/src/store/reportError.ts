@@ -5,8 +5,8 @@ import type { AppThunk } from './createAppStore';
 const MAX_STACK_LENGTH = 4000;
 
 /** Sends an uncaught error to the backend's log, unless the user has turned diagnostics off. */
-export function reportError(error: unknown): AppThunk {
-  return (_dispatch, getState, { device, http }) => {
+export function reportError(error: unknown): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { device, http }) => {
     if (!getState().preferences.sendsDiagnostics) return;
     const stack = (error instanceof Error && error.stack) || String(error);
     const report: DiagnosticReport = {
@@ -14,6 +14,6 @@ export function reportError(error: unknown): AppThunk {
       platform: Platform.OS,
       stack: stack.slice(0, MAX_STACK_LENGTH),
     };
-    http.post('/diagnostics', report).catch(() => null);
+    await http.post('/diagnostics', report).catch(() => null);
   };
 }
