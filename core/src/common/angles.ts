@@ -6,3 +6,8 @@ export function normalizeDegrees(degrees: number): number {
 export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
+
+/** Three digits, as pilots write it: 045°. */
+export function formatBearing(degrees: number): string {
+  return `${String(normalizeDegrees(Math.round(degrees))).padStart(3, '0')}°`;
+}

@@ -4,6 +4,7 @@ import { api } from './api';
 import type { AppStore } from './createAppStore';
 import { startDiagnosticsService } from './diagnosticsService';
 import { startEnvironmentService } from './environmentService';
+import { startChecklistService } from './guides/checklistService';
 import { startProfileService } from './profileService';
 import { combineSubscriptions } from './subscriptions';
 
@@ -13,6 +14,7 @@ export type BackgroundService = (store: AppStore, services: Services) => Unsubsc
 const BACKGROUND_SERVICES: BackgroundService[] = [
   // They start after the session and the preferences are restored.
   startDiagnosticsService,
+  startChecklistService,
   startEnvironmentService,
   startProfileService,
 ];

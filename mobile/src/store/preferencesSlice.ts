@@ -1,4 +1,5 @@
 import type { Language } from '@hoverbook/core/common/language';
+import type { StickMode } from '@hoverbook/core/exam/manoeuvres/sticks';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { getDeviceKey } from '../services/storageKeys';
 import type { AppThunk } from './createAppStore';
@@ -9,12 +10,14 @@ const PREFERENCES_KEY = getDeviceKey('preferences');
 
 export interface Preferences {
   language: Language | 'system';
+  stickMode: StickMode;
   theme: 'light' | 'dark' | 'system';
   sendsDiagnostics: boolean;
 }
 
 const initialState: Preferences = {
   language: 'system',
+  stickMode: 'mode2',
   theme: 'system',
   sendsDiagnostics: true,
 };

@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { api } from './api';
 import { environmentSlice } from './environmentSlice';
+import { checklistSlice } from './guides/checklistSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 import { toastSlice } from './toastSlice';
@@ -8,6 +9,7 @@ import { toastSlice } from './toastSlice';
 export const rootReducer = combineSlices(
   // Server data lives in `api`; the slices hold only what the phone owns.
   api,
+  checklistSlice,
   environmentSlice,
   preferencesSlice,
   sessionSlice,

@@ -1,4 +1,4 @@
-import { normalizeDegrees } from '../../common/angles';
+import { formatBearing } from '../../common/angles';
 import { pickInteger, pickItem, type Random } from '../../common/random';
 import { BLANK, createMistake, type Calculation } from './calculation';
 
@@ -12,10 +12,6 @@ const DIRECTIONS = [
   { sign: 1, operator: '+', zh: '顺时针', en: 'clockwise' },
   { sign: -1, operator: '−', zh: '逆时针', en: 'anticlockwise' },
 ];
-
-function formatBearing(degrees: number): string {
-  return `${String(normalizeDegrees(degrees)).padStart(3, '0')}°`;
-}
 
 /** The term that brings `degrees` back into 0-359, if one is needed. */
 function formatWrapTerm(degrees: number): string {

@@ -21,7 +21,7 @@ export const HEADING_TOLERANCE_DEGREES: Record<TravelDirection, number> = {
   backward: 25,
 };
 
-const TOTAL_DEGREES = 720;
+export const TOTAL_DEGREES = 720;
 const FLIGHT_SECONDS = 48;
 /** Yaw and roll reverse over this angle on each side of the centre cone. */
 const CROSSOVER_DEGREES = 20;
