@@ -30,7 +30,7 @@ async function signOut() {
 }
 
 beforeEach(async () => {
-  device = createFakeDevice('');
+  device = createFakeDevice('https://api.example.test');
   await startStore();
 });
 
