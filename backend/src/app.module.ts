@@ -2,6 +2,7 @@ import { type DynamicModule, Module } from '@nestjs/common';
 import { ScheduleModule } from '@nestjs/schedule';
 import { AccountModule } from './account/account.module';
 import { ExamModule } from './exam/exam.module';
+import { MediaModule } from './media/media.module';
 import { MonitoringModule } from './monitoring/monitoring.module';
 import { PlacesModule } from './places/places.module';
 import { PlatformModule, type ServerDependencies } from './platform/platform.module';
@@ -12,6 +13,7 @@ import { PlatformModule, type ServerDependencies } from './platform/platform.mod
     ScheduleModule.forRoot(),
     AccountModule,
     ExamModule,
+    MediaModule,
     MonitoringModule,
     PlacesModule,
   ],

@@ -5,4 +5,5 @@ export { QuestionReportEntity } from '../exam/question-report.entity';
 export { QuestionEntity } from '../exam/question.entity';
 export { StudyRecordEntity } from '../exam/study-record.entity';
 export { StudyRevisionEntity } from '../exam/study-revision.entity';
+export { UploadEntity } from '../media/upload.entity';
 export { PlaceEntity } from '../places/place.entity';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import compress from '@fastify/compress';
+import multipart from '@fastify/multipart';
 import { type NestFastifyApplication, FastifyAdapter } from '@nestjs/platform-fastify';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import type { Logger } from 'pino';
@@ -10,6 +11,7 @@ import { RefusalFilter } from './refusal.filter';
 import { createValidationPipes } from './validation';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
+const MAX_FORM_FIELDS = 10;
 const MIN_COMPRESSED_BYTES = 32 * 1024;
 const CORS_MAX_AGE_SECONDS = 7200;
 
@@ -72,6 +74,7 @@ export async function configureHttp(
     threshold: MIN_COMPRESSED_BYTES,
     globalDecompression: false,
   });
+  await application.register(multipart, { limits: { files: 1, fields: MAX_FORM_FIELDS } });
 
   // A media file never changes under its name, so clients may cache it indefinitely.
   await mkdir(settings.MEDIA_DIR, { recursive: true });

@@ -33,6 +33,17 @@ export function createLocalizedTextSchema(maxLength: number) {
     );
 }
 
+/** A list of at most `maxCount` strings. Duplicates are dropped and the order is kept. */
+export function createUniqueListSchema<Item extends z.ZodType<string>>(
+  itemSchema: Item,
+  maxCount: number,
+) {
+  return z
+    .array(itemSchema)
+    .max(maxCount)
+    .overwrite(items => [...new Set(items)]);
+}
+
 /** Shipped content has readable ids and editors' rows have UUIDs; this pattern accepts both. */
 export const contentIdSchema = z.string().regex(/^[a-z0-9][a-z0-9-]{0,99}$/);
 
