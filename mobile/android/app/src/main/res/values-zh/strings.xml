@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">飞手册</string>
+</resources>
