@@ -4,8 +4,10 @@ import { AccountModule } from './account/account.module';
 import { ExamModule } from './exam/exam.module';
 import { MediaModule } from './media/media.module';
 import { MonitoringModule } from './monitoring/monitoring.module';
+import { NearbyModule } from './nearby/nearby.module';
 import { PlacesModule } from './places/places.module';
 import { PlatformModule, type ServerDependencies } from './platform/platform.module';
+import { RealtimeModule } from './realtime/realtime.module';
 
 @Module({
   imports: [
@@ -15,7 +17,9 @@ import { PlatformModule, type ServerDependencies } from './platform/platform.mod
     ExamModule,
     MediaModule,
     MonitoringModule,
+    NearbyModule,
     PlacesModule,
+    RealtimeModule,
   ],
 })
 export class AppModule {

@@ -1,6 +1,7 @@
 import 'reflect-metadata';
 import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { WsAdapter } from '@nestjs/platform-ws';
 import { pino } from 'pino';
 import { AppModule } from './app.module';
 import { assertMigrated, connectDatabase } from './database/data-source';
@@ -25,6 +26,7 @@ export async function startServer(options: ServerOptions): Promise<NestFastifyAp
     { logger: createNestLogger(logger), abortOnError: false },
   );
   await configureHttp(application, settings, logger);
+  application.useWebSocketAdapter(new WsAdapter(application));
 
   try {
     await application.listen(settings.PORT, settings.HOST);

@@ -1,4 +1,5 @@
 import { type Device, MAX_KEYS_PER_STORAGE_CALL } from '../src/device/Device';
+import { createFakeSocket } from './fakeSocket';
 
 const ANDROID_MAX_ROW_BYTES = 2 * 1024 * 1024;
 
@@ -61,6 +62,7 @@ function createSignal(initialValue: boolean) {
 export function createFakeDevice(apiUrl: string, overrides: Partial<Device> = {}) {
   const connectivity = createSignal(true);
   const appState = createSignal(true);
+  const socket = createFakeSocket();
   let token = null;
   let uncaughtErrorListener = null;
   let elapsedMs = 0;
@@ -88,6 +90,7 @@ export function createFakeDevice(apiUrl: string, overrides: Partial<Device> = {}
       uncaughtErrorListener = listener;
       return () => void (uncaughtErrorListener = null);
     },
+    openSocket: socket.openSocket,
     triggerHaptic: jest.fn(),
     copyText: jest.fn(),
     openUrl: jest.fn(async () => {}),
@@ -100,6 +103,7 @@ export function createFakeDevice(apiUrl: string, overrides: Partial<Device> = {}
       form.append(fieldName, new Blob([file.uri]), file.name),
     DatePicker: () => null,
 
+    socket,
     setConnected: connectivity.setValue,
     setForeground: appState.setValue,
     emitUncaughtError: (error: unknown) => uncaughtErrorListener(error),

@@ -6,4 +6,7 @@ export { QuestionEntity } from '../exam/question.entity';
 export { StudyRecordEntity } from '../exam/study-record.entity';
 export { StudyRevisionEntity } from '../exam/study-revision.entity';
 export { UploadEntity } from '../media/upload.entity';
+export { BlockEntity } from '../nearby/block.entity';
+export { InvitationEntity } from '../nearby/invitation.entity';
+export { PilotLocationEntity } from '../nearby/pilot-location.entity';
 export { PlaceEntity } from '../places/place.entity';

@@ -3,3 +3,4 @@ export * from './1799000000001-account';
 export * from './1799000000002-exam';
 export * from './1799000000004-places';
 export * from './1799000000006-community';
+export * from './1799000000005-nearby';

@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { version } from '../../../mobile/package.json';
 import type { Device, Unsubscribe } from '../../../mobile/src/device/Device';
+import { openSocket } from '../../../mobile/src/device/native/socket';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { appendFormFile, pickFile, pickImages, resizeImage, shareFile } from './browserFiles';
 
@@ -41,6 +42,7 @@ export const browserDevice: Device = {
       if (event instanceof ErrorEvent) void listener(event.error ?? event.message);
       if (event instanceof PromiseRejectionEvent) void listener(event.reason);
     }),
+  openSocket,
 
   // A desktop browser has no haptic engine.
   triggerHaptic: () => undefined,

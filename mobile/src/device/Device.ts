@@ -22,6 +22,12 @@ export interface TokenStore {
   clearToken(): Promise<void>;
 }
 
+export interface SocketListener {
+  onMessage(text: string): void;
+  /** Also called when the connection could not be opened. */
+  onClose(code: number | undefined): void;
+}
+
 export type HapticKind = 'selection' | 'success' | 'error';
 
 export interface LocalFile {
@@ -68,6 +74,9 @@ export interface Device {
   subscribeToConnectivity(listener: (isConnected: boolean) => void): Unsubscribe;
   /** Errors that no error boundary sees: those of event handlers, timers and promises. */
   subscribeToUncaughtErrors(listener: UncaughtErrorListener): Unsubscribe;
+
+  /** Opens a WebSocket. The returned function closes it without calling `listener`. */
+  openSocket(url: string, protocols: string[], listener: SocketListener): Unsubscribe;
 
   triggerHaptic(kind: HapticKind): void;
   copyText(text: string): void;

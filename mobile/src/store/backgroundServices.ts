@@ -6,6 +6,7 @@ import { startDiagnosticsService } from './diagnosticsService';
 import { startEnvironmentService } from './environmentService';
 import { startChecklistService } from './guides/checklistService';
 import { startProfileService } from './profileService';
+import { startRealtimeService } from './realtimeService';
 import { combineSubscriptions } from './subscriptions';
 
 /** Work that runs for the life of the app, whichever screen is open. Returns how to stop it. */
@@ -17,6 +18,7 @@ const BACKGROUND_SERVICES: BackgroundService[] = [
   startChecklistService,
   startEnvironmentService,
   startProfileService,
+  startRealtimeService,
 ];
 
 export function startBackgroundServices(store: AppStore): Unsubscribe {

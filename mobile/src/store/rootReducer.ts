@@ -3,6 +3,7 @@ import { api } from './api';
 import { environmentSlice } from './environmentSlice';
 import { checklistSlice } from './guides/checklistSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { realtimeSlice } from './realtimeSlice';
 import { sessionSlice } from './sessionSlice';
 import { toastSlice } from './toastSlice';
 
@@ -12,6 +13,7 @@ export const rootReducer = combineSlices(
   checklistSlice,
   environmentSlice,
   preferencesSlice,
+  realtimeSlice,
   sessionSlice,
   toastSlice,
 );

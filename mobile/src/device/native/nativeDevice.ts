@@ -13,6 +13,7 @@ import { pickImages, resizeImage } from './images';
 import { NativeDatePicker } from './NativeDatePicker';
 import { getApiUrl } from './settings';
 import { shareFile, shareText } from './sharing';
+import { openSocket } from './socket';
 import { tokenStore } from './tokenStore';
 import { subscribeToUncaughtErrors } from './uncaughtErrors';
 
@@ -33,6 +34,7 @@ export const nativeDevice: Device = {
   subscribeToAppState,
   subscribeToConnectivity,
   subscribeToUncaughtErrors,
+  openSocket,
 
   triggerHaptic,
   copyText: text => Clipboard.setString(text),

@@ -1,0 +1,36 @@
+import { nearbyRefusals } from '@hoverbook/core/nearby/refusals';
+import type { EntityManager } from 'typeorm';
+
+/**
+ * An SQL condition that is true when either member has blocked the other, and false when either id
+ * is NULL. Both arguments are SQL expressions: qualified columns or placeholders, never request text.
+ */
+export function createBlockedSql(firstIdSql: string, secondIdSql: string): string {
+  return `EXISTS (
+    SELECT FROM blocks
+    WHERE (blocks.blocker_id = ${firstIdSql} AND blocks.blocked_id = ${secondIdSql})
+       OR (blocks.blocker_id = ${secondIdSql} AND blocks.blocked_id = ${firstIdSql}))`;
+}
+
+/** Throws a 403 when either member has blocked the other. */
+export async function assertNotBlocked(
+  manager: EntityManager,
+  firstId: string,
+  secondId: string,
+): Promise<void> {
+  const [{ isBlocked }] = await manager.query<[{ isBlocked: boolean }]>(
+    `SELECT ${createBlockedSql('$1', '$2')} AS "isBlocked"`,
+    [firstId, secondId],
+  );
+  if (isBlocked) throw nearbyRefusals.blocked();
+}
+
+/** Serializes transactions about one pair, so that no invitation is inserted during a block. */
+export async function lockMemberPair(
+  manager: EntityManager,
+  firstId: string,
+  secondId: string,
+): Promise<void> {
+  const pairKey = [firstId, secondId].sort().join();
+  await manager.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [pairKey]);
+}

@@ -1,0 +1,7 @@
+import { Entity, PrimaryColumn } from 'typeorm';
+
+@Entity('blocks')
+export class BlockEntity {
+  @PrimaryColumn('uuid') blockerId!: string;
+  @PrimaryColumn('uuid') blockedId!: string;
+}

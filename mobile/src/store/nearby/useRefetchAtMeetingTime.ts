@@ -1,0 +1,24 @@
+import { DAY_MS, SECOND_MS } from '@hoverbook/core/common/time';
+import type { Invitation } from '@hoverbook/core/nearby/invitation';
+import { useEffect } from 'react';
+import { useDevice } from '../../device/DeviceContext';
+import { useAppDispatch } from '../hooks';
+import { refetchInvitations } from './invitationApi';
+
+const CLOCK_SKEW_MARGIN_MS = 2 * SECOND_MS;
+
+/** Refetches the inbox when `invitation.meetAt` passes, because the server sends no event for expiry. */
+export function useRefetchAtMeetingTime(invitation: Invitation | undefined): void {
+  const dispatch = useAppDispatch();
+  const device = useDevice();
+  const meetAt = invitation?.meetAt;
+
+  useEffect(() => {
+    if (!meetAt) return;
+    const delayMs = Date.parse(meetAt) + CLOCK_SKEW_MARGIN_MS - device.getTimeMs();
+    if (delayMs < 0) return;
+    // A delay beyond 32 bits would fire at once.
+    const timer = setTimeout(() => dispatch(refetchInvitations()), Math.min(delayMs, 7 * DAY_MS));
+    return () => clearTimeout(timer);
+  }, [device, dispatch, meetAt]);
+}
