@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { isInsideBox } from './coordinate';
-import { getBoundingBox, getDistanceKm } from './distance';
+import { getBoundingBox, getDistanceKm, offsetCoordinate } from './distance';
 
 const coordinates = fc.record({
   lat: fc.double({ min: -90, max: 90, noNaN: true }),
@@ -35,4 +35,14 @@ test('a bounding box is no wider than its circle needs', () => {
   const box = getBoundingBox({ lat: 60, lng: 100 }, 111.195);
   expect(box.north).toBeCloseTo(61, 2);
   expect(box.east).toBeCloseTo(102, 2);
+});
+
+test('an offset point is at the given distance, whatever the bearing', () => {
+  const start = { lat: 45, lng: 120 };
+  fc.assert(
+    fc.property(fc.nat(2000), fc.nat(359), (distanceKm, bearingDegrees) => {
+      const point = offsetCoordinate(start, distanceKm, bearingDegrees);
+      expect(getDistanceKm(start, point)).toBeCloseTo(distanceKm, 5);
+    }),
+  );
 });

@@ -15,6 +15,35 @@ export function getDistanceKm(from: Coordinate, to: Coordinate): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/** The item whose `center` is nearest to `coordinate`. `items` must not be empty. */
+export function findNearest<Item extends { center: Coordinate }>(
+  items: readonly Item[],
+  coordinate: Coordinate,
+): Item {
+  return items
+    .map(item => ({ item, distanceKm: getDistanceKm(coordinate, item.center) }))
+    .reduce((nearest, other) => (other.distanceKm < nearest.distanceKm ? other : nearest)).item;
+}
+
+/** The point `distanceKm` from `start`, at a bearing in degrees clockwise from north. */
+export function offsetCoordinate(
+  start: Coordinate,
+  distanceKm: number,
+  bearingDegrees: number,
+): Coordinate {
+  const angle = distanceKm / EARTH_RADIUS_KM;
+  const bearing = toRadians(bearingDegrees);
+  const startLat = toRadians(start.lat);
+  const lat = Math.asin(
+    Math.sin(startLat) * Math.cos(angle) + Math.cos(startLat) * Math.sin(angle) * Math.cos(bearing),
+  );
+  const lngChange = Math.atan2(
+    Math.sin(bearing) * Math.sin(angle) * Math.cos(startLat),
+    Math.cos(angle) - Math.sin(startLat) * Math.sin(lat),
+  );
+  return { lat: toDegrees(lat), lng: start.lng + toDegrees(lngChange) };
+}
+
 // About 10 cm, so that rounding never leaves a point at exactly `radiusKm` outside the box.
 const BOX_MARGIN_DEGREES = 1e-6;
 

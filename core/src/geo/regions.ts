@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { LocalizedText } from '../common/language';
 import { createIssueOptions } from '../common/schemas';
 import type { Coordinate } from './coordinate';
-import { getDistanceKm } from './distance';
+import { findNearest } from './distance';
 import regionData from './region-data.json' with { type: 'json' };
 
 export interface Province {
@@ -63,9 +63,7 @@ export function listCities(provinceCode: string): City[] {
 
 /** The city whose center is nearest, which near a boundary may be the neighbouring one. */
 export function findNearestCity(coordinate: Coordinate): City {
-  return CITIES.map(city => ({ city, distanceKm: getDistanceKm(coordinate, city.center) })).reduce(
-    (nearest, candidate) => (candidate.distanceKm < nearest.distanceKm ? candidate : nearest),
-  ).city;
+  return findNearest(CITIES, coordinate);
 }
 
 /** Ignores case, width, accents, spaces and punctuation: "Xi’an" and "ＸＩＡＮ" give one key. */
