@@ -12,6 +12,7 @@ export function createPreviewConfig(apiUrl: string): InlineConfig {
   return {
     configFile: false,
     root: fileURLToPath(new URL('preview', import.meta.url)),
+    publicDir: fileURLToPath(new URL('../mobile/assets/map/raster', import.meta.url)),
     cacheDir: fileURLToPath(new URL('../.data/vite', import.meta.url)),
     logLevel: 'error',
     plugins: [react()],

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { InboxMessage } from '../mail-inbox';
 import { TEST_LOGINS } from '../test-logins';
+import { PositionPicker } from './PositionPicker';
 
 const POLL_INTERVAL_MS = 1500;
 const SHOWN_MESSAGE_COUNT = 5;
@@ -30,6 +31,8 @@ export function Panel() {
           </li>
         ))}
       </ul>
+      <h2>Phone position</h2>
+      <PositionPicker />
       <h2>Mail inbox</h2>
       {messages.length === 0 && <p>Ask for a code in the app and it appears here.</p>}
       <ul>

@@ -24,6 +24,22 @@ body,
 * {
   scrollbar-width: none;
 }
+.external-app {
+  width: 248px;
+  border: 0;
+  border-radius: 16px;
+  font:
+    13px/20px NotoSansSC-Regular,
+    sans-serif;
+}
+.external-app::backdrop {
+  background: #000a;
+}
+.external-app a {
+  display: block;
+  margin: 12px 0;
+  overflow-wrap: anywhere;
+}
 
 /* On a wide window the body is the phone. Its transform keeps the app's modals inside the frame. */
 @media (min-width: 800px) {
@@ -72,6 +88,15 @@ body,
     gap: 12px;
     padding: 8px 0;
     border-top: 1px solid #22304a;
+  }
+  #panel select {
+    width: 100%;
+    padding: 8px;
+    border: 1px solid #33415a;
+    border-radius: 8px;
+    background: #13213a;
+    color: #fff;
+    font: inherit;
   }
   #panel code {
     color: #7df3d8;

@@ -84,6 +84,15 @@ export function createFakeDevice(apiUrl: string, overrides: Partial<Device> = {}
       writeToken: async value => void (token = value),
       clearToken: async () => void (token = null),
     },
+    positioning: {
+      getPosition: jest.fn(async () => ({
+        status: 'found',
+        coordinate: { lat: 22.5567, lng: 114.0316 },
+        accuracyMeters: 20,
+      })),
+      openSettings: jest.fn(async () => {}),
+    },
+    map: { tileRootUrl: 'asset:/map-tiles', NativeSurface: null },
     subscribeToAppState: appState.subscribe,
     subscribeToConnectivity: connectivity.subscribe,
     subscribeToUncaughtErrors(listener) {

@@ -4,6 +4,8 @@ import type { Device, Unsubscribe } from '../../../mobile/src/device/Device';
 import { openSocket } from '../../../mobile/src/device/native/socket';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { appendFormFile, pickFile, pickImages, resizeImage, shareFile } from './browserFiles';
+import { openUrl } from './browserLinks';
+import { browserPositioning } from './browserPositioning';
 
 const TOKEN_KEY = 'hoverbook-token';
 
@@ -31,6 +33,9 @@ export const browserDevice: Device = {
     clearToken: async () => localStorage.removeItem(TOKEN_KEY),
   },
 
+  positioning: browserPositioning,
+  map: { tileRootUrl: '/map-tiles', NativeSurface: null },
+
   subscribeToAppState: listener =>
     subscribeToEvents(['visibilitychange'], () => listener(!document.hidden)),
   subscribeToConnectivity(listener) {
@@ -47,7 +52,7 @@ export const browserDevice: Device = {
   // A desktop browser has no haptic engine.
   triggerHaptic: () => undefined,
   copyText: text => void navigator.clipboard.writeText(text),
-  openUrl: async url => void window.open(url, '_blank', 'noopener'),
+  openUrl,
   shareText: async (title, message) => void window.prompt(title, message),
   shareFile,
 

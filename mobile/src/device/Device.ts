@@ -1,6 +1,8 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { ComponentType } from 'react';
 import type { Metrics } from 'react-native-safe-area-context';
+import type { MapSupport } from './mapSurface';
+import type { Positioning } from './positioning';
 
 export type Unsubscribe = () => void;
 
@@ -68,6 +70,9 @@ export interface Device {
 
   storage: KeyValueStorage;
   tokenStore: TokenStore;
+
+  positioning: Positioning;
+  map: MapSupport;
 
   subscribeToAppState(listener: (isForeground: boolean) => void): Unsubscribe;
   /** Also reports the current state soon after subscribing. */

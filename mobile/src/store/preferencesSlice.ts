@@ -1,5 +1,6 @@
 import type { Language } from '@hoverbook/core/common/language';
 import type { StickMode } from '@hoverbook/core/exam/manoeuvres/sticks';
+import type { MapApp } from '@hoverbook/core/geo/map-links';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { getDeviceKey } from '../services/storageKeys';
 import type { AppThunk } from './createAppStore';
@@ -13,6 +14,10 @@ export interface Preferences {
   stickMode: StickMode;
   theme: 'light' | 'dark' | 'system';
   sendsDiagnostics: boolean;
+  /** The app that Navigate tries first. */
+  mapApp: MapApp | null;
+  /** True from the first position until a denial. Screens then locate without being asked to. */
+  isLocationAllowed: boolean;
 }
 
 const initialState: Preferences = {
@@ -20,6 +25,8 @@ const initialState: Preferences = {
   stickMode: 'mode2',
   theme: 'system',
   sendsDiagnostics: true,
+  mapApp: null,
+  isLocationAllowed: false,
 };
 
 export const preferencesSlice = createSlice({

@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { api } from './api';
 import { environmentSlice } from './environmentSlice';
 import { checklistSlice } from './guides/checklistSlice';
+import { positionSlice } from './places/positionSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { realtimeSlice } from './realtimeSlice';
 import { sessionSlice } from './sessionSlice';
@@ -12,6 +13,7 @@ export const rootReducer = combineSlices(
   api,
   checklistSlice,
   environmentSlice,
+  positionSlice,
   preferencesSlice,
   realtimeSlice,
   sessionSlice,

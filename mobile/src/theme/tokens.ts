@@ -14,6 +14,18 @@ export const size = {
   dialogMaxWidth: 360,
 } as const;
 
+export const mapSize = {
+  pin: 32,
+  selectedPin: 44,
+  pinStem: 7,
+  positionDot: 14,
+  positionHalo: 20,
+  ringLabelWidth: 64,
+  river: 1.2,
+  maxScaleBar: 96,
+  staticHeight: 220,
+} as const;
+
 export const iconSize = { sm: 16, md: 20, lg: 24, xl: 36 } as const;
 export const avatarSize = { sm: 32, md: 44, lg: 72 } as const;
 export const opacity = { pressed: 0.7, disabled: 0.45 } as const;

@@ -11,6 +11,8 @@ import { appendFormFile, pickFile } from './files';
 import { triggerHaptic } from './haptics';
 import { pickImages, resizeImage } from './images';
 import { NativeDatePicker } from './NativeDatePicker';
+import { nativeMap } from './nativeMap';
+import { nativePositioning } from './nativePositioning';
 import { getApiUrl } from './settings';
 import { shareFile, shareText } from './sharing';
 import { openSocket } from './socket';
@@ -30,6 +32,9 @@ export const nativeDevice: Device = {
 
   storage: createAsyncStorage('hoverbook'),
   tokenStore,
+
+  positioning: nativePositioning,
+  map: nativeMap,
 
   subscribeToAppState,
   subscribeToConnectivity,
