@@ -1,6 +1,7 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { ScheduleModule } from '@nestjs/schedule';
 import { AccountModule } from './account/account.module';
+import { CatalogModule } from './catalog/catalog.module';
 import { ExamModule } from './exam/exam.module';
 import { MediaModule } from './media/media.module';
 import { MonitoringModule } from './monitoring/monitoring.module';
@@ -14,6 +15,7 @@ import { RealtimeModule } from './realtime/realtime.module';
     // Periodic jobs only reclaim space: every time-dependent rule is also applied when reading.
     ScheduleModule.forRoot(),
     AccountModule,
+    CatalogModule,
     ExamModule,
     MediaModule,
     MonitoringModule,

@@ -1,4 +1,5 @@
 import type { DataSource, EntityManager } from 'typeorm';
+import { loadCatalogContent } from '../catalog/content/load-catalog-content';
 import { loadExamContent } from '../exam/content/load-exam-content';
 import { CONTENT_DIRECTORY } from './content-files';
 
@@ -14,6 +15,7 @@ export type LoadedCounts = Record<string, number>;
 const CONTENT_LOADERS: ((context: ContentContext) => Promise<LoadedCounts>)[] = [
   // Each loader writes only what claimChangedContent returns.
   loadExamContent,
+  loadCatalogContent,
 ];
 
 export function loadContent(

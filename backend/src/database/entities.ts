@@ -1,6 +1,13 @@
 export { SessionEntity } from '../account/session.entity';
 export { SignInCodeEntity } from '../account/sign-in-code.entity';
 export { UserEntity } from '../account/user.entity';
+export { ArticleEntity } from '../catalog/article.entity';
+export { BrandEntity } from '../catalog/brand.entity';
+export { FavouriteEntity } from '../catalog/favourite.entity';
+export { ModelEntity } from '../catalog/model.entity';
+export { PurchasePriceEntity } from '../catalog/purchase-price.entity';
+export { ReviewEntity } from '../catalog/review.entity';
+export { SearchHistoryEntity } from '../catalog/search-history.entity';
 export { QuestionReportEntity } from '../exam/question-report.entity';
 export { QuestionEntity } from '../exam/question.entity';
 export { StudyRecordEntity } from '../exam/study-record.entity';

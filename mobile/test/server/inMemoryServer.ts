@@ -5,6 +5,7 @@ import { resolveLanguage } from '@hoverbook/core/common/language';
 import { commonRefusals, Refusal } from '@hoverbook/core/common/refusal';
 import { Hono } from 'hono';
 import { addAccountRoutes } from './accountRoutes';
+import { addCatalogRoutes } from './catalogRoutes';
 import { findUser, getToken, type ServerContext } from './serverContext';
 
 /** Drop the connection before or after the route has run, or answer 503. */
@@ -42,6 +43,7 @@ export async function startInMemoryServer() {
   const areas = {
     // Each area returns the state that tests may read or seed.
     ...addAccountRoutes(context),
+    ...addCatalogRoutes(context),
   };
 
   const httpServer = serve({

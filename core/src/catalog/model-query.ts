@@ -1,0 +1,39 @@
+import * as z from 'zod';
+import { MAX_PAGE_SIZE, pageQuerySchema } from '../common/paging';
+import { contentIdSchema, createTextSchema } from '../common/schemas';
+import { MAX_PRICE_CNY, typedNumberSchema } from './input-fields';
+import { SCENARIOS } from './scenarios';
+import { SEARCH_MAX_LENGTH } from './search';
+
+/** `views` covers the last 30 days. Models without a price or a release date sort last. */
+export const MODEL_SORTS = ['views', 'viewsTotal', 'price', 'priceDesc', 'releaseDate'] as const;
+export type ModelSort = (typeof MODEL_SORTS)[number];
+
+/** An inclusive bound. A blank one is no bound. */
+export const boundSchema = typedNumberSchema
+  .pipe(z.number().max(MAX_PRICE_CNY).nullable())
+  .transform(bound => bound ?? undefined)
+  .optional();
+
+export const modelFiltersSchema = z.object({
+  q: createTextSchema(0, SEARCH_MAX_LENGTH).optional(),
+  brandId: contentIdSchema.optional(),
+  scenario: z.enum(SCENARIOS).optional(),
+  minPriceCny: boundSchema,
+  maxPriceCny: boundSchema,
+  minWeightG: boundSchema,
+  maxWeightG: boundSchema,
+});
+export type ModelFilters = z.output<typeof modelFiltersSchema>;
+
+export const modelQuerySchema = pageQuerySchema.extend({
+  ...modelFiltersSchema.shape,
+  /** Comma-separated. Unknown ids are omitted from the result. */
+  ids: z
+    .string()
+    .transform(list => list.split(',').filter(Boolean))
+    .pipe(z.array(contentIdSchema).max(MAX_PAGE_SIZE))
+    .optional(),
+  sort: z.enum(MODEL_SORTS).default('views'),
+});
+export type ModelQuery = z.output<typeof modelQuerySchema>;
