@@ -6,6 +6,8 @@ const SAVE_FAILED_TEXT = {
   en: 'Could not save. Free up some storage on this phone',
 };
 
+export const showSaveFailure = () => toastShown({ message: SAVE_FAILED_TEXT, kind: 'error' });
+
 /** Writes `values` atomically and tells the user of a failure. Resolves to whether it succeeded. */
 export function saveValues(values: Record<string, unknown>): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { storage }) => {
@@ -13,7 +15,7 @@ export function saveValues(values: Record<string, unknown>): AppThunk<Promise<bo
       await storage.writeValues(values);
       return true;
     } catch {
-      dispatch(toastShown({ message: SAVE_FAILED_TEXT, kind: 'error' }));
+      dispatch(showSaveFailure());
       return false;
     }
   };
