@@ -4,7 +4,7 @@ import * as z from 'zod';
 export const feedQuerySchema = z.object({
   cursor: z
     .string()
-    .regex(/^\d{1,15}\.[0-9a-f-]{36}$/)
+    .regex(/^\d{1,15}\.[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/)
     .optional(),
 });
 export type FeedQuery = z.infer<typeof feedQuerySchema>;

@@ -49,6 +49,13 @@ export class JsonStorage {
     });
   }
 
+  /** Writes any number of entries, in order. A failure leaves the earlier ones written. */
+  async writeInBatches(values: Record<string, unknown>): Promise<void> {
+    for (const batch of splitIntoBatches(Object.keys(values))) {
+      await this.writeValues(Object.fromEntries(batch.map(key => [key, values[key]])));
+    }
+  }
+
   removeKeys(keys: string[]): Promise<void> {
     return this.enqueueWrite(() => this.removeInBatches(keys));
   }

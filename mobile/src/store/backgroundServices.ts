@@ -5,6 +5,7 @@ import type { AppStore } from './createAppStore';
 import { startDiagnosticsService } from './diagnosticsService';
 import { startEnvironmentService } from './environmentService';
 import { startChecklistService } from './guides/checklistService';
+import { startExamService } from './exam/examService';
 import { startProfileService } from './profileService';
 import { startRealtimeService } from './realtimeService';
 import { combineSubscriptions } from './subscriptions';
@@ -17,6 +18,7 @@ const BACKGROUND_SERVICES: BackgroundService[] = [
   startDiagnosticsService,
   startChecklistService,
   startEnvironmentService,
+  startExamService,
   startProfileService,
   startRealtimeService,
 ];

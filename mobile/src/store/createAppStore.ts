@@ -6,6 +6,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Device } from '../device/Device';
+import { createExamServices } from '../services/exam/ExamServices';
 import { createHttpClient } from '../services/httpClient';
 import { JsonStorage } from '../services/JsonStorage';
 import { ResponseCache } from '../services/ResponseCache';
@@ -33,7 +34,13 @@ export function createAppStore(device: Device): AppStore {
     },
   });
   const storage = new JsonStorage(device.storage);
-  const services: Services = { device, http, storage, responseCache: new ResponseCache(storage) };
+  const services: Services = {
+    device,
+    http,
+    storage,
+    responseCache: new ResponseCache(storage),
+    exam: createExamServices(storage, http),
+  };
 
   const store: AppStore = configureStore({
     reducer: rootReducer,

@@ -3,6 +3,10 @@ import { api } from './api';
 import { environmentSlice } from './environmentSlice';
 import { checklistSlice } from './guides/checklistSlice';
 import { positionSlice } from './places/positionSlice';
+import { bankSlice } from './exam/bankSlice';
+import { mockSlice } from './exam/mockSlice';
+import { studyPreferencesSlice } from './exam/studyPreferencesSlice';
+import { studySlice } from './exam/studySlice';
 import { preferencesSlice } from './preferencesSlice';
 import { realtimeSlice } from './realtimeSlice';
 import { sessionSlice } from './sessionSlice';
@@ -12,11 +16,15 @@ export const rootReducer = combineSlices(
   // Server data lives in `api`; the slices hold only what the phone owns.
   api,
   checklistSlice,
+  bankSlice,
   environmentSlice,
   positionSlice,
+  mockSlice,
   preferencesSlice,
   realtimeSlice,
   sessionSlice,
+  studyPreferencesSlice,
+  studySlice,
   toastSlice,
 );
 

@@ -1,0 +1,21 @@
+import type { StudyRecord } from '@hoverbook/core/exam/study-upload';
+import { MAX_KEYS_PER_STORAGE_CALL } from '../../device/Device';
+
+/** An event writes at most three keys: its outbox entry, a history page and a progress shard. */
+export const MAX_EVENTS_PER_WRITE = Math.floor(MAX_KEYS_PER_STORAGE_CALL / 4);
+
+/** Splits `records` into batches that each fit one atomic write. */
+export function splitRecords(records: StudyRecord[]): StudyRecord[][] {
+  const batches: StudyRecord[][] = [];
+  let batchEventCount = Infinity;
+  for (const record of records) {
+    const eventCount = record.kind === 'attempt' ? record.questionIds.length + 1 : 1;
+    if (batchEventCount + eventCount > MAX_EVENTS_PER_WRITE) {
+      batches.push([]);
+      batchEventCount = 0;
+    }
+    batches.at(-1)?.push(record);
+    batchEventCount += eventCount;
+  }
+  return batches;
+}

@@ -1,0 +1,68 @@
+import { applyEvent, getProgressId } from '@hoverbook/core/exam/progress';
+import type { StudyEvent } from '@hoverbook/core/exam/study-event';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import type { AttemptSummary } from '../../services/exam/attemptSummary';
+import { ProgressIndex } from '../../services/exam/ProgressIndex';
+import type { LogUpdate } from '../../services/exam/StudyLog';
+import { VISITOR_ID } from '../../services/storageKeys';
+import { signedIn, signedOut } from '../sessionSlice';
+
+/** What is derived from the current owner's log. */
+interface StudyState {
+  /** Null while the log is loading. */
+  ownerId: string | null;
+  progress: ProgressIndex;
+  attempts: AttemptSummary[];
+  pendingCount: number;
+  logicalTime: number;
+}
+
+const initialState: StudyState = {
+  ownerId: null,
+  progress: new ProgressIndex(),
+  attempts: [],
+  pendingCount: 0,
+  logicalTime: 0,
+};
+
+export const studySlice = createSlice({
+  name: 'study',
+  initialState,
+  reducers: {
+    logLoaded: (state, { payload }: PayloadAction<LogUpdate>) => ({
+      ownerId: payload.ownerId,
+      progress: new ProgressIndex(new Map(payload.progress)),
+      attempts: payload.attempts ?? [],
+      pendingCount: payload.pendingCount,
+      logicalTime: Math.max(state.logicalTime, payload.logicalTime),
+    }),
+    logUpdated(state, { payload }: PayloadAction<LogUpdate>) {
+      if (payload.ownerId !== state.ownerId) return;
+      state.progress = state.progress.mergeEntries(payload.progress);
+      state.attempts = payload.attempts ?? state.attempts;
+      state.pendingCount = payload.pendingCount;
+      state.logicalTime = Math.max(state.logicalTime, payload.logicalTime);
+    },
+    /** Applies an event before it is saved, so the screen never waits for storage. */
+    eventRecorded(state, { payload: event }: PayloadAction<StudyEvent>) {
+      const id = getProgressId(event);
+      const progress = applyEvent(state.progress.getProgress(id), event);
+      state.progress = state.progress.mergeEntries([[id, progress]]);
+      state.logicalTime = event.logicalTime;
+    },
+  },
+  extraReducers: builder =>
+    builder.addMatcher(isAnyOf(signedIn, signedOut), (state, action) => {
+      const ownerId = signedIn.match(action) ? action.payload.user.id : VISITOR_ID;
+      return ownerId === state.ownerId
+        ? state
+        : { ...initialState, logicalTime: state.logicalTime };
+    }),
+  selectors: {
+    selectGetProgress: state => state.progress.getProgress,
+    selectAttempts: state => state.attempts,
+  },
+});
+
+export const { logLoaded, logUpdated, eventRecorded } = studySlice.actions;
+export const { selectGetProgress, selectAttempts } = studySlice.selectors;
