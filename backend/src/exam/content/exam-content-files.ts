@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { contentIdSchema } from '@hoverbook/core/common/schemas';
@@ -84,11 +83,10 @@ export async function readExamContent(contentDirectory: string) {
     ),
     ruleChanges: await readYamlFile(resolvePath('rule-changes.yaml'), ruleChangesFileSchema),
     figures: await readFigures(resolvePath('figures')),
-    guides: existsSync(resolvePath('guides'))
-      ? await readYamlDirectory(resolvePath('guides'), guideSchema)
-      : [],
-    predictedPapers: existsSync(resolvePath('predicted-papers'))
-      ? await readYamlDirectory(resolvePath('predicted-papers'), predictedPaperFileSchema)
-      : [],
+    guides: await readYamlDirectory(resolvePath('guides'), guideSchema),
+    predictedPapers: await readYamlDirectory(
+      resolvePath('predicted-papers'),
+      predictedPaperFileSchema,
+    ),
   };
 }
