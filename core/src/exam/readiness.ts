@@ -47,7 +47,6 @@ export type Readiness =
       /** The inclusive bounds of the 80% prediction interval. */
       lowScore: number;
       highScore: number;
-      outlook: 'likely' | 'borderline' | 'unlikely';
       /** Weakest first. */
       chapters: ChapterForecast[];
     };
@@ -128,7 +127,7 @@ function findEvidenceGap(evidence: ChapterEvidence[], questionCount: number): Re
   return { status: 'too-few-chapters', untestedChapters: untested.map(({ chapter }) => chapter) };
 }
 
-function getOutlook(lowScore: number, highScore: number, passScore: number) {
+export function getOutlook(lowScore: number, highScore: number, passScore: number) {
   if (lowScore >= passScore) return 'likely';
   return highScore >= passScore ? 'borderline' : 'unlikely';
 }
@@ -160,7 +159,6 @@ export function estimateReadiness(
     score: Math.round(score),
     lowScore,
     highScore,
-    outlook: getOutlook(lowScore, highScore, rule.passScore),
     chapters: chapters
       .map(({ chapter, missCount, drawCount }) => ({
         chapter,

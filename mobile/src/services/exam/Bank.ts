@@ -66,6 +66,12 @@ export class Bank {
     );
   }
 
+  listPredictedPapers(category: LicenceCategory): PredictedPaper[] {
+    return this.predictedPapers.filter(
+      paper => this.listPaperQuestions(paper.id, category).length > 0,
+    );
+  }
+
   /** Omits questions that were retired after the paper was compiled. */
   listPaperQuestions(paperId: string, category: LicenceCategory): Question[] {
     const paper = this.findItem('predicted-paper', paperId);

@@ -24,6 +24,7 @@ interface MockState {
   isFinishing: boolean;
   /** Lets the candidate see the result even when a 401 has hidden the owner's log. */
   lastFinished: Attempt | null;
+  isResultSeen: boolean;
 }
 
 const initialState: MockState = {
@@ -32,6 +33,7 @@ const initialState: MockState = {
   monotonicTimeMs: null,
   isFinishing: false,
   lastFinished: null,
+  isResultSeen: false,
 };
 
 export const mockSlice = createSlice({
@@ -52,6 +54,9 @@ export const mockSlice = createSlice({
     },
     finishingChanged(state, action: PayloadAction<boolean>) {
       state.isFinishing = action.payload;
+    },
+    resultSeen(state, { payload: attemptId }: PayloadAction<string>) {
+      if (state.lastFinished?.id === attemptId) state.isResultSeen = true;
     },
     mockFinished: (_state, action: PayloadAction<Attempt | null>) => ({
       ...initialState,
@@ -76,7 +81,8 @@ export const mockSlice = createSlice({
       }),
 });
 
-export const { mockLoaded, sheetChanged, finishingChanged, mockFinished } = mockSlice.actions;
+export const { mockLoaded, sheetChanged, finishingChanged, mockFinished, resultSeen } =
+  mockSlice.actions;
 
 /** The running mock, unless it belongs to another account. */
 export function selectVisibleMock(state: RootState): RunningMock | null {

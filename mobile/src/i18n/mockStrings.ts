@@ -1,0 +1,136 @@
+import { defineStrings } from './strings';
+
+export const mockStrings = defineStrings('mock', {
+  mockExam: { zh: '模拟考试', en: 'Mock exam' },
+  standardHint: {
+    zh: '单选、多选、判断都有，标准比真考更严。',
+    en: 'All question types, marked more strictly than the real exam.',
+  },
+  'exam-dayHint': {
+    zh: '题量、时间和合格线与理论考试一致，全部为单选题。',
+    en: "The theory exam's own length, time and pass mark. Single choice only.",
+  },
+  oralHint: {
+    zh: '实践考试的问答部分：系统、操纵和所选机型。',
+    en: 'The question part of the practical test: systems, handling and your aircraft.',
+  },
+  questions: { zh: '题目', en: 'Questions' },
+  minutes: { zh: '分钟', en: 'Minutes' },
+  passMark: { zh: '合格分', en: 'Pass mark' },
+  passMarkIs: { zh: '合格线 {{score}} 分', en: 'Pass mark {{score}}' },
+  rules: {
+    zh: '开考后计时不会暂停。中途退出可以回来接着答，时间到自动交卷。',
+    en: 'The clock never pauses. You can leave and come back, and the paper is submitted when time runs out.',
+  },
+  bankTooSmall: {
+    zh: '这种试卷需要 {{required}} 道题，题库里目前只有 {{available}} 道。',
+    en: 'This paper needs {{required}} questions and the bank has only {{available}}.',
+  },
+  start: { zh: '开始考试', en: 'Start exam' },
+  resume: { zh: '继续考试', en: 'Resume' },
+  inProgress: { zh: '模拟考试进行中', en: 'Mock exam in progress' },
+  answeredOf: { zh: '已答 {{answered}}/{{total}}', en: '{{answered}} of {{total}} answered' },
+  timeLeft: { zh: '剩余时间 {{time}}', en: 'Time left {{time}}' },
+  replaceTitle: { zh: '已有一场考试在进行', en: 'A mock exam is already running' },
+  replaceMessage: {
+    zh: '开始新考试会先把它交卷计分。',
+    en: 'Starting a new one submits and scores it first.',
+  },
+  replaceOtherMessage: {
+    zh: '它属于这台手机上的另一个账号。开始新考试会先把它交卷，成绩记入那个账号。',
+    en: 'It belongs to another account on this phone. Starting a new one submits it to that account first.',
+  },
+  replaceConfirm: { zh: '交卷并开始', en: 'Submit and start' },
+  noMockTitle: { zh: '没有进行中的考试', en: 'No mock exam is running' },
+  noMockMessage: {
+    zh: '已交的试卷都在考试记录里。',
+    en: 'Finished papers are in your exam history.',
+  },
+
+  addFlag: { zh: '标记本题', en: 'Flag' },
+  removeFlag: { zh: '取消标记', en: 'Remove flag' },
+  submit: { zh: '交卷', en: 'Submit' },
+  submitNow: { zh: '确认交卷', en: 'Submit now' },
+  keepGoing: { zh: '继续答题', en: 'Keep going' },
+  blankWarning: {
+    zh: '还有 {{count}} 题未答，交卷后按答错计分。',
+    en: '{{count}} questions are blank and will score nothing.',
+    enSingular: '1 question is blank and will score nothing.',
+  },
+
+  result: { zh: '考试成绩', en: 'Result' },
+  points: { zh: '分', en: 'out of 100' },
+  passed: { zh: '合格', en: 'Passed' },
+  failed: { zh: '不合格', en: 'Not passed' },
+  expired: { zh: '已超时', en: 'Expired' },
+  expiredMessage: {
+    zh: '离开期间考试时间已到，按截止时的作答计分。',
+    en: 'Time ran out while you were away, so the paper was scored as it stood.',
+  },
+  shortBy: {
+    zh: '再答对 {{count}} 题即可合格',
+    en: '{{count}} more right answers would pass',
+    enSingular: '1 more right answer would pass',
+  },
+  timeUsed: { zh: '用时', en: 'Time' },
+  byChapter: { zh: '各章得分', en: 'By chapter' },
+  wrongQuestions: { zh: '错题与未答题', en: 'Wrong or blank' },
+  review: { zh: '试卷回顾', en: 'Review' },
+  reviewWrong: { zh: '查看错题', en: 'Review wrong answers' },
+  reviewAll: { zh: '全部解析', en: 'Review all' },
+  wrongFilter: { zh: '错题 {{count}}', en: 'Wrong {{count}}' },
+  flaggedFilter: { zh: '标记 {{count}}', en: 'Flagged {{count}}' },
+  allFilter: { zh: '全部 {{count}}', en: 'All {{count}}' },
+  noWrongTitle: { zh: '全部答对', en: 'Every answer was right' },
+  noFlaggedTitle: { zh: '没有标记的题', en: 'Nothing was flagged' },
+  filterEmptyMessage: {
+    zh: '可以回顾全部题目的解析。',
+    en: 'You can still go through every explanation.',
+  },
+  finishedTitle: { zh: '模拟考试时间已到', en: 'Your mock exam has ended' },
+  finishedMessage: {
+    zh: '已自动交卷，得分 {{score}}。',
+    en: 'Time ran out and it scored {{score}}.',
+  },
+  seeResult: { zh: '查看成绩', en: 'See the result' },
+
+  history: { zh: '考试记录', en: 'Exam history' },
+  historyEmptyTitle: { zh: '还没有考试记录', en: 'No mock exams yet' },
+  historyEmptyMessage: {
+    zh: '考一场，看看离合格还有多远。',
+    en: 'Sit one to see how close you are to passing.',
+  },
+  sitMock: { zh: '去模拟考试', en: 'Sit a mock exam' },
+  trendLabel: { zh: '成绩走势：{{scores}}', en: 'Score trend: {{scores}}' },
+  trendLegend: {
+    zh: '虚线：模拟考试合格线 {{score}} 分',
+    en: 'Dashed line: mock exam pass mark, {{score}}',
+  },
+  attemptCount: { zh: '考试次数', en: 'Exams' },
+  passCount: { zh: '合格次数', en: 'Passes' },
+  bestScore: { zh: '最高分', en: 'Best' },
+  waitingState: { zh: '等待同步', en: 'Waiting to sync' },
+  syncedState: { zh: '已同步', en: 'Synced' },
+  refusedState: { zh: '服务器未接收', en: 'Not accepted by the server' },
+  localState: { zh: '仅存本机', en: 'On this phone' },
+  signInHint: {
+    zh: '登录后，成绩和错题会同步到你的其他设备。',
+    en: 'Sign in to keep your results and wrong answers on all your devices.',
+  },
+
+  predictedPapers: { zh: '预测卷', en: 'Predicted papers' },
+  predictedIntro: {
+    zh: '按考点权重和最新法规从本题库选编，并非官方试题。',
+    en: "Chosen from this bank by topic weight and recent changes in the law. They are not CAAC's papers.",
+  },
+  notSat: { zh: '未考', en: 'Not sat yet' },
+  sitting: { zh: '考试中', en: 'In progress' },
+  bestScoreIs: { zh: '最高 {{score}} 分', en: 'Best {{score}}' },
+  studyPaper: { zh: '逐题学习', en: 'Study' },
+  sitPaper: { zh: '限时考试', en: 'Sit timed' },
+  noPapersTitle: { zh: '这个执照类别还没有预测卷', en: 'No predicted papers for this licence' },
+  noPapersMessage: {
+    zh: '模拟考试同样覆盖全部章节。',
+    en: 'A mock exam covers the same chapters.',
+  },
+});

@@ -1,0 +1,52 @@
+import { defineStrings } from './strings';
+
+export const questionStrings = defineStrings('question', {
+  position: { zh: '第 {{number}} 题，共 {{total}} 题', en: 'Question {{number}} of {{total}}' },
+  scenario: { zh: '情景题', en: 'Scenario' },
+  multiHint: { zh: '选出全部正确项，多选、少选都不得分', en: 'Select every correct option' },
+  correct: { zh: '回答正确', en: 'Correct' },
+  wrong: { zh: '回答错误', en: 'Incorrect' },
+  blank: { zh: '未作答', en: 'Not answered' },
+  answerIs: { zh: '答案 {{letters}}', en: 'Answer: {{letters}}' },
+  yourAnswerIs: { zh: '你选了 {{letters}}', en: 'You chose {{letters}}' },
+  correctOption: { zh: '正确答案', en: 'correct answer' },
+  wrongOption: { zh: '错选', en: 'wrong choice' },
+  missedOption: { zh: '漏选', en: 'Missed' },
+  source: { zh: '依据：{{source}}', en: 'Source: {{source}}' },
+  keyPoint: { zh: '考点：{{title}}', en: 'Key point: {{title}}' },
+
+  previous: { zh: '上一题', en: 'Previous' },
+  next: { zh: '下一题', en: 'Next' },
+  confirm: { zh: '确认答案', en: 'Confirm' },
+  finish: { zh: '完成', en: 'Finish' },
+  addBookmark: { zh: '收藏本题', en: 'Bookmark' },
+  removeBookmark: { zh: '取消收藏', en: 'Remove bookmark' },
+
+  answerSheet: { zh: '答题卡', en: 'Answer sheet' },
+  cellNumber: { zh: '第 {{number}} 题', en: 'Question {{number}}' },
+  correctCell: { zh: '答对', en: 'Right' },
+  wrongCell: { zh: '答错', en: 'Wrong' },
+  answeredCell: { zh: '已答', en: 'Answered' },
+  blankCell: { zh: '未答', en: 'Blank' },
+  flaggedCell: { zh: '已标记', en: 'Flagged' },
+
+  showChinese: { zh: '用中文显示题目', en: 'Show the question in Chinese' },
+  showEnglish: { zh: '用英文显示题目', en: 'Show the question in English' },
+  settings: { zh: '答题设置', en: 'Question settings' },
+  textSize: { zh: '字号', en: 'Text size' },
+  standardSize: { zh: '标准', en: 'Standard' },
+  largeSize: { zh: '大', en: 'Large' },
+  largestSize: { zh: '特大', en: 'Largest' },
+  advance: { zh: '答对后自动下一题', en: 'Move on after a right answer' },
+  advanceHint: {
+    zh: '用于练习；答错时会停下来看解析',
+    en: 'In practice. A wrong answer always waits for you',
+  },
+
+  report: { zh: '题目纠错', en: 'Report a problem' },
+  reportReason: { zh: '问题类型', en: 'What is wrong?' },
+  reportDetails: { zh: '补充说明', en: 'Details' },
+  sendReport: { zh: '提交给编辑', en: 'Send to the editors' },
+  reportSent: { zh: '已提交，感谢指正', en: 'Thank you. The editors will check it' },
+  reportQueued: { zh: '已保存，联网后自动提交', en: 'Saved. It will be sent when you are online' },
+});

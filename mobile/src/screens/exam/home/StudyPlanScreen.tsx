@@ -1,0 +1,79 @@
+import { listPlanQuestions } from '@hoverbook/core/exam/daily-plan';
+import dayjs from 'dayjs';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Divider } from '../../../components/Divider';
+import { DateField } from '../../../components/form/DateField';
+import { Screen, ScrollContent } from '../../../components/Screen';
+import { useDevice } from '../../../device/DeviceContext';
+import { examHomeStrings } from '../../../i18n/examHomeStrings';
+import { useStrings } from '../../../i18n/strings';
+import type { ScreenProps } from '../../../navigation/routes';
+import { updateStudyPreferences } from '../../../store/exam/studyPreferencesSlice';
+import { useStudyPlan } from '../../../store/exam/useStudyPlan';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { StatRow } from '../StatRow';
+import { StudyGate } from '../StudyGate';
+import { ReadinessSection } from './ReadinessSection';
+
+function ExamDateField() {
+  const t = useStrings(examHomeStrings);
+  const device = useDevice();
+  const dispatch = useAppDispatch();
+  const examDate = useAppSelector(state => state.studyPreferences.examDate);
+  return (
+    <>
+      <DateField
+        mode="date"
+        label={t('examDate')}
+        hint={t('examDateHint')}
+        minimumDate={dayjs(device.getTimeMs()).startOf('day').toDate()}
+        value={examDate ? dayjs(examDate).toDate() : null}
+        onChange={date =>
+          dispatch(updateStudyPreferences({ examDate: dayjs(date).format('YYYY-MM-DD') }))
+        }
+      />
+      {examDate !== null && (
+        <Button
+          label={t('clearExamDate')}
+          variant="plain"
+          compact
+          onPress={() => dispatch(updateStudyPreferences({ examDate: null }))}
+        />
+      )}
+    </>
+  );
+}
+
+export default function StudyPlanScreen({ navigation }: ScreenProps<'StudyPlan'>) {
+  const t = useStrings(examHomeStrings);
+  const { plan, readiness } = useStudyPlan();
+  const footer = listPlanQuestions(plan).length > 0 && (
+    <Button
+      label={t('continue')}
+      flex={1}
+      onPress={() => navigation.navigate('Practice', { mode: 'plan' })}
+    />
+  );
+  return (
+    <StudyGate title={t('planTitle')}>
+      <Screen title={t('planTitle')} footer={footer}>
+        <ScrollContent>
+          <Card gap="md">
+            <StatRow
+              stats={[
+                { label: t('due'), value: plan.due.length },
+                { label: t('weak'), value: plan.weak.length },
+                { label: t('unseen'), value: plan.unseen.length },
+                { label: t('doneToday'), value: plan.answeredTodayCount, color: 'success' },
+              ]}
+            />
+            <Divider />
+            <ExamDateField />
+          </Card>
+          <ReadinessSection readiness={readiness} />
+        </ScrollContent>
+      </Screen>
+    </StudyGate>
+  );
+}

@@ -1,0 +1,89 @@
+import { createRandom } from '@hoverbook/core/common/random';
+import { createOptionOrder } from '@hoverbook/core/exam/option-order';
+import type { PracticeEntry } from '@hoverbook/core/exam/practice-session';
+import { hasChangedKey } from '@hoverbook/core/exam/progress';
+import { CORRECT_STREAK_TO_LEAVE } from '@hoverbook/core/exam/wrong-answer-book';
+import { Activity, memo, useMemo, useState } from 'react';
+import { Card } from '../../../components/Card';
+import { Column } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import { ScrollContent } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { practiceStrings } from '../../../i18n/practiceStrings';
+import { useStrings } from '../../../i18n/strings';
+import { selectGetProgress } from '../../../store/exam/studySlice';
+import { useAppSelector, useAppStore } from '../../../store/hooks';
+import { Explanation } from '../question/Explanation';
+import { QuestionView } from '../question/QuestionView';
+import { Verdict } from '../question/Verdict';
+
+function WrongAnswerStatus({ questionId }: { questionId: string }) {
+  const t = useStrings(practiceStrings);
+  const streak = useAppSelector(state => {
+    const { wrongCount, correctStreak } = selectGetProgress(state)(questionId);
+    return wrongCount > 0 && correctStreak <= CORRECT_STREAK_TO_LEAVE ? correctStreak : null;
+  });
+  if (streak === null) return null;
+  const leavingKey = streak === CORRECT_STREAK_TO_LEAVE ? 'leftBook' : 'leavingBook';
+  return (
+    <Text variant="caption" color="hint">
+      {t(streak === 0 ? 'addedToBook' : leavingKey, { streak, target: CORRECT_STREAK_TO_LEAVE })}
+    </Text>
+  );
+}
+
+interface PracticePageProps {
+  entry: PracticeEntry;
+  caption: string;
+  /** The options of a multiple choice that are selected but not yet confirmed. */
+  draft: number[];
+  isReadThrough: boolean;
+  onSelect(entry: PracticeEntry, optionIndex: number): void;
+}
+
+export const PracticePage = memo(function PracticePage({
+  entry,
+  caption,
+  draft,
+  isReadThrough,
+  onSelect,
+}: PracticePageProps) {
+  const { question, seed, selection } = entry;
+  const t = useStrings(practiceStrings);
+  const store = useAppStore();
+  // Read once, so that the notice does not vanish and shift the options when one is tapped.
+  const [isKeyChanged] = useState(() =>
+    hasChangedKey(question, selectGetProgress(store.getState())(question.id)),
+  );
+  const optionOrder = useMemo(
+    () => createOptionOrder(question, createRandom(seed)),
+    [question, seed],
+  );
+  const isRevealed = isReadThrough || selection !== null;
+  return (
+    <ScrollContent>
+      {isKeyChanged && <Notice tone="orange" message={t('keyChanged')} />}
+      <QuestionView
+        question={question}
+        caption={caption}
+        optionOrder={optionOrder}
+        selection={selection ?? draft}
+        isRevealed={isRevealed}
+        onSelect={optionIndex => onSelect(entry, optionIndex)}
+      />
+      <Activity mode={isRevealed ? 'visible' : 'hidden'}>
+        <Column aria-hidden={!isRevealed}>
+          <Card gap="sm">
+            <Column>
+              {isRevealed && (
+                <Verdict question={question} optionOrder={optionOrder} selection={selection} />
+              )}
+              {selection && <WrongAnswerStatus questionId={question.id} />}
+            </Column>
+            <Explanation question={question} />
+          </Card>
+        </Column>
+      </Activity>
+    </ScrollContent>
+  );
+});

@@ -1,0 +1,118 @@
+import { useEffect, useState } from 'react';
+import { Button, type ButtonProps } from '../../../components/Button';
+import { practiceStrings } from '../../../i18n/practiceStrings';
+import { questionStrings } from '../../../i18n/questionStrings';
+import { useStrings } from '../../../i18n/strings';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import type { OpenPractice } from '../../../store/exam/practiceThunks';
+import { recordEvent } from '../../../store/exam/studyThunks';
+import { useAppDispatch } from '../../../store/hooks';
+import { AnswerSheet } from '../question/AnswerSheet';
+import { BookmarkButton } from '../question/BookmarkButton';
+import { QuestionPager } from '../question/QuestionPager';
+import { QuestionToolbar } from '../question/QuestionToolbar';
+import { getOutcome } from '../question/Verdict';
+import { PracticePage } from './PracticePage';
+import { PracticeSummary } from './PracticeSummary';
+import { EMPTY_DRAFT, usePracticeControls } from './usePracticeControls';
+
+interface PracticeRunnerProps {
+  /** Has at least one entry. */
+  practice: OpenPractice;
+  isReadThrough: boolean;
+  onRestart(): void;
+}
+
+export function PracticeRunner({ practice, isReadThrough, onRestart }: PracticeRunnerProps) {
+  const t = useStrings(practiceStrings);
+  const tQuestion = useStrings(questionStrings);
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { entries, index, isLast, draft, changeIndex, selectOption, submitAnswer, discardSession } =
+    usePracticeControls(practice);
+  const [view, setView] = useState<'question' | 'sheet' | 'summary'>('question');
+  const currentEntry = entries[index]!;
+  const { id: questionId, revision } = currentEntry.question;
+
+  useEffect(() => {
+    if (isReadThrough) void dispatch(recordEvent({ kind: 'read', questionId, revision }));
+  }, [dispatch, isReadThrough, questionId, revision]);
+
+  function restartSession() {
+    discardSession();
+    onRestart();
+  }
+
+  function finishSession() {
+    if (!isReadThrough) return setView('summary');
+    discardSession();
+    navigation.goBack();
+  }
+
+  function getMainAction(): ButtonProps {
+    if (draft.length > 0)
+      return { label: tQuestion('confirm'), onPress: () => submitAnswer(currentEntry, draft) };
+    const variant = currentEntry.selection || isReadThrough ? 'primary' : 'tinted';
+    if (isLast) return { label: tQuestion('finish'), variant, onPress: finishSession };
+    return { label: tQuestion('next'), variant, onPress: () => changeIndex(index + 1) };
+  }
+
+  if (view === 'summary') {
+    return (
+      <PracticeSummary
+        entries={entries}
+        onRestart={restartSession}
+        onShowEntry={entryIndex => {
+          changeIndex(entryIndex);
+          setView('question');
+        }}
+      />
+    );
+  }
+
+  return (
+    <>
+      <QuestionPager
+        items={entries}
+        index={index}
+        onIndexChange={changeIndex}
+        renderPage={(entry, pageIndex) => (
+          <PracticePage
+            entry={entry}
+            caption={tQuestion('position', { number: pageIndex + 1, total: entries.length })}
+            draft={pageIndex === index ? draft : EMPTY_DRAFT}
+            isReadThrough={isReadThrough}
+            onSelect={selectOption}
+          />
+        )}
+      />
+      <QuestionToolbar
+        index={index}
+        marker={<BookmarkButton questionId={questionId} />}
+        onIndexChange={changeIndex}
+        onOpenSheet={() => setView('sheet')}
+      >
+        <Button {...getMainAction()} flex={1} />
+      </QuestionToolbar>
+      {view === 'sheet' && (
+        <AnswerSheet
+          cells={entries.map(({ question, selection }, entryIndex) => ({
+            number: entryIndex + 1,
+            state: getOutcome(question, selection),
+          }))}
+          currentIndex={index}
+          onIndexChange={changeIndex}
+          onClose={() => setView('question')}
+          footer={
+            <>
+              <Button label={t('restart')} variant="secondary" flex={1} onPress={restartSession} />
+              {!isReadThrough && (
+                <Button label={t('seeSummary')} flex={1} onPress={finishSession} />
+              )}
+            </>
+          }
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { toggleIndex } from '@hoverbook/core/exam/live-attempt';
+import type { PracticeEntry } from '@hoverbook/core/exam/practice-session';
+import { isCorrectSelection } from '@hoverbook/core/exam/scoring';
+import { useCallback, useEffect, useState } from 'react';
+import { useDevice } from '../../../device/DeviceContext';
+import type { OpenPractice } from '../../../store/exam/practiceThunks';
+import { usePracticeSession } from '../../../store/exam/usePracticeSession';
+import { useAppSelector } from '../../../store/hooks';
+
+const ADVANCE_DELAY_MS = 700;
+
+export const EMPTY_DRAFT: number[] = [];
+
+/** Turns taps into answers: confirmation of a multiple choice, haptics and automatic advance. */
+export function usePracticeControls(practice: OpenPractice) {
+  const device = useDevice();
+  const advancesWhenCorrect = useAppSelector(state => state.studyPreferences.advancesWhenCorrect);
+  const { session, showEntry, answerCurrentEntry, discardSession } = usePracticeSession(practice);
+  const [draft, setDraft] = useState(EMPTY_DRAFT);
+  const [isAdvancing, setIsAdvancing] = useState(false);
+  const isLast = session.index === session.entries.length - 1;
+
+  const changeIndex = useCallback(
+    (index: number) => {
+      setDraft(EMPTY_DRAFT);
+      setIsAdvancing(false);
+      showEntry(index);
+    },
+    [showEntry],
+  );
+
+  const submitAnswer = useCallback(
+    ({ question }: PracticeEntry, selection: number[]) => {
+      const isCorrect = isCorrectSelection(question, selection);
+      device.triggerHaptic(isCorrect ? 'success' : 'error');
+      setDraft(EMPTY_DRAFT);
+      setIsAdvancing(isCorrect && advancesWhenCorrect);
+      answerCurrentEntry(selection);
+    },
+    [device, advancesWhenCorrect, answerCurrentEntry],
+  );
+
+  const selectOption = useCallback(
+    (entry: PracticeEntry, optionIndex: number) => {
+      if (entry.question.type !== 'multi') return submitAnswer(entry, [optionIndex]);
+      device.triggerHaptic('selection');
+      setDraft(indexes => toggleIndex(indexes, optionIndex));
+    },
+    [device, submitAnswer],
+  );
+
+  useEffect(() => {
+    if (!isAdvancing || isLast) return;
+    const timer = setTimeout(() => changeIndex(session.index + 1), ADVANCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isAdvancing, isLast, session.index, changeIndex]);
+
+  return { ...session, isLast, draft, changeIndex, selectOption, submitAnswer, discardSession };
+}
