@@ -13,13 +13,16 @@ interface ChipProps {
   onPress(): void;
   /** Omit for a chip that is an action rather than a choice. */
   selected?: boolean;
+  /** The selected look for an action, such as a chip that opens a filter that is in use. */
+  highlighted?: boolean;
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
 }
 
-export function Chip({ label, onPress, selected, icon, trailingIcon }: ChipProps) {
+export function Chip(props: ChipProps) {
+  const { label, onPress, selected, highlighted = selected, icon, trailingIcon } = props;
   const styles = useStyles();
-  const color = selected ? 'accent' : 'secondary';
+  const color = highlighted ? 'accent' : 'secondary';
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'checkbox'}
@@ -27,7 +30,7 @@ export function Chip({ label, onPress, selected, icon, trailingIcon }: ChipProps
       onPress={() => onPress()}
       style={styles.target}
     >
-      <Row gap="xs" style={[styles.chip, selected && styles.selected]}>
+      <Row gap="xs" style={[styles.chip, highlighted && styles.selected]}>
         {icon && <Icon icon={icon} size="sm" color={color} />}
         <Text variant="footnote" color={color} numberOfLines={1} bold>
           {label}
