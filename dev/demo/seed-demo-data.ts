@@ -1,6 +1,7 @@
 import type { DataSource, EntityManager } from 'typeorm';
 import { UserEntity } from '../../backend/src/account/user.entity';
 import { TEST_LOGINS } from '../test-logins';
+import { seedDemoPlaces } from './demo-places';
 import { insertDemoUsers } from './demo-users';
 
 export interface DemoContext {
@@ -13,6 +14,7 @@ export interface DemoContext {
 
 const DEMO_SEEDERS: ((context: DemoContext) => Promise<void>)[] = [
   // Each runs once for a database, after the shipped content is loaded.
+  seedDemoPlaces,
 ];
 
 export function seedDemoData(dataSource: DataSource, mediaDirectory: string): Promise<void> {

@@ -10,7 +10,7 @@ const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'mobile/assets/fonts');
 const PACKAGE_DIRECTORY = path.dirname(
   createRequire(import.meta.url).resolve('@expo-google-fonts/noto-sans-sc/package.json'),
 );
-const TEXT_DIRECTORIES = ['content', 'core/src', 'mobile/src'];
+const TEXT_DIRECTORIES = ['content', 'core/src', 'mobile/src', 'mobile/assets/map'];
 const SOURCE_FILES = {
   'NotoSansSC-Regular.ttf': '400Regular/NotoSansSC_400Regular.ttf',
   'NotoSansSC-Bold.ttf': '700Bold/NotoSansSC_700Bold.ttf',

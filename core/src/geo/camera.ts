@@ -86,10 +86,18 @@ export function moveCamera(viewport: Viewport, from: Point, to: Point, zoomChang
 // Leaves room for the pins on the edge of an area.
 const FITTED_SHARE = 0.84;
 
-export function fitCamera({ center, radiusKm }: MapArea, size: Size): Camera {
-  const kmPerPoint = (2 * radiusKm) / (FITTED_SHARE * Math.min(size.width, size.height));
+/** Fits `area` into the part of the viewport above its lowest `coveredHeight` points. */
+export function fitCamera({ center, radiusKm }: MapArea, size: Size, coveredHeight = 0): Camera {
+  const clearHeight = Math.max(size.height - coveredHeight, size.height / 2);
+  const kmPerPoint = (2 * radiusKm) / (FITTED_SHARE * Math.min(size.width, clearHeight));
   const zoom = Math.log2(getKmPerPoint({ center, zoom: 0 }) / kmPerPoint);
-  return clampCamera({ center, zoom }, size);
+  const x = size.width / 2;
+  return moveCamera(
+    { ...size, center, zoom },
+    { x, y: size.height / 2 },
+    { x, y: clearHeight / 2 },
+    0,
+  );
 }
 
 /** An area that contains all of `coordinates`, which must not be empty. */

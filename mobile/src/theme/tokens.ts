@@ -24,6 +24,7 @@ export const mapSize = {
   river: 1.2,
   maxScaleBar: 96,
   staticHeight: 220,
+  card: 150,
 } as const;
 
 export const iconSize = { sm: 16, md: 20, lg: 24, xl: 36 } as const;

@@ -7,6 +7,7 @@ import { Hono } from 'hono';
 import { addAccountRoutes } from './accountRoutes';
 import { addCatalogRoutes } from './catalogRoutes';
 import { addExamRoutes } from './examRoutes';
+import { addPlaceRoutes } from './placeRoutes';
 import { findUser, getToken, type ServerContext } from './serverContext';
 
 /** Drop the connection before or after the route has run, or answer 503. */
@@ -44,6 +45,7 @@ export async function startInMemoryServer() {
   const areas = {
     // Each area returns the state that tests may read or seed.
     ...addAccountRoutes(context),
+    ...addPlaceRoutes(context),
     ...addCatalogRoutes(context),
     ...addExamRoutes(context),
   };

@@ -32,6 +32,8 @@ interface MapViewProps extends PropsWithChildren {
   rings?: MapRings;
   /** A picture of fixed height that ignores touches, for use in scrolling content. */
   isStatic?: boolean;
+  /** Fits `area` above the space that a card at the bottom covers. */
+  hasCard?: boolean;
   centersOnPress?: boolean;
   onCameraChange?(camera: Camera): void;
 }
@@ -44,7 +46,7 @@ export function MapView(props: MapViewProps) {
   const insets = useSafeAreaInsets();
   const { tileRootUrl, NativeSurface } = useDevice().map;
   const Surface = NativeSurface ?? TileSurface;
-  const camera = useMapCamera(area, props.onCameraChange);
+  const camera = useMapCamera(area, props.hasCard ? mapSize.card : 0, props.onCameraChange);
   const { viewport, setCamera } = camera;
 
   const drawnViewport = getDrawnViewport(viewport);

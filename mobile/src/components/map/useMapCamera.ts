@@ -9,7 +9,11 @@ import { useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
 /** The camera fits `area` until the user moves it, and again whenever `area` changes. */
-export function useMapCamera(area: MapArea, onCameraChange?: (camera: Camera) => void) {
+export function useMapCamera(
+  area: MapArea,
+  coveredHeight: number,
+  onCameraChange?: (camera: Camera) => void,
+) {
   const windowWidth = useWindowDimensions().width;
   const [size, setSize] = useState<Size>({ width: windowWidth, height: windowWidth });
   const [movedCamera, setMovedCamera] = useState<Camera>();
@@ -21,7 +25,7 @@ export function useMapCamera(area: MapArea, onCameraChange?: (camera: Camera) =>
     setMovedCamera(undefined);
   }
 
-  const fittedCamera = fitCamera(area, size);
+  const fittedCamera = fitCamera(area, size, coveredHeight);
   return {
     viewport: { ...size, ...(movedCamera ?? fittedCamera) },
     isMoved: movedCamera !== undefined,

@@ -3,7 +3,7 @@ import type { PositionResult } from '../../device/positioning';
 import type { AppThunk } from '../createAppStore';
 import { updatePreferences } from '../preferencesSlice';
 
-/** Kept in memory only: a position is never written to storage. */
+/** Kept in memory only: an exact position is never written to storage. */
 interface PositionState {
   isLocating: boolean;
   result: PositionResult | null;
