@@ -3,6 +3,7 @@ import dayjs, { type ConfigType } from 'dayjs';
 import { commonStrings } from './commonStrings';
 
 const DATE_FORMATS = {
+  year: { zh: 'YYYY年', en: 'YYYY' },
   month: { zh: 'YYYY年M月', en: 'MMM YYYY' },
   day: { zh: 'M月D日', en: 'D MMM' },
   date: { zh: 'YYYY年M月D日', en: 'D MMM YYYY' },

@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { LINK_PREFIX } from './linkPrefix';
 import { type RootParamList, STACK_ROUTES, TAB_ROUTES } from './routes';
 import type { RouteDefinition } from './routeTable';
 
@@ -9,7 +10,7 @@ function createPathConfig(routes: Record<string, RouteDefinition>) {
 }
 
 export const linking: LinkingOptions<RootParamList> = {
-  prefixes: ['hoverbook://'],
+  prefixes: [LINK_PREFIX],
   config: {
     // A screen opened by a link has the tabs beneath it, so Back stays in the app.
     initialRouteName: 'Tabs',

@@ -27,7 +27,7 @@ export const mapSize = {
   card: 150,
 } as const;
 
-export const iconSize = { sm: 16, md: 20, lg: 24, xl: 36 } as const;
+export const iconSize = { xs: 12, sm: 16, md: 20, lg: 24, xl: 36 } as const;
 export const avatarSize = { sm: 32, md: 44, lg: 72 } as const;
 export const opacity = { pressed: 0.7, disabled: 0.45 } as const;
 
