@@ -26,7 +26,7 @@ export const guideSchema = scopeSchema.extend({
   steps: z.array(scopeSchema.extend({ title: textSchema, body: textSchema })),
   failures: z.array(scopeSchema.extend({ fault: textSchema, correction: textSchema })),
   /** Phones store checked items by `id`, so an id outlives any rewording of its text. */
-  checklist: z.array(scopeSchema.extend({ id: contentIdSchema, text: textSchema })),
+  checklist: z.array(scopeSchema.extend({ id: contentIdSchema, text: textSchema })).min(1),
 });
 export type Guide = z.infer<typeof guideSchema>;
 

@@ -1,7 +1,7 @@
 import type { Question, QuestionInput } from './question';
 
 /** Folds letter case and full-width forms, so that １２０Ｍ matches 120m. */
-function normalizeText(text: string): string {
+export function normalizeText(text: string): string {
   return text.normalize('NFKC').toLowerCase();
 }
 

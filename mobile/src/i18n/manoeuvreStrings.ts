@@ -1,0 +1,45 @@
+import { defineStrings } from './strings';
+
+export const manoeuvreStrings = defineStrings('manoeuvre', {
+  play: { zh: '播放', en: 'Play' },
+  pause: { zh: '暂停', en: 'Pause' },
+  previousPhase: { zh: '上一阶段', en: 'Previous phase' },
+  nextPhase: { zh: '下一阶段', en: 'Next phase' },
+  position: { zh: '播放进度', en: 'Playback position' },
+  seconds: { zh: '{{count}} 秒', en: '{{count}} s' },
+  heading: { zh: '机头朝向', en: 'Heading' },
+  topView: { zh: '俯视图，机头朝向 {{heading}}', en: 'Top view, heading {{heading}}' },
+  pilot: { zh: '飞手', en: 'Pilot' },
+  wind: { zh: '风', en: 'Wind' },
+  positionLimit: { zh: '位置 ±{{metres}} 米', en: 'Position ±{{metres}} m' },
+  headingLimit: { zh: '航向 ±{{degrees}}°', en: 'Heading ±{{degrees}}°' },
+  clockwise: { zh: '顺时针', en: 'Clockwise' },
+  anticlockwise: { zh: '逆时针', en: 'Anticlockwise' },
+
+  mode2: { zh: '美国手', en: 'Mode 2 美国手' },
+  mode1: { zh: '日本手', en: 'Mode 1 日本手' },
+  leftStick: {
+    zh: '左摇杆：{{vertical}}，{{horizontal}}',
+    en: 'Left stick: {{vertical}}, {{horizontal}}',
+  },
+  rightStick: {
+    zh: '右摇杆：{{vertical}}，{{horizontal}}',
+    en: 'Right stick: {{vertical}}, {{horizontal}}',
+  },
+  stickNote: {
+    zh: '看方向即可，实际杆量要小得多',
+    en: 'Follow the directions. Real inputs are much smaller',
+  },
+  throttlePositive: { zh: '加油门', en: 'Throttle up' },
+  throttleNeutral: { zh: '油门保持', en: 'Throttle steady' },
+  throttleNegative: { zh: '收油门', en: 'Throttle down' },
+  pitchPositive: { zh: '俯仰前推', en: 'Pitch forward' },
+  pitchNeutral: { zh: '俯仰居中', en: 'Pitch centred' },
+  pitchNegative: { zh: '俯仰后拉', en: 'Pitch back' },
+  yawPositive: { zh: '方向向右', en: 'Yaw right' },
+  yawNeutral: { zh: '方向居中', en: 'Yaw centred' },
+  yawNegative: { zh: '方向向左', en: 'Yaw left' },
+  rollPositive: { zh: '横滚向右', en: 'Roll right' },
+  rollNeutral: { zh: '横滚居中', en: 'Roll centred' },
+  rollNegative: { zh: '横滚向左', en: 'Roll left' },
+});

@@ -1,0 +1,72 @@
+import { defineStrings } from './strings';
+
+export const studyStrings = defineStrings('study', {
+  keyPoints: { zh: '考点笔记', en: 'Key points' },
+  searchKeyPoints: { zh: '搜索考点', en: 'Search key points' },
+  noMatchTitle: { zh: '没有找到考点', en: 'No key points found' },
+  noMatchMessage: {
+    zh: '换个更短的词，或查看全部章节',
+    en: 'Try a shorter word, or look in every chapter',
+  },
+  showAllKeyPoints: { zh: '查看全部考点', en: 'Show all key points' },
+  mastered: { zh: '已掌握 {{count}}/{{total}} 题', en: '{{count}} of {{total}} mastered' },
+  notPractised: {
+    zh: '{{count}} 题 · 未练习',
+    en: '{{count}} questions · not started',
+    enSingular: '1 question · not started',
+  },
+  wrongCount: { zh: '错题 {{count}}', en: '{{count}} wrong' },
+  mastery: { zh: '我的掌握情况', en: 'Your mastery' },
+  examPoint: { zh: '一句话考点', en: 'In one sentence' },
+  practise: {
+    zh: '练习 {{count}} 题',
+    en: 'Practise {{count}} questions',
+    enSingular: 'Practise 1 question',
+  },
+  previousKeyPoint: { zh: '上一个考点', en: 'Previous key point' },
+  nextKeyPoint: { zh: '下一个考点', en: 'Next key point' },
+  missingKeyPointTitle: { zh: '找不到这个考点', en: 'This key point is not here' },
+  missingKeyPointMessage: {
+    zh: '它可能已从题库中移除',
+    en: 'It may have been removed from the bank',
+  },
+  source: { zh: '依据：{{source}}', en: 'Source: {{source}}' },
+
+  summaries: { zh: '章节总结', en: 'Chapter summaries' },
+  practiseChapter: { zh: '练习', en: 'Practise' },
+  numbers: { zh: '必背数字', en: 'Numbers to know' },
+  selfTest: { zh: '遮住答案自测', en: 'Test yourself' },
+  selfTestHint: { zh: '先回想，再点开核对', en: 'Recall each one, then tap to check' },
+  reveal: { zh: '点击查看', en: 'Tap to show' },
+  ruleChanges: { zh: '新旧对照', en: 'What changed' },
+  ruleChangesIntro: {
+    zh: '不少题库还在教旧规定。遇到下面这些说法，以现行规定为准。',
+    en: 'Many banks still teach the old rules. Where you meet these answers, go by the rule now in force.',
+  },
+  before: { zh: '旧说法', en: 'Old answer' },
+  now: { zh: '现行规定', en: 'Now' },
+  noContentTitle: { zh: '这里还没有内容', en: 'Nothing here yet' },
+  noContentMessage: {
+    zh: '内容会随题库一起更新',
+    en: 'This arrives with updates to the question bank',
+  },
+  checkForUpdates: { zh: '检查更新', en: 'Check for updates' },
+
+  guides: { zh: '实操指南', en: 'Practical guides' },
+  checkedTotal: { zh: '已完成 {{count}}/{{total}} 项', en: '{{count}} of {{total}} done' },
+  checkedCount: { zh: '自查 {{count}}/{{total}}', en: 'Checklist {{count}}/{{total}}' },
+  upNext: { zh: '接下来：{{title}}', en: 'Next: {{title}}' },
+  allChecked: { zh: '全部准备就绪，祝考试顺利', en: 'You are ready. Good luck on the day' },
+  animated: { zh: '动画', en: 'Animated' },
+  tolerances: { zh: '考试标准', en: 'Official limits' },
+  steps: { zh: '怎么做', en: 'How to do it' },
+  failures: { zh: '常见失误', en: 'Common failures' },
+  checklist: { zh: '自查清单', en: 'Checklist' },
+  adviceNote: {
+    zh: '做法和清单是训练建议，请以教员的指导和本机手册为准。',
+    en: 'The steps and checklist are training advice. Your instructor and the aircraft’s manual come first.',
+  },
+  missingGuideTitle: { zh: '你的执照没有这份指南', en: 'No such guide for your licence' },
+  missingGuideMessage: { zh: '当前选择：{{category}}', en: 'You have chosen {{category}}' },
+  showAllGuides: { zh: '查看我的指南', en: 'Show my guides' },
+});
