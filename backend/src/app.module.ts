@@ -2,6 +2,7 @@ import { type DynamicModule, Module } from '@nestjs/common';
 import { ScheduleModule } from '@nestjs/schedule';
 import { AccountModule } from './account/account.module';
 import { CatalogModule } from './catalog/catalog.module';
+import { CommunityModule } from './community/community.module';
 import { ExamModule } from './exam/exam.module';
 import { MediaModule } from './media/media.module';
 import { MonitoringModule } from './monitoring/monitoring.module';
@@ -16,6 +17,7 @@ import { RealtimeModule } from './realtime/realtime.module';
     ScheduleModule.forRoot(),
     AccountModule,
     CatalogModule,
+    CommunityModule,
     ExamModule,
     MediaModule,
     MonitoringModule,

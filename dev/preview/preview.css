@@ -104,3 +104,8 @@ body,
     user-select: all;
   }
 }
+
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

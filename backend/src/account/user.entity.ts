@@ -1,4 +1,5 @@
 import type { Role } from '@hoverbook/core/account/user';
+import type { Scenario } from '@hoverbook/core/catalog/scenarios';
 import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
 
 @Entity('users')
@@ -11,7 +12,7 @@ export class UserEntity {
   @Column('text') role!: Role;
   @Column('text', { nullable: true }) city!: string | null;
   @Column('text', { array: true }) ownedModelIds!: string[];
-  @Column('text', { array: true }) interests!: string[];
+  @Column('text', { array: true }) interests!: Scenario[];
   @Column('boolean') shareLocation!: boolean;
   @Column('timestamptz') createdAt!: Date;
 }

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import type { ProfileUpdate, User } from '@hoverbook/core/account/user';
+import type { User } from '@hoverbook/core/account/user';
 import type { Language } from '@hoverbook/core/common/language';
 import { commonRefusals } from '@hoverbook/core/common/refusal';
 import { Injectable } from '@nestjs/common';
@@ -37,13 +37,6 @@ export class UserService {
       .orIgnore()
       .execute();
     return this.getUser({ email });
-  }
-
-  async updateProfile(id: string, update: ProfileUpdate): Promise<User> {
-    if (update.nickname !== undefined) {
-      await this.dataSource.manager.update(UserEntity, { id }, { ...update, needsNickname: false });
-    }
-    return this.getUser({ id });
   }
 
   async grantEditorRole(email: string): Promise<void> {

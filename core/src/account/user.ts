@@ -1,10 +1,16 @@
 import * as z from 'zod';
-import { contentIdSchema, createTextSchema, dateTimeSchema } from '../common/schemas';
+import { SCENARIOS } from '../catalog/scenarios';
+import {
+  contentIdSchema,
+  createTextSchema,
+  createUniqueListSchema,
+  dateTimeSchema,
+} from '../common/schemas';
+import { imageUrlSchema } from '../community/upload';
 
 export const NICKNAME_MIN_LENGTH = 2;
 export const NICKNAME_MAX_LENGTH = 20;
 export const MAX_OWNED_MODELS = 20;
-export const MAX_INTERESTS = 10;
 
 export const userSchema = z.object({
   id: z.uuid(),
@@ -12,18 +18,28 @@ export const userSchema = z.object({
   nickname: createTextSchema(NICKNAME_MIN_LENGTH, NICKNAME_MAX_LENGTH),
   /** True until the member replaces the nickname generated at first sign-in. */
   needsNickname: z.boolean(),
-  avatarUrl: z.string().max(200).nullable(),
+  avatarUrl: imageUrlSchema.nullable(),
   role: z.enum(['member', 'editor']),
+  /** The app stores a listed city's official name, and shows it in the reader's language. */
   city: createTextSchema(1, 40).nullable(),
-  ownedModelIds: z.array(contentIdSchema).max(MAX_OWNED_MODELS),
-  interests: z.array(createTextSchema(1, 30)).max(MAX_INTERESTS),
+  ownedModelIds: createUniqueListSchema(contentIdSchema, MAX_OWNED_MODELS),
+  interests: createUniqueListSchema(z.enum(SCENARIOS), SCENARIOS.length),
   shareLocation: z.boolean(),
   createdAt: dateTimeSchema,
 });
 export type User = z.infer<typeof userSchema>;
 export type Role = User['role'];
 
-export const profileUpdateSchema = userSchema.pick({ nickname: true }).partial();
+export const profileUpdateSchema = userSchema
+  .pick({
+    nickname: true,
+    avatarUrl: true,
+    city: true,
+    ownedModelIds: true,
+    interests: true,
+    shareLocation: true,
+  })
+  .partial();
 export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
 
 /** What others see of a member. Where the account was deleted, the author is null instead. */

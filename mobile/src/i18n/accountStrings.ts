@@ -6,6 +6,11 @@ export const accountStrings = defineStrings('account', {
     zh: '同步学习进度，结识附近飞友。\n首次登录会自动创建账号。',
     en: 'Sync your study and meet pilots nearby. Your first sign-in creates your account.',
   },
+  membersOnlyTitle: { zh: '登录后继续', en: 'Sign in to continue' },
+  membersOnlyMessage: {
+    zh: '只需一个邮箱验证码。',
+    en: 'It takes only a code sent to your e-mail.',
+  },
   email: { zh: '邮箱', en: 'E-mail' },
   code: { zh: '验证码', en: 'Code' },
   codePlaceholder: { zh: '6 位数字', en: '6 digits' },

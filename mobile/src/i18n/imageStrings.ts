@@ -6,6 +6,11 @@ export const imageStrings = defineStrings('image', {
   removePicture: { zh: '移除第 {{number}} 张图片', en: 'Remove picture {{number}}' },
   retryPicture: { zh: '重试上传第 {{number}} 张图片', en: 'Retry picture {{number}}' },
   uploadingPicture: { zh: '正在上传第 {{number}} 张图片', en: 'Uploading picture {{number}}' },
+  viewer: { zh: '查看图片', en: 'Picture viewer' },
+  previousPicture: { zh: '上一张', en: 'Previous picture' },
+  nextPicture: { zh: '下一张', en: 'Next picture' },
+  zoomIn: { zh: '放大', en: 'Zoom in' },
+  zoomOut: { zh: '缩小', en: 'Zoom out' },
   retry: { zh: '重试', en: 'Retry' },
   uploadFailed: { zh: '图片上传失败：{{reason}}', en: 'A picture did not upload. {{reason}}' },
   pickFailed: {

@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '../device/Device';
 import type { Services } from '../services/Services';
 import { api } from './api';
+import { startHiddenPostService } from './circle/hiddenPostService';
 import type { AppStore } from './createAppStore';
 import { startDiagnosticsService } from './diagnosticsService';
 import { startEnvironmentService } from './environmentService';
@@ -19,6 +20,7 @@ const BACKGROUND_SERVICES: BackgroundService[] = [
   startChecklistService,
   startEnvironmentService,
   startExamService,
+  startHiddenPostService,
   startProfileService,
   startRealtimeService,
 ];

@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { api } from './api';
+import { circleSlice } from './circle/circleSlice';
 import { environmentSlice } from './environmentSlice';
 import { checklistSlice } from './guides/checklistSlice';
 import { positionSlice } from './places/positionSlice';
@@ -17,6 +18,7 @@ export const rootReducer = combineSlices(
   api,
   checklistSlice,
   bankSlice,
+  circleSlice,
   environmentSlice,
   positionSlice,
   mockSlice,

@@ -9,6 +9,7 @@ interface SessionState {
   user: User | null;
   /** The server refused the token, and the user has not yet been asked to sign in again. */
   needsSignInPrompt: boolean;
+  isDeletingAccount: boolean;
 }
 
 const initialState: SessionState = {
@@ -16,6 +17,7 @@ const initialState: SessionState = {
   token: null,
   user: null,
   needsSignInPrompt: false,
+  isDeletingAccount: false,
 };
 
 export const sessionSlice = createSlice({
@@ -34,6 +36,9 @@ export const sessionSlice = createSlice({
     userUpdated(state, action: PayloadAction<User>) {
       state.user = action.payload;
     },
+    accountDeletionChanged(state, action: PayloadAction<boolean>) {
+      state.isDeletingAccount = action.payload;
+    },
     signInPromptShown(state) {
       state.needsSignInPrompt = false;
     },
@@ -44,6 +49,12 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { deviceIdentified, signedIn, signedOut, userUpdated, signInPromptShown } =
-  sessionSlice.actions;
+export const {
+  deviceIdentified,
+  signedIn,
+  signedOut,
+  userUpdated,
+  accountDeletionChanged,
+  signInPromptShown,
+} = sessionSlice.actions;
 export const { selectUser, selectOwnerId } = sessionSlice.selectors;

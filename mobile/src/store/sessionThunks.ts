@@ -64,7 +64,8 @@ export function signOut(): AppThunk<Promise<void>> {
 /** Ignores a late 401 for a token that has since been replaced. */
 export function expireSession(refusedToken: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    if (getState().session.token !== refusedToken) return;
-    await dispatch(clearSession({ needsSignInPrompt: true }));
+    const { token, isDeletingAccount } = getState().session;
+    if (token !== refusedToken) return;
+    await dispatch(clearSession({ needsSignInPrompt: !isDeletingAccount }));
   };
 }

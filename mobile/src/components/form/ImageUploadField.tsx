@@ -1,8 +1,6 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { describeError } from '../../i18n/describeError';
 import { imageStrings } from '../../i18n/imageStrings';
-import { useLanguage, useStrings } from '../../i18n/strings';
-import { isApiError } from '../../services/apiError';
+import { useStrings } from '../../i18n/strings';
 import type { FormImage } from '../../store/imageUploads';
 import { createStyles } from '../../theme/ThemeContext';
 import { radius, size, space } from '../../theme/tokens';
@@ -25,21 +23,13 @@ interface ImageUploadFieldProps extends FieldProps {
 export function ImageUploadField(props: ImageUploadFieldProps) {
   const { images, setImages, maxCount, error, ...fieldProps } = props;
   const t = useStrings(imageStrings);
-  const language = useLanguage();
   const styles = useStyles();
   const pickImages = usePickImages();
-  const { getProgress, getError, retryUpload } = useImageUploads(images, setImages);
+  const { errorMessage, getProgress, hasFailed, retryUpload } = useImageUploads(images, setImages);
 
   async function addImages() {
     const pickedImages = await pickImages(maxCount - images.length);
     setImages(current => [...current, ...pickedImages].slice(0, maxCount));
-  }
-
-  function describeUploadError(): string | undefined {
-    const uploadError = images.map(image => getError(image.id)).find(Boolean);
-    if (!uploadError) return undefined;
-    if (!isApiError(uploadError)) return t('unreadable');
-    return t('uploadFailed', { reason: describeError(uploadError, language) });
   }
 
   const counter = maxCount > 1 && (
@@ -48,7 +38,7 @@ export function ImageUploadField(props: ImageUploadFieldProps) {
     </Text>
   );
   return (
-    <Field {...fieldProps} error={describeUploadError() ?? error} counter={counter}>
+    <Field {...fieldProps} error={errorMessage ?? error} counter={counter}>
       <Grid columnCount={3} gap="sm">
         {images.map((image, index) => (
           <ImageUploadTile
@@ -56,7 +46,7 @@ export function ImageUploadField(props: ImageUploadFieldProps) {
             image={image}
             number={index + 1}
             progress={getProgress(image.id)}
-            hasFailed={Boolean(getError(image.id))}
+            hasFailed={hasFailed(image.id)}
             onRetry={() => retryUpload(image.id)}
             onRemove={() => setImages(current => current.filter(({ id }) => id !== image.id))}
           />

@@ -2,7 +2,7 @@ import { countCharacters } from '@hoverbook/core/common/characters';
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { createStyles, useTheme } from '../../theme/ThemeContext';
-import { typography } from '../../theme/tokens';
+import { size, typography } from '../../theme/tokens';
 import { Row } from '../Layout';
 import { Text } from '../Text';
 import { Field, type FieldProps, useInputStyles } from './Field';
@@ -13,6 +13,8 @@ export interface TextFieldProps
   extends FieldProps, Omit<TextInputProps, 'maxLength' | 'style' | 'onFocus' | 'onBlur'> {
   /** Shows a counter. Input is never cut off, which would break pinyin typed near the limit. */
   characterLimit?: number;
+  /** With `multiline`, starts one line high and grows with the text. */
+  compact?: boolean;
   /** Sits beside the input, such as a button or a unit. */
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -28,7 +30,7 @@ function CharacterCounter({ text, limit }: { text: string; limit: number }) {
 }
 
 export function TextField(props: TextFieldProps) {
-  const { label, hint, error, characterLimit, trailing, ...inputProps } = props;
+  const { label, hint, error, characterLimit, compact, trailing, ...inputProps } = props;
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   const inputStyles = useInputStyles();
@@ -50,6 +52,7 @@ export function TextField(props: TextFieldProps) {
             inputStyles.box,
             styles.input,
             inputProps.multiline && styles.multiline,
+            compact && styles.compact,
             isFocused && inputStyles.focused,
             error !== undefined && inputStyles.invalid,
           ]}
@@ -75,4 +78,5 @@ const useStyles = createStyles(({ colors }) => ({
     lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',
   },
+  compact: { minHeight: size.input, maxHeight: MULTILINE_MIN_HEIGHT },
 }));

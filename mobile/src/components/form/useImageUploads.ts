@@ -3,8 +3,10 @@ import { useEffect, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import type { LocalFile } from '../../device/Device';
 import { useDevice } from '../../device/DeviceContext';
+import { describeError } from '../../i18n/describeError';
 import { imageStrings } from '../../i18n/imageStrings';
-import { useStrings } from '../../i18n/strings';
+import { useLanguage, useStrings } from '../../i18n/strings';
+import { isApiError } from '../../services/apiError';
 import { useAppDispatch } from '../../store/hooks';
 import { type FormImage, uploadImage } from '../../store/imageUploads';
 import { useToast } from '../useToast';
@@ -30,6 +32,8 @@ export function usePickImages(): (maxCount: number) => Promise<FormImage[]> {
 
 /** Resizes and uploads the pending `images` in sequence, so each gets the full bandwidth. */
 export function useImageUploads(images: FormImage[], setImages: SetFormImages) {
+  const t = useStrings(imageStrings);
+  const language = useLanguage();
   const device = useDevice();
   const dispatch = useAppDispatch();
   const [progress, setProgress] = useState({ imageId: '', fraction: 0 });
@@ -59,9 +63,17 @@ export function useImageUploads(images: FormImage[], setImages: SetFormImages) {
     return () => controller.abort();
   }, [device, dispatch, nextImage, setImages]);
 
+  function describeUploadError(): string | undefined {
+    const uploadError = images.map(image => errorsById[image.id]).find(Boolean);
+    if (!uploadError) return undefined;
+    if (!isApiError(uploadError)) return t('unreadable');
+    return t('uploadFailed', { reason: describeError(uploadError, language) });
+  }
+
   return {
+    errorMessage: describeUploadError(),
     getProgress: (imageId: string) => (progress.imageId === imageId ? progress.fraction : 0),
-    getError: (imageId: string) => errorsById[imageId],
+    hasFailed: (imageId: string) => Boolean(errorsById[imageId]),
     retryUpload(imageId: string) {
       setProgress({ imageId, fraction: 0 });
       setErrorsById(errors => ({ ...errors, [imageId]: undefined }));

@@ -1,0 +1,55 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useState } from 'react';
+import { MemberGate } from '../../components/MemberGate';
+import { QueryView } from '../../components/QueryView';
+import { Screen, ScrollContent } from '../../components/Screen';
+import { circleStrings } from '../../i18n/circleStrings';
+import { useStrings } from '../../i18n/strings';
+import type { ScreenProps } from '../../navigation/routes';
+import { useGetPostQuery } from '../../store/circle/postApi';
+import { getDraftKey, type PostDraft, readDraft } from '../../store/circle/postDraft';
+import { useAppDispatch } from '../../store/hooks';
+import { PostForm } from './PostForm';
+
+interface DraftLoaderProps {
+  title: string;
+  draftKey: string;
+  postId: string | undefined;
+}
+
+function DraftLoader({ title, draftKey, postId }: DraftLoaderProps) {
+  const dispatch = useAppDispatch();
+  const postQuery = useGetPostQuery(postId ?? skipToken);
+  const post = postQuery.currentData;
+  const [readResult, setReadResult] = useState<{ storedDraft: PostDraft | undefined }>();
+
+  useEffect(() => {
+    void dispatch(readDraft(draftKey)).then(storedDraft => setReadResult({ storedDraft }));
+  }, [dispatch, draftKey]);
+
+  if (postId && !post) {
+    return (
+      <Screen title={title}>
+        <ScrollContent>
+          <QueryView query={postQuery}>{() => null}</QueryView>
+        </ScrollContent>
+      </Screen>
+    );
+  }
+  if (!readResult) return <Screen title={title} />;
+  return <PostForm title={title} draftKey={draftKey} post={post} {...readResult} />;
+}
+
+export default function ComposeScreen({ route }: ScreenProps<'Compose'>) {
+  const t = useStrings(circleStrings);
+  const postId = route.params?.postId;
+  const title = t(postId ? 'editPost' : 'newPost');
+  return (
+    <MemberGate title={title}>
+      {user => {
+        const draftKey = getDraftKey(user.id, postId);
+        return <DraftLoader key={draftKey} title={title} draftKey={draftKey} postId={postId} />;
+      }}
+    </MemberGate>
+  );
+}

@@ -1,0 +1,13 @@
+import type { LocalizedText } from '@hoverbook/core/common/language';
+
+interface Credit {
+  name: string;
+  use: LocalizedText;
+  licence: string;
+}
+
+/** The short form of docs/credits.md. */
+export const CREDITS: Credit[] = [
+  { name: 'Noto Sans SC', use: { zh: '字体', en: 'Typeface' }, licence: 'SIL OFL 1.1' },
+  { name: 'Lucide', use: { zh: '图标', en: 'Icons' }, licence: 'ISC' },
+];
