@@ -1,0 +1,5 @@
+varying vec3 worldPoint;
+
+void main() {
+  gl_FragColor = encodeColor(getSkyColor(normalize(worldPoint - cameraPosition)));
+}
