@@ -1,3 +1,4 @@
+import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import {
   articleFileSchema,
@@ -6,6 +7,8 @@ import {
 } from '@hoverbook/core/catalog/content';
 import { SCENARIOS } from '@hoverbook/core/catalog/scenarios';
 import { formatSpecValue } from '@hoverbook/core/catalog/spec-dictionary';
+import { getThumbnailUrl } from '@hoverbook/core/common/media-url';
+import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { readYamlDirectory, readYamlFile } from '../../backend/src/content/content-files';
 
@@ -95,5 +98,41 @@ describe('articles', () => {
       expect(review.bodyMarkdown).toContain('依据公开参数');
       expect(review.en.bodyMarkdown).toContain('goes by published figures');
     }
+  });
+});
+
+describe('pictures', () => {
+  const modelUrls = models.flatMap(model => model.images);
+  const coverUrls = articles.map(article => article.coverUrl);
+
+  async function listDistinctSizes(urls) {
+    const filePaths = urls.map(url => resolvePath(`images/${path.basename(url)}`));
+    const images = await Promise.all(filePaths.map(filePath => sharp(filePath).metadata()));
+    return [...new Set(images.map(({ width, height }) => `${width}x${height}`))];
+  }
+
+  test('every model has three', () => {
+    expect(listIds(models.filter(model => model.images.length !== 3))).toEqual([]);
+  });
+
+  test('on disk are exactly those that the content names, each with a thumbnail', async () => {
+    const urls = [...modelUrls, ...coverUrls].flatMap(url => [url, getThumbnailUrl(url)]);
+    const fileNames = await readdir(resolvePath('images'));
+    expect(fileNames.sort()).toEqual(urls.map(url => path.basename(url)).sort());
+  });
+
+  test('in article bodies are model pictures', () => {
+    const bodies = articles.flatMap(article => [article.bodyMarkdown, article.en.bodyMarkdown]);
+    const urls = bodies.flatMap(body => body.match(/\/media\/[^)]+/g));
+    expect(modelUrls).toEqual(expect.arrayContaining(urls));
+  });
+
+  test.each([
+    ['models', '1200x900', modelUrls],
+    ['model thumbnails', '400x300', modelUrls.map(getThumbnailUrl)],
+    ['covers', '1280x720', coverUrls],
+    ['cover thumbnails', '400x225', coverUrls.map(getThumbnailUrl)],
+  ])('of %s are %s', async (_kind, expectedSize, urls) => {
+    expect(await listDistinctSizes(urls)).toEqual([expectedSize]);
   });
 });
