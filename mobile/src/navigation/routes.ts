@@ -7,6 +7,7 @@ import { type CatalogParamList, catalogRoutes } from '../screens/catalog/routes'
 import { type CircleParamList, circleRoutes } from '../screens/circle/routes';
 import { type EditorParamList, editorRoutes } from '../screens/editor/routes';
 import { type ExamParamList, examRoutes } from '../screens/exam/routes';
+import { type ImportParamList, importRoutes } from '../screens/import/routes';
 import { type MeParamList, meRoutes } from '../screens/me/routes';
 import { type NearbyParamList, nearbyRoutes } from '../screens/nearby/routes';
 import { type PlacesParamList, placesRoutes } from '../screens/places/routes';
@@ -26,6 +27,7 @@ type StackParamList = AccountParamList &
   CircleParamList &
   EditorParamList &
   ExamParamList &
+  ImportParamList &
   MeParamList &
   NearbyParamList &
   PlacesParamList &
@@ -59,6 +61,7 @@ export const STACK_ROUTES: RouteTable<StackParamList> = {
   ...circleRoutes,
   ...editorRoutes,
   ...examRoutes,
+  ...importRoutes,
   ...meRoutes,
   ...nearbyRoutes,
   ...placesRoutes,
