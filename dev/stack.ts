@@ -4,6 +4,7 @@ import { connectDatabase } from '../backend/src/database/data-source';
 import { startServer } from '../backend/src/server';
 import { parseSettings, settingsSchema } from '../backend/src/settings';
 import { createDatabaseIfMissing } from './databases';
+import { DemoIpLocator } from './demo-ip-locator';
 import { seedDemoData } from './demo/seed-demo-data';
 import { startMailInbox } from './mail-inbox';
 import { startPreviewServer } from './preview-server';
@@ -34,6 +35,7 @@ export async function startStack(options: StackOptions) {
   const previewUrl = `http://127.0.0.1:${options.previewPort}`;
   const application = await startServer({
     logger: pino({ level: 'warn' }),
+    ipLocator: new DemoIpLocator(),
     settings: parseSettings(settingsSchema, {
       DATABASE_URL: options.databaseUrl,
       SMTP_URL: inbox.smtpUrl,

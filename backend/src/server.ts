@@ -6,6 +6,7 @@ import { pino } from 'pino';
 import { AppModule } from './app.module';
 import { assertMigrated, connectDatabase } from './database/data-source';
 import { configureHttp, createHttpAdapter } from './http/configure-http';
+import { IpLocator } from './nearby/ip-locator';
 import { getErrorCode, OperatorError } from './operator-error';
 import { Clock } from './platform/clock';
 import { createNestLogger } from './platform/logging';
@@ -16,12 +17,12 @@ export type ServerOptions = Pick<ServerDependencies, 'settings'> &
   Partial<Omit<ServerDependencies, 'dataSource'>>;
 
 export async function startServer(options: ServerOptions): Promise<NestFastifyApplication> {
-  const { settings, clock = new Clock(), logger = pino() } = options;
+  const { settings, clock = new Clock(), logger = pino(), ipLocator = new IpLocator() } = options;
   const dataSource = await connectDatabase(settings.DATABASE_URL);
   await assertMigrated(dataSource);
 
   const application = await NestFactory.create<NestFastifyApplication>(
-    AppModule.register({ settings, clock, logger, dataSource }),
+    AppModule.register({ settings, clock, logger, dataSource, ipLocator }),
     createHttpAdapter(settings),
     { logger: createNestLogger(logger), abortOnError: false },
   );

@@ -1,6 +1,8 @@
 import type { DataSource, EntityManager } from 'typeorm';
 import { UserEntity } from '../../backend/src/account/user.entity';
 import { TEST_LOGINS } from '../test-logins';
+import { seedDemoInvitations } from './demo-invitations';
+import { refreshDemoLocations, seedDemoPilots } from './demo-pilots';
 import { seedDemoPlaces } from './demo-places';
 import { insertDemoUsers } from './demo-users';
 
@@ -15,13 +17,20 @@ export interface DemoContext {
 const DEMO_SEEDERS: ((context: DemoContext) => Promise<void>)[] = [
   // Each runs once for a database, after the shipped content is loaded.
   seedDemoPlaces,
+  seedDemoPilots,
+  seedDemoInvitations,
 ];
+
+async function insertDemoData(manager: EntityManager, mediaDirectory: string): Promise<void> {
+  const nowMs = Date.now();
+  const users = await insertDemoUsers(manager, nowMs);
+  for (const seedArea of DEMO_SEEDERS) await seedArea({ manager, mediaDirectory, nowMs, users });
+}
 
 export function seedDemoData(dataSource: DataSource, mediaDirectory: string): Promise<void> {
   return dataSource.transaction(async manager => {
-    if (await manager.existsBy(UserEntity, { email: TEST_LOGINS[0].email })) return;
-    const nowMs = Date.now();
-    const users = await insertDemoUsers(manager, nowMs);
-    for (const seedArea of DEMO_SEEDERS) await seedArea({ manager, mediaDirectory, nowMs, users });
+    const isSeeded = await manager.existsBy(UserEntity, { email: TEST_LOGINS[0].email });
+    if (!isSeeded) await insertDemoData(manager, mediaDirectory);
+    await refreshDemoLocations(manager);
   });
 }

@@ -1,6 +1,7 @@
 import { type DynamicModule, Module, type OnApplicationShutdown } from '@nestjs/common';
 import type { Logger } from 'pino';
 import { DataSource } from 'typeorm';
+import { IpLocator } from '../nearby/ip-locator';
 import { SETTINGS, type Settings } from '../settings';
 import { Clock } from './clock';
 
@@ -9,6 +10,7 @@ export interface ServerDependencies {
   clock: Clock;
   logger: Logger;
   dataSource: DataSource;
+  ipLocator: IpLocator;
 }
 
 /** Makes the entry point's dependencies injectable in every module. */
@@ -21,6 +23,7 @@ export class PlatformModule implements OnApplicationShutdown {
       { provide: SETTINGS, useValue: dependencies.settings },
       { provide: Clock, useValue: dependencies.clock },
       { provide: DataSource, useValue: dependencies.dataSource },
+      { provide: IpLocator, useValue: dependencies.ipLocator },
     ];
     return { module: PlatformModule, global: true, providers, exports: providers };
   }

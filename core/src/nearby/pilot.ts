@@ -1,7 +1,8 @@
 import * as z from 'zod';
-import { userSchema } from '../account/user';
+import { type User, userSchema } from '../account/user';
 import { createPageSchema, pageQuerySchema } from '../common/paging';
-import { contentIdSchema } from '../common/schemas';
+import { commonRefusals } from '../common/refusal';
+import { type ModelTag, modelTagSchema, selectModelTags } from '../community/model-tag';
 import { cellSchema } from '../geo/cells';
 import { coordinateSchema } from '../geo/coordinate';
 import { cityCodeSchema } from '../geo/regions';
@@ -20,11 +21,16 @@ export const pilotSchema = userSchema
   .pick({ nickname: true, avatarUrl: true, interests: true })
   .extend({
     userId: z.uuid(),
-    models: z.array(
-      z.object({ id: contentIdSchema, name: z.string(), en: z.object({ name: z.string() }) }),
-    ),
+    models: z.array(modelTagSchema),
   });
 export type Pilot = z.infer<typeof pilotSchema>;
+
+/** The fields of `user` that other members may see. */
+export function createPilot(user: Omit<User, 'createdAt'>, knownModels: ModelTag[]): Pilot {
+  const { id, nickname, avatarUrl, interests, ownedModelIds } = user;
+  const models = selectModelTags(ownedModelIds, knownModels);
+  return { userId: id, nickname, avatarUrl, interests, models };
+}
 
 export const pilotProfileSchema = pilotSchema.extend(
   userSchema.pick({ city: true, createdAt: true }).shape,
@@ -51,4 +57,13 @@ export const nearbyQuerySchema = pageQuerySchema.extend({
 });
 export type NearbyQuery = z.infer<typeof nearbyQuerySchema>;
 
-export const nearbyHeadersSchema = z.object({ 'x-cell': cellSchema.optional() });
+/** The search's origin travels in a header, because proxies log URLs. */
+export const CELL_HEADER = 'x-cell';
+
+export function parseCellHeader(value: string | undefined): string | undefined {
+  if (cellSchema.optional().safeParse(value).success) return value;
+  throw commonRefusals.invalidInput({
+    zh: 'X-Cell 必须是 6 位小写 geohash',
+    en: 'X-Cell must be a lower-case geohash of 6 characters',
+  });
+}

@@ -7,6 +7,10 @@ export const commonStrings = defineStrings('common', {
   tabNearby: { zh: '附近', en: 'Nearby' },
   tabCircle: { zh: '飞友圈', en: 'Circle' },
   tabMe: { zh: '我的', en: 'Me' },
+  labelWithPendingCount: {
+    zh: '{{label}}，{{count}} 个待答复',
+    en: '{{label}}, {{count}} to answer',
+  },
 
   all: { zh: '全部', en: 'All' },
   back: { zh: '返回', en: 'Back' },

@@ -1,5 +1,6 @@
 import type { Language } from '@hoverbook/core/common/language';
 import dayjs, { type ConfigType } from 'dayjs';
+import 'dayjs/locale/zh-cn';
 import { commonStrings } from './commonStrings';
 
 const DATE_FORMATS = {
@@ -8,7 +9,9 @@ const DATE_FORMATS = {
   day: { zh: 'M月D日', en: 'D MMM' },
   date: { zh: 'YYYY年M月D日', en: 'D MMM YYYY' },
   dateTime: { zh: 'YYYY年M月D日 HH:mm', en: 'D MMM YYYY, HH:mm' },
+  weekdayTime: { zh: 'YYYY年M月D日 ddd HH:mm', en: 'ddd D MMM YYYY, HH:mm' },
 };
+const DAYJS_LOCALES = { zh: 'zh-cn', en: 'en' };
 const MAX_RELATIVE_DAYS = 7;
 
 export function formatDate(
@@ -16,7 +19,7 @@ export function formatDate(
   language: Language,
   format: keyof typeof DATE_FORMATS = 'date',
 ): string {
-  return dayjs(time).format(DATE_FORMATS[format][language]);
+  return dayjs(time).locale(DAYJS_LOCALES[language]).format(DATE_FORMATS[format][language]);
 }
 
 export function formatTimeAgo(time: ConfigType, nowMs: number, language: Language): string {

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { commonStrings } from '../i18n/commonStrings';
 import { useStrings } from '../i18n/strings';
+import { usePendingInvitationCount } from '../store/nearby/usePendingInvitationCount';
 import { useTheme } from '../theme/ThemeContext';
 import { iconSize, typography } from '../theme/tokens';
 import { createLazyScreen } from './createLazyScreen';
@@ -31,6 +32,20 @@ export function TabNavigator() {
   const t = useStrings(commonStrings);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const pendingCount = usePendingInvitationCount();
+  const invitationBadgeOptions = pendingCount > 0 && {
+    tabBarBadge: pendingCount,
+    tabBarBadgeStyle: {
+      color: colors.onAccent,
+      backgroundColor: colors.danger,
+      fontSize: typography.badge.fontSize,
+      fontFamily: typography.badge.fontFamily,
+    },
+    tabBarAccessibilityLabel: t('labelWithPendingCount', {
+      label: t('tabNearby'),
+      count: pendingCount,
+    }),
+  };
   return (
     <Tab.Navigator
       screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
@@ -53,6 +68,7 @@ export function TabNavigator() {
             tabBarIcon: ({ color, focused }) => (
               <TabIcon color={color} size={iconSize.lg} strokeWidth={focused ? 2.2 : 1.8} />
             ),
+            ...(name === 'Nearby' && invitationBadgeOptions),
           }}
         />
       ))}

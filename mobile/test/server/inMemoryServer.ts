@@ -7,6 +7,7 @@ import { Hono } from 'hono';
 import { addAccountRoutes } from './accountRoutes';
 import { addCatalogRoutes } from './catalogRoutes';
 import { addExamRoutes } from './examRoutes';
+import { addNearbyRoutes } from './nearbyRoutes';
 import { addPlaceRoutes } from './placeRoutes';
 import { findUser, getToken, type ServerContext } from './serverContext';
 
@@ -45,6 +46,7 @@ export async function startInMemoryServer() {
   const areas = {
     // Each area returns the state that tests may read or seed.
     ...addAccountRoutes(context),
+    ...addNearbyRoutes(context),
     ...addPlaceRoutes(context),
     ...addCatalogRoutes(context),
     ...addExamRoutes(context),

@@ -1,12 +1,11 @@
-import type { User } from '@hoverbook/core/account/user';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useToast } from '../../components/useToast';
 import { nearbyStrings } from '../../i18n/nearbyStrings';
 import { useStrings } from '../../i18n/strings';
-import { updateProfile } from '../../store/account/accountApi';
 import { useAppDispatch, useIsOnline, useUser } from '../../store/hooks';
+import { setLocationSharing } from '../../store/nearby/locationSharing';
 
 /** The member's location-sharing switch, as a row for a `ListGroup`. */
 export function LocationSharingRow() {
@@ -19,8 +18,7 @@ export function LocationSharingRow() {
 
   async function changeSharing(shareLocation: boolean) {
     setRequestedValue(shareLocation);
-    const update: Partial<User> = { shareLocation };
-    await dispatch(updateProfile(update)).catch(toast.showError);
+    await dispatch(setLocationSharing(shareLocation)).catch(toast.showError);
     setRequestedValue(undefined);
   }
 

@@ -1,8 +1,8 @@
-import { Screen } from '../../components/Screen';
-import { commonStrings } from '../../i18n/commonStrings';
-import { useStrings } from '../../i18n/strings';
+import { useUser } from '../../store/hooks';
+import { NearbyIntroduction } from './NearbyIntroduction';
+import { NearbyPilots } from './NearbyPilots';
 
 export default function NearbyScreen() {
-  const t = useStrings(commonStrings);
-  return <Screen title={t('tabNearby')} isTab />;
+  const user = useUser();
+  return user ? <NearbyPilots key={user.id} /> : <NearbyIntroduction />;
 }

@@ -1,0 +1,86 @@
+import { createPage } from '@hoverbook/core/common/paging';
+import { commonRefusals } from '@hoverbook/core/common/refusal';
+import {
+  AUTO_CITY,
+  createPilot,
+  type NearbyPage,
+  type NearbyPilot,
+  type NearbyQuery,
+  type PilotProfile,
+} from '@hoverbook/core/nearby/pilot';
+import { Injectable } from '@nestjs/common';
+import { DataSource, In } from 'typeorm';
+import { UserEntity } from '../account/user.entity';
+import { findModelTags } from '../community/model-tags';
+import { assertNotBlocked } from './block-sql';
+import { IpLocator } from './ip-locator';
+import { LocationService } from './location.service';
+import { type PilotMatches, PilotSearchService } from './pilot-search.service';
+import { QuotaService } from './quota.service';
+
+/** The member who searches. `cell` and `ipAddress` are used for this request only. */
+export interface Viewer {
+  id: string;
+  cell: string | undefined;
+  ipAddress: string;
+}
+
+@Injectable()
+export class PilotService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly ipLocator: IpLocator,
+    private readonly locations: LocationService,
+    private readonly pilotSearch: PilotSearchService,
+    private readonly quotas: QuotaService,
+  ) {}
+
+  async getProfile(viewerId: string, id: string): Promise<PilotProfile> {
+    const { manager } = this.dataSource;
+    const user = await manager.findOneBy(UserEntity, { id });
+    if (!user) throw commonRefusals.notFound();
+    await assertNotBlocked(manager, viewerId, id);
+    return {
+      ...createPilot(user, await findModelTags(manager, user.ownedModelIds)),
+      city: user.city,
+      createdAt: user.createdAt.toISOString(),
+    };
+  }
+
+  async listNearbyPilots(viewer: Viewer, query: NearbyQuery): Promise<NearbyPage> {
+    await this.quotas.consumeQuota(this.dataSource.manager, viewer.id, 'search');
+    const { matches, total, cityCode } = await this.findMatches(viewer, query);
+    return { ...createPage(query, await this.addProfiles(matches), total), cityCode };
+  }
+
+  private async findMatches(
+    viewer: Viewer,
+    query: NearbyQuery,
+  ): Promise<PilotMatches & Pick<NearbyPage, 'cityCode'>> {
+    if (query.city === undefined) {
+      const cell = viewer.cell ?? (await this.locations.getStoredCell(viewer.id));
+      const result = await this.pilotSearch.searchByRadius(viewer.id, cell, query.radius, query);
+      return { ...result, cityCode: null };
+    }
+    const cityCode =
+      query.city === AUTO_CITY
+        ? (await this.ipLocator.findCity(viewer.ipAddress))?.code
+        : query.city;
+    if (!cityCode) return { matches: [], total: 0, cityCode: null };
+    return { ...(await this.pilotSearch.searchByCity(viewer.id, cityCode, query)), cityCode };
+  }
+
+  /** Omits a pilot whose account was deleted after the search. */
+  private async addProfiles(matches: PilotMatches['matches']): Promise<NearbyPilot[]> {
+    const { manager } = this.dataSource;
+    const users = await manager.findBy(UserEntity, { id: In(matches.map(match => match.userId)) });
+    const modelTags = await findModelTags(
+      manager,
+      users.flatMap(user => user.ownedModelIds),
+    );
+    return matches.flatMap(match => {
+      const user = users.find(({ id }) => id === match.userId);
+      return user ? [{ ...createPilot(user, modelTags), ...match }] : [];
+    });
+  }
+}
