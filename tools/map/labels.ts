@@ -14,6 +14,9 @@ interface Division {
 const CHINESE_SUFFIX_PATTERN = /(?<=..)(街道|新区|地区|[区县市镇乡])$/;
 const LATIN_SUFFIX_PATTERN = / (Chengguanzhen|Zhen|Town|County|City|District|Centre)$/;
 
+// GeoNames points, as "admin2 name", that only share their name with a division elsewhere.
+const FALSE_MATCHES = ['4403 Guangming'];
+
 // GeoNames often has several points for one town.
 const DUPLICATE_RADIUS_KM = 30;
 
@@ -30,6 +33,7 @@ function indexDivisions(divisions: Division[]): Map<string, Set<string>> {
 
 /** Undefined unless exactly one division of the settlement's city has its name in pinyin. */
 function findChineseName(index: Map<string, Set<string>>, settlement: Settlement) {
+  if (FALSE_MATCHES.includes(`${settlement.admin2} ${settlement.name}`)) return undefined;
   const city = findCity(`${settlement.admin2}00`) ?? findNearestCity(settlement);
   const latinKey = createLatinKey(settlement.name.replace(LATIN_SUFFIX_PATTERN, ''));
   const names = [...(index.get(city.code.slice(0, 4) + latinKey) ?? [])];

@@ -15,7 +15,7 @@ export const placeStrings = defineStrings('places', {
   nearestFirst: { zh: '由近到远', en: 'nearest first' },
   approximate: { zh: '按大致位置排序', en: 'from your approximate location' },
   locationReason: {
-    zh: '允许定位后可按距离排序，你的位置不会被保存。',
+    zh: '仅用于按距离排序，我们不会保存。',
     en: 'Allow location to see the nearest first. We do not store it.',
   },
 

@@ -22,7 +22,7 @@ export const mapSize = {
   positionHalo: 20,
   ringLabelWidth: 64,
   river: 1.2,
-  maxScaleBar: 96,
+  maxScaleBar: 72,
   staticHeight: 220,
   card: 150,
 } as const;

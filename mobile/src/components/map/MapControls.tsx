@@ -14,13 +14,14 @@ import { formatDistance } from '../../i18n/formatDistance';
 import { mapStrings } from '../../i18n/mapStrings';
 import { useLanguage, useStrings } from '../../i18n/strings';
 import { createStyles } from '../../theme/ThemeContext';
-import { mapSize, radius, size, space } from '../../theme/tokens';
+import { fontFamily, mapSize, radius, size, space } from '../../theme/tokens';
 import { Divider } from '../Divider';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
+import { useMapColors } from './useMapColors';
 
-const DATA_SOURCES = ['GSHHG', 'GeoNames'];
+const DATA_CREDIT = 'GSHHG, GeoNames';
 
 interface CameraButtonsProps {
   camera: Camera;
@@ -66,15 +67,15 @@ export function MapLegend({ camera }: { camera: Camera }) {
   const kmPerPoint = getKmPerPoint(camera);
   const distanceKm = getRoundDistanceKm(mapSize.maxScaleBar * kmPerPoint);
   return (
-    <Row gap="md" align="flex-end" style={styles.legend}>
-      <View>
-        <Text variant="badge">{formatDistance(distanceKm, useLanguage())}</Text>
+    <Column style={[styles.legend, { backgroundColor: useMapColors().land }]}>
+      <Row gap="xs">
         <View style={[styles.scaleBar, { width: distanceKm / kmPerPoint }]} />
-      </View>
-      <Text variant="caption" color="secondary" align="right" allowFontScaling={false} flex>
-        {[approvalNumber, ...DATA_SOURCES].filter(Boolean).join(' · ')}
+        <Text variant="badge">{formatDistance(distanceKm, useLanguage())}</Text>
+      </Row>
+      <Text variant="badge" color="secondary" allowFontScaling={false} style={styles.credit}>
+        {[DATA_CREDIT, approvalNumber].filter(Boolean).join('\n')}
       </Text>
-    </Row>
+    </Column>
   );
 }
 
@@ -87,7 +88,15 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
-  legend: { pointerEvents: 'none' },
+  legend: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.sm,
+    padding: space.xs,
+    borderRadius: radius.sm,
+    pointerEvents: 'none',
+  },
+  credit: { fontFamily: fontFamily.regular },
   scaleBar: {
     height: size.progressBar,
     borderWidth: size.thickBorder,

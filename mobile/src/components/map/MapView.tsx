@@ -7,7 +7,6 @@ import { useDevice } from '../../device/DeviceContext';
 import { mapStrings } from '../../i18n/mapStrings';
 import { useLanguage, useStrings } from '../../i18n/strings';
 import { mapSize, space } from '../../theme/tokens';
-import { Column } from '../Layout';
 import { createMarkers } from './createMarkers';
 import { getDrawnViewport } from './drawnViewport';
 import { createRings, type MapRings } from './guides';
@@ -100,10 +99,8 @@ export function MapView(props: MapViewProps) {
           onRecenter={camera.isMoved ? camera.resetCamera : undefined}
         />
       )}
-      <Column gap="sm" style={[styles.bottomBar, !isStatic && { paddingBottom: insets.bottom }]}>
-        <MapLegend camera={viewport} />
-        {children}
-      </Column>
+      <MapLegend camera={viewport} />
+      <View style={[styles.bottomBar, { paddingBottom: insets.bottom }]}>{children}</View>
     </View>
   );
 }

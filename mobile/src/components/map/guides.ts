@@ -1,4 +1,5 @@
 import {
+  createProjection,
   getKmPerPoint,
   getRoundDistanceKm,
   getVisibleBox,
@@ -29,6 +30,8 @@ const MAX_RING_STEP_POINTS = 110;
 export function createRings(viewport: Viewport, { center, radiiKm }: MapRings): Ring[] {
   const kmPerPoint = getKmPerPoint({ center, zoom: viewport.zoom });
   const stepKm = getRoundDistanceKm(MAX_RING_STEP_POINTS * kmPerPoint);
+  // Labels go on the side of the center that has more of the viewport.
+  const isBelowMiddle = createProjection(viewport).getPoint(center).y > viewport.height / 2 + 1;
   return (radiiKm ?? [stepKm, 2 * stepKm, 3 * stepKm])
     .filter(radiusKm => radiusKm / kmPerPoint >= MIN_RING_RADIUS_POINTS)
     .map(radiusKm => ({
@@ -36,7 +39,7 @@ export function createRings(viewport: Viewport, { center, radiiKm }: MapRings): 
       outline: Array.from({ length: RING_SEGMENT_COUNT }, (_, index) =>
         offsetCoordinate(center, radiusKm, (index * 360) / RING_SEGMENT_COUNT),
       ),
-      labelCoordinate: offsetCoordinate(center, radiusKm, 180),
+      labelCoordinate: offsetCoordinate(center, radiusKm, isBelowMiddle ? 0 : 180),
     }));
 }
 

@@ -38,9 +38,13 @@ export function PlaceCard({ place, position, brandOptions }: PlaceCardProps) {
         <Row gap="md" padding="md" align="flex-start">
           <TintedIcon {...PLACE_SYMBOLS[place.kind]} />
           <Column gap="xxs" flex>
-            <Row gap="sm" align="baseline">
-              <Text variant="subheading" flex>
-                {name}
+            <Text variant="subheading">{name}</Text>
+            <Text variant="footnote" color="secondary" numberOfLines={2}>
+              {getCityName(place, language)} · {address}
+            </Text>
+            <Row gap="sm">
+              <Text variant="caption" color="hint" numberOfLines={1} flex>
+                {tags.join(' / ')}
               </Text>
               {position && (
                 <Text variant="footnote" color="accent" bold>
@@ -48,14 +52,6 @@ export function PlaceCard({ place, position, brandOptions }: PlaceCardProps) {
                 </Text>
               )}
             </Row>
-            <Text variant="footnote" color="secondary" numberOfLines={2}>
-              {getCityName(place, language)} · {address}
-            </Text>
-            {tags.length > 0 && (
-              <Text variant="caption" color="hint" numberOfLines={1}>
-                {tags.join(' / ')}
-              </Text>
-            )}
           </Column>
         </Row>
       </Touchable>

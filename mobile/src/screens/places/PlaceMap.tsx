@@ -3,6 +3,7 @@ import { getEnclosingArea } from '@hoverbook/core/geo/camera';
 import { getCell, getCellCenter } from '@hoverbook/core/geo/cells';
 import type { Coordinate } from '@hoverbook/core/geo/coordinate';
 import { getDistanceKm } from '@hoverbook/core/geo/distance';
+import { findNearestCity } from '@hoverbook/core/geo/regions';
 import type { Place } from '@hoverbook/core/places/place';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useState } from 'react';
@@ -43,6 +44,7 @@ function LoadedMap(props: LoadedMapProps) {
   const framedCoordinates = [...page.items, ...(position ? [position] : [])].filter(
     coordinate => getDistanceKm(firstPlace, coordinate) <= scaleKm,
   );
+  const isPositionFramed = position !== undefined && framedCoordinates.includes(position);
 
   return (
     <MapView
@@ -51,7 +53,7 @@ function LoadedMap(props: LoadedMapProps) {
       selectedPinId={selectedPlace?.id}
       onSelectPin={pinId => setSelectedPlace(places.find(place => place.id === pinId))}
       position={position}
-      rings={position && { center: position }}
+      rings={{ center: isPositionFramed ? position : findNearestCity(firstPlace).center }}
       hasCard
       onCameraChange={({ center }) => setMovedCenter(getCellCenter(getCell(center)))}
     >
