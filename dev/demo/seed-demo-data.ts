@@ -4,6 +4,7 @@ import { TEST_LOGINS } from '../test-logins';
 import { seedDemoInvitations } from './demo-invitations';
 import { refreshDemoLocations, seedDemoPilots } from './demo-pilots';
 import { seedDemoPlaces } from './demo-places';
+import { seedStudyHistory } from './demo-study-history';
 import { insertDemoUsers } from './demo-users';
 
 export interface DemoContext {
@@ -19,6 +20,7 @@ const DEMO_SEEDERS: ((context: DemoContext) => Promise<void>)[] = [
   seedDemoPlaces,
   seedDemoPilots,
   seedDemoInvitations,
+  seedStudyHistory,
 ];
 
 async function insertDemoData(manager: EntityManager, mediaDirectory: string): Promise<void> {
