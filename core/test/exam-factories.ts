@@ -1,8 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { LICENCE_CATEGORIES } from '../src/exam/categories';
 import { CHAPTERS } from '../src/exam/chapters';
+import {
+  applyEvent,
+  EMPTY_PROGRESS,
+  getProgressId,
+  type QuestionProgress,
+} from '../src/exam/progress';
 import { type Question, type QuestionInput, questionInputSchema } from '../src/exam/question';
 import { isCorrectSelection } from '../src/exam/scoring';
+import type { StudyEvent } from '../src/exam/study-event';
 
 export const START_MS = Date.parse('2027-03-01T09:00:00+08:00');
 
@@ -71,4 +78,22 @@ export function createAttemptInput(questions: Question[], answers: number[][]) {
     logicalTime: START_MS + 60_000,
     status: 'submitted',
   };
+}
+
+/** Derives progress from events as they are added. */
+export function createProgressTracker() {
+  const progressById = new Map<string, QuestionProgress>();
+  const getProgress = (id: string) => progressById.get(id) ?? EMPTY_PROGRESS;
+
+  function addEvent(event: StudyEvent) {
+    const id = getProgressId(event);
+    progressById.set(id, applyEvent(getProgress(id), event));
+  }
+
+  function answerQuestions(questions: Question[], isCorrect: boolean, timeMs = START_MS) {
+    for (const question of questions)
+      addEvent(createAnswerEvent(question, isCorrect ? [0] : [1], timeMs));
+  }
+
+  return { getProgress, addEvent, answerQuestions };
 }

@@ -22,7 +22,7 @@ import { QuestionEntity } from '../../backend/src/exam/question.entity';
 import type { DemoContext } from './seed-demo-data';
 
 /** The share of correct answers on each day, up to yesterday. Every second day has a mock exam. */
-const DAILY_CORRECT_PERCENTS = [68, 72, 75, 78, 81, 84, 86, 88, 91, 93];
+const DAILY_CORRECT_PERCENTS = [68, 70, 78, 86, 86, 89, 92, 96];
 const RULE = getDefaultPaperRule(DEFAULT_CATEGORY, 'standard');
 
 function simulateStudy(bank: Question[], nowMs: number): StudyRecord[] {
@@ -92,7 +92,7 @@ function simulateStudy(bank: Question[], nowMs: number): StudyRecord[] {
   return records;
 }
 
-/** Ten days of study for the first test login. */
+/** Eight days of study for the first test login. */
 export async function seedStudyHistory({ manager, nowMs, users }: DemoContext): Promise<void> {
   const rows = await manager.find(QuestionEntity, {
     where: { status: 'published' },

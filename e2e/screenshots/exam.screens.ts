@@ -64,7 +64,7 @@ test('a member with a history', async ({ page }) => {
   await page.goto('/exam');
   await findText(page, /^Last score/).waitFor();
   await captureScreen(page, 'exam-home', { height: 1500 });
-  await findButton(page, /Set your exam date/).click();
+  await findButton(page, /Set exam date/).click();
   await captureScreen(page, 'exam-plan');
   await findButton(page, 'Back').click();
   await findButton(page, /^Wrong-answer book/).click();

@@ -20,8 +20,9 @@ const OVERALL_PRIOR_WEIGHT = 2;
 const CHAPTER_PRIOR_WEIGHT = 15;
 const REVIEW_PRIOR_WEIGHT = 5;
 const OVERALL_PRIOR_MISS_RATE = 0.4;
-/** By streak group, the prior misses per unit of risk. */
-const REVIEW_PRIOR_RATES: GroupValues = [0.7, 0.5, 0.3];
+/** By streak group, the prior misses per unit of risk, relative to the first-try miss rate. */
+const REVIEW_PRIOR_FACTORS: GroupValues = [1.4, 1, 0.6];
+const SLIP_RATE = 0.05;
 // The relative errors of the miss rates that no amount of evidence removes.
 const FIRST_TRY_MODEL_ERROR = 0.08;
 const REVIEW_MODEL_ERROR = 0.22;
@@ -56,7 +57,7 @@ function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): 
 }
 
 /** First-try miss rates under a beta-binomial model that shrinks each chapter to the overall rate. */
-function forecastUnseenMisses(evidence: ChapterEvidence[]): MissForecast {
+function forecastUnseenMisses(evidence: ChapterEvidence[]): MissForecast & { overallRate: number } {
   const getShrinkage = (chapter: ChapterEvidence) =>
     CHAPTER_PRIOR_WEIGHT / (chapter.firstTryWeight + CHAPTER_PRIOR_WEIGHT);
   const overallWeight =
@@ -76,6 +77,7 @@ function forecastUnseenMisses(evidence: ChapterEvidence[]): MissForecast {
     sumBy(evidence, chapter => chapter.drawnUnseenCount * getShrinkage(chapter)) ** 2 /
     overallWeight;
   return {
+    overallRate,
     getMissCount: ({ drawnUnseenCount, firstTryMissWeight, firstTryWeight }) =>
       (drawnUnseenCount * (firstTryMissWeight + CHAPTER_PRIOR_WEIGHT * overallRate)) /
       (firstTryWeight + CHAPTER_PRIOR_WEIGHT),
@@ -86,10 +88,14 @@ function forecastUnseenMisses(evidence: ChapterEvidence[]): MissForecast {
 }
 
 /** The candidate's misses per unit of risk in one streak group, under a gamma-Poisson model. */
-function forecastReviewMisses(evidence: ChapterEvidence[], group: StreakGroup): MissForecast {
+function forecastReviewMisses(
+  evidence: ChapterEvidence[],
+  group: StreakGroup,
+  firstTryMissRate: number,
+): MissForecast {
+  const priorRate = REVIEW_PRIOR_FACTORS[group] * (SLIP_RATE + firstTryMissRate);
   const missCount =
-    REVIEW_PRIOR_WEIGHT * REVIEW_PRIOR_RATES[group] +
-    sumBy(evidence, chapter => chapter.reviewMissCounts[group]);
+    REVIEW_PRIOR_WEIGHT * priorRate + sumBy(evidence, chapter => chapter.reviewMissCounts[group]);
   const riskSum = REVIEW_PRIOR_WEIGHT + sumBy(evidence, chapter => chapter.reviewRiskSums[group]);
   const getMissCount = (chapter: ChapterEvidence) =>
     (chapter.drawnRiskSums[group] * missCount) / riskSum;
@@ -101,9 +107,12 @@ function forecastReviewMisses(evidence: ChapterEvidence[], group: StreakGroup): 
 
 /** The expected misses in each chapter of the next paper, and the variance of their total. */
 function forecastMisses(evidence: ChapterEvidence[]) {
+  const unseenForecast = forecastUnseenMisses(evidence);
   const forecasts = [
-    forecastUnseenMisses(evidence),
-    ...STREAK_GROUPS.map(group => forecastReviewMisses(evidence, group)),
+    unseenForecast,
+    ...STREAK_GROUPS.map(group =>
+      forecastReviewMisses(evidence, group, unseenForecast.overallRate),
+    ),
   ];
   const chapters = evidence.map(chapter => {
     const missCount = sumBy(forecasts, forecast => forecast.getMissCount(chapter));

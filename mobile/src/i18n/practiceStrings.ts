@@ -45,6 +45,11 @@ export const practiceStrings = defineStrings('practice', {
   leftBook: { zh: '已移出错题本', en: 'Removed from the wrong-answer book' },
 
   restart: { zh: '重新开始', en: 'Start again' },
+  restartTitle: { zh: '从头再练？', en: 'Start again?' },
+  restartMessage: {
+    zh: '本轮的答题卡会清空，错题本和掌握度不受影响。',
+    en: "This round's answer sheet is cleared. Your wrong-answer book and mastery stay.",
+  },
   seeSummary: { zh: '查看小结', en: 'See summary' },
   summaryComplete: { zh: '本轮练习完成', en: 'Round complete' },
   summaryPartial: { zh: '练习小结', en: 'So far' },

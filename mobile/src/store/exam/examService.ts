@@ -28,6 +28,14 @@ export function restoreExamData(): AppThunk<Promise<void>> {
   };
 }
 
+/** Follows a sign-in or a sign-out. */
+export function switchStudyOwner(): AppThunk<Promise<void>> {
+  return dispatch => {
+    dispatch(saveMockAccess());
+    return dispatch(loadStudyLog());
+  };
+}
+
 function startMockClock(store: AppStore) {
   function tickInForeground() {
     if (selectIsForeground(store.getState())) void store.dispatch(tickMock());
@@ -55,8 +63,7 @@ export const startExamService: BackgroundService = store => {
   }
 
   async function switchOwner() {
-    store.dispatch(saveMockAccess());
-    await store.dispatch(loadStudyLog());
+    await store.dispatch(switchStudyOwner());
     await syncAll();
   }
 

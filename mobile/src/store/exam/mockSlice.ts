@@ -3,12 +3,12 @@ import type { AttemptSheet, LiveAttempt } from '@hoverbook/core/exam/live-attemp
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { VISITOR_ID } from '../../services/storageKeys';
 import type { RootState } from '../rootReducer';
-import { selectOwnerId, signedIn, signedOut } from '../sessionSlice';
+import { signedIn, signedOut } from '../sessionSlice';
 
 export interface MockAccess {
   ownerId: string;
-  /** The owner's session expired during the mock, so the candidate continues as a visitor. */
-  isOpenToVisitor: boolean;
+  /** The owner has signed out, or another member has signed in. A 401 hides nothing. */
+  isHidden: boolean;
 }
 
 export interface RunningMock extends LiveAttempt {
@@ -69,15 +69,14 @@ export const mockSlice = createSlice({
       .addCase(signedIn, (state, { payload }) => {
         state.lastFinished = null;
         if (!state.running) return;
-        const { ownerId } = state.running.access;
-        state.running.access = {
-          ownerId: ownerId === VISITOR_ID ? payload.user.id : ownerId,
-          isOpenToVisitor: false,
-        };
+        const { access } = state.running;
+        if (access.ownerId === VISITOR_ID) access.ownerId = payload.user.id;
+        access.isHidden = access.ownerId !== payload.user.id;
       })
       .addCase(signedOut, (state, { payload: { needsSignInPrompt: hasSessionExpired } }) => {
-        if (!hasSessionExpired) state.lastFinished = null;
-        if (state.running) state.running.access.isOpenToVisitor = hasSessionExpired;
+        if (hasSessionExpired) return;
+        state.lastFinished = null;
+        if (state.running) state.running.access.isHidden = true;
       }),
 });
 
@@ -85,12 +84,6 @@ export const { mockLoaded, sheetChanged, finishingChanged, mockFinished, resultS
   mockSlice.actions;
 
 /** The running mock, unless it belongs to another account. */
-export function selectVisibleMock(state: RootState): RunningMock | null {
-  const { running } = state.mock;
-  if (!running) return null;
-  const ownerId = selectOwnerId(state);
-  const isVisible =
-    running.access.ownerId === ownerId ||
-    (ownerId === VISITOR_ID && running.access.isOpenToVisitor);
-  return isVisible ? running : null;
+export function selectVisibleMock({ mock }: RootState): RunningMock | null {
+  return mock.running?.access.isHidden ? null : mock.running;
 }

@@ -82,7 +82,7 @@ export function startMock(definition: PaperDefinition): AppThunk<Promise<void>> 
       device.getTimeMs(),
       createRandom(createSeed()),
     );
-    const access = { ownerId: selectOwnerId(getState()), isOpenToVisitor: false };
+    const access = { ownerId: selectOwnerId(getState()), isHidden: false };
     dispatch(mockLoaded({ paper, sheet, access }));
     dispatch(sheetChanged({ sheet, monotonicTimeMs: device.getMonotonicTimeMs() }));
     await dispatch(saveValues({ [PAPER_KEY]: paper, [SHEET_KEY]: sheet, [ACCESS_KEY]: access }));

@@ -9,6 +9,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { examHomeStrings } from '../../../i18n/examHomeStrings';
 import { mockStrings } from '../../../i18n/mockStrings';
+import { practiceStrings } from '../../../i18n/practiceStrings';
 import { useStrings } from '../../../i18n/strings';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useStudyPlan } from '../../../store/exam/useStudyPlan';
@@ -19,6 +20,7 @@ const MAX_RING_FONT_SCALE = 1.1;
 export function PlanHero() {
   const t = useStrings(examHomeStrings);
   const tMock = useStrings(mockStrings);
+  const tPractice = useStrings(practiceStrings);
   const navigation = useAppNavigation();
   const { plan, readiness, daysToExam } = useStudyPlan();
   const estimate = readiness.status === 'estimated' ? readiness : null;
@@ -34,7 +36,10 @@ export function PlanHero() {
     <Hero>
       <Touchable onPress={() => navigation.navigate('StudyPlan')}>
         <Row gap="md">
-          <Column gap="xs" flex>
+          <Column gap="xxs" flex>
+            <Text variant="caption" color="onHeroSecondary" bold>
+              {tPractice('planMode')}
+            </Text>
             <Text variant="title" color="onHero">
               {remainingCount > 0 ? t('remaining', { count: remainingCount }) : t('planDone')}
             </Text>
@@ -57,7 +62,7 @@ export function PlanHero() {
             trackColor="heroBorder"
           >
             <Text variant="heading" color="onHero" maxFontSizeMultiplier={MAX_RING_FONT_SCALE}>
-              {estimate ? `${estimate.lowScore}–${estimate.highScore}` : '?'}
+              {estimate ? `${estimate.lowScore}–${estimate.highScore}` : '– –'}
             </Text>
             <Text
               variant="badge"

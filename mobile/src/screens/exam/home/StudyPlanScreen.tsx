@@ -5,8 +5,10 @@ import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { DateField } from '../../../components/form/DateField';
 import { Screen, ScrollContent } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
 import { useDevice } from '../../../device/DeviceContext';
 import { examHomeStrings } from '../../../i18n/examHomeStrings';
+import { practiceStrings } from '../../../i18n/practiceStrings';
 import { useStrings } from '../../../i18n/strings';
 import type { ScreenProps } from '../../../navigation/routes';
 import { updateStudyPreferences } from '../../../store/exam/studyPreferencesSlice';
@@ -47,6 +49,7 @@ function ExamDateField() {
 
 export default function StudyPlanScreen({ navigation }: ScreenProps<'StudyPlan'>) {
   const t = useStrings(examHomeStrings);
+  const tPractice = useStrings(practiceStrings);
   const { plan, readiness } = useStudyPlan();
   const footer = listPlanQuestions(plan).length > 0 && (
     <Button
@@ -60,6 +63,9 @@ export default function StudyPlanScreen({ navigation }: ScreenProps<'StudyPlan'>
       <Screen title={t('planTitle')} footer={footer}>
         <ScrollContent>
           <Card gap="md">
+            <Text variant="footnote" color="secondary" bold>
+              {tPractice('planMode')}
+            </Text>
             <StatRow
               stats={[
                 { label: t('due'), value: plan.due.length },

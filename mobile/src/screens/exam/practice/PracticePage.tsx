@@ -3,7 +3,8 @@ import { createOptionOrder } from '@hoverbook/core/exam/option-order';
 import type { PracticeEntry } from '@hoverbook/core/exam/practice-session';
 import { hasChangedKey } from '@hoverbook/core/exam/progress';
 import { CORRECT_STREAK_TO_LEAVE } from '@hoverbook/core/exam/wrong-answer-book';
-import { Activity, memo, useMemo, useState } from 'react';
+import { Activity, memo, useMemo, useRef, useState } from 'react';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
@@ -13,9 +14,12 @@ import { practiceStrings } from '../../../i18n/practiceStrings';
 import { useStrings } from '../../../i18n/strings';
 import { selectGetProgress } from '../../../store/exam/studySlice';
 import { useAppSelector, useAppStore } from '../../../store/hooks';
+import { size } from '../../../theme/tokens';
 import { Explanation } from '../question/Explanation';
 import { QuestionView } from '../question/QuestionView';
-import { Verdict } from '../question/Verdict';
+import { getOutcome, Verdict } from '../question/Verdict';
+
+const VISIBLE_OPTIONS_HEIGHT = 5 * size.button;
 
 function WrongAnswerStatus({ questionId }: { questionId: string }) {
   const t = useStrings(practiceStrings);
@@ -60,8 +64,16 @@ export const PracticePage = memo(function PracticePage({
     [question, seed],
   );
   const isRevealed = isReadThrough || selection !== null;
+  const scrollRef = useRef<ScrollView>(null);
+
+  // A figure or a small screen would otherwise leave the explanation out of sight.
+  function revealExplanation({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (getOutcome(question, selection) === 'wrong')
+      scrollRef.current?.scrollTo({ y: Math.max(0, layout.y - VISIBLE_OPTIONS_HEIGHT) });
+  }
+
   return (
-    <ScrollContent>
+    <ScrollContent ref={scrollRef}>
       {isKeyChanged && <Notice tone="orange" message={t('keyChanged')} />}
       <QuestionView
         question={question}
@@ -72,7 +84,7 @@ export const PracticePage = memo(function PracticePage({
         onSelect={optionIndex => onSelect(entry, optionIndex)}
       />
       <Activity mode={isRevealed ? 'visible' : 'hidden'}>
-        <Column aria-hidden={!isRevealed}>
+        <Column aria-hidden={!isRevealed} onLayout={revealExplanation}>
           <Card gap="sm">
             <Column>
               {isRevealed && (

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Button, type ButtonProps } from '../../../components/Button';
+import { useConfirm } from '../../../components/OverlayHost';
 import { practiceStrings } from '../../../i18n/practiceStrings';
 import { questionStrings } from '../../../i18n/questionStrings';
 import { useStrings } from '../../../i18n/strings';
@@ -27,6 +28,7 @@ export function PracticeRunner({ practice, isReadThrough, onRestart }: PracticeR
   const t = useStrings(practiceStrings);
   const tQuestion = useStrings(questionStrings);
   const dispatch = useAppDispatch();
+  const confirm = useConfirm();
   const navigation = useAppNavigation();
   const { entries, index, isLast, draft, changeIndex, selectOption, submitAnswer, discardSession } =
     usePracticeControls(practice);
@@ -41,6 +43,15 @@ export function PracticeRunner({ practice, isReadThrough, onRestart }: PracticeR
   function restartSession() {
     discardSession();
     onRestart();
+  }
+
+  async function confirmRestart() {
+    const texts = {
+      title: t('restartTitle'),
+      message: t('restartMessage'),
+      confirmLabel: t('restart'),
+    };
+    if (await confirm(texts)) restartSession();
   }
 
   function finishSession() {
@@ -105,7 +116,7 @@ export function PracticeRunner({ practice, isReadThrough, onRestart }: PracticeR
           onClose={() => setView('question')}
           footer={
             <>
-              <Button label={t('restart')} variant="secondary" flex={1} onPress={restartSession} />
+              <Button label={t('restart')} variant="secondary" flex={1} onPress={confirmRestart} />
               {!isReadThrough && (
                 <Button label={t('seeSummary')} flex={1} onPress={finishSession} />
               )}
