@@ -105,6 +105,61 @@ test('a member finds the finished mock on the server and on another phone', asyn
   await expect(secondPage.getByTestId('score')).toHaveText('10');
 });
 
+test('changing the time zone leaves the time left unchanged (scenario 3)', async ({
+  page,
+  browser,
+  baseURL,
+}) => {
+  await answerFirstMockQuestion(page);
+  const storageState = await page.context().storageState({ indexedDB: true });
+  const abroadPage = await browser.newPage({ baseURL, storageState, timezoneId: 'Europe/London' });
+  await reopenAppAt(abroadPage, START_MS + 25 * MINUTE_MS);
+
+  await expect(abroadPage.getByRole('timer')).toHaveText(/^3\d:\d\d$/);
+  await abroadPage.close();
+});
+
+test('neither going back nor a link reopens a submitted mock (scenario 11)', async ({ page }) => {
+  await startMockExam(page);
+  await submitMockExam(page);
+  await findButton(page, 'Back').click();
+  await expect(findText(page, 'Last score 0')).toBeVisible();
+
+  await page.goto('/exam/mock');
+  await expect(findText(page, 'No mock exam is running')).toBeVisible();
+});
+
+test('a link with a category selects that licence', async ({ page }) => {
+  await page.goto('/exam?category=vtol-bvlos');
+  await expect(findButton(page, 'VTOL · BVLOS')).toBeVisible();
+});
+
+test('an exam date is counted down on Exam home', async ({ page }) => {
+  await page.clock.setSystemTime(START_MS);
+  await page.goto('/exam');
+  await findButton(page, /Set exam date/).click();
+  await findButton(page, /^Exam date/).click();
+  await page.locator('input[type=date]').fill('2027-03-11');
+  await findButton(page, 'Done').click();
+  await findButton(page, 'Back').click();
+
+  await expect(findText(page, 'Exam in 10 days')).toBeVisible();
+});
+
+test('automatic advance follows a right answer but never a wrong one', async ({ page }) => {
+  await page.clock.install();
+  await page.goto('/exam/practice/type?type=single');
+  await findButton(page, 'Question settings').click();
+  await page.getByRole('switch', { name: 'Move on after a right answer' }).click();
+  await findButton(page, 'Close').click();
+  await selectOptions(page, 'correct');
+  await expect(findText(page, /^Question 2 of/)).toBeVisible();
+
+  await answerPracticeQuestion(page, 'wrong');
+  await page.clock.runFor(5000);
+  await expect(findText(page, /^Question 2 of/)).toBeVisible();
+});
+
 test('the explanation stays hidden until the question is answered', async ({ page }) => {
   await page.goto('/exam/practice/in-order');
   await expect(findText(page, (await getShownQuestion(page)).en.explanation)).toBeHidden();

@@ -10,6 +10,8 @@ const SUMMARY_OPTION_PATTERN =
 const POSITION_REFERENCE_PATTERN =
   /(第[一二三四五六\d]|最后一|前[两二三])个?选项|\b(first|second|third|last) option/i;
 
+const NAMED_LETTER_PATTERN = /(选|选项|答案[是为:]?|\boption) ?[a-h]\b(?![类级型])/i;
+
 const LETTER_RUN_PATTERN = /\b[A-H]+\b/g;
 
 // Letters that belong to a term or a unit, and the English article.
@@ -19,11 +21,14 @@ const TERM_PATTERN =
 /** Whether `text` names an option by letter or position, as 故选B and A和B do. */
 function hasOptionReference(text: string, optionCount: number): boolean {
   const optionLetters = OPTION_LETTERS.slice(0, optionCount);
-  const letterRuns = text.normalize('NFKC').replace(TERM_PATTERN, ' ').match(LETTER_RUN_PATTERN);
+  const normalizedText = text.normalize('NFKC');
+  if (POSITION_REFERENCE_PATTERN.test(normalizedText) || NAMED_LETTER_PATTERN.test(normalizedText))
+    return true;
+  const letterRuns = normalizedText.replace(TERM_PATTERN, ' ').match(LETTER_RUN_PATTERN);
   // A key such as ABD lists letters in order; an abbreviation such as CAAC does not.
   const isKey = (run: string) =>
     [...optionLetters].filter(letter => run.includes(letter)).join('') === run;
-  return POSITION_REFERENCE_PATTERN.test(text) || (letterRuns ?? []).some(isKey);
+  return (letterRuns ?? []).some(isKey);
 }
 
 /**
