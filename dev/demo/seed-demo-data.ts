@@ -1,6 +1,7 @@
 import type { DataSource, EntityManager } from 'typeorm';
 import { UserEntity } from '../../backend/src/account/user.entity';
 import { TEST_LOGINS } from '../test-logins';
+import { seedDemoFeed } from './demo-feed';
 import { seedDemoInvitations } from './demo-invitations';
 import { refreshDemoLocations, seedDemoPilots } from './demo-pilots';
 import { seedDemoPlaces } from './demo-places';
@@ -17,6 +18,7 @@ export interface DemoContext {
 
 const DEMO_SEEDERS: ((context: DemoContext) => Promise<void>)[] = [
   // Each runs once for a database, after the shipped content is loaded.
+  seedDemoFeed,
   seedDemoPlaces,
   seedDemoPilots,
   seedDemoInvitations,

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe } from 'vitest';
-import { createApiClient, signInClient } from '../../backend/test/api-client';
+import { createApiClient, createEmail, signInClient } from '../../backend/test/api-client';
 import { startTestServer } from '../../backend/test/test-server';
 import { startInMemoryServer } from '../../mobile/test/server/inMemoryServer';
 
@@ -8,21 +8,32 @@ interface Seeders {
   seedInMemoryServer?(server): unknown;
 }
 
+function signInInMemoryEditor(server) {
+  const { token, user } = server.createSession(createEmail(), { role: 'editor' });
+  return { ...createApiClient(server.url, token), id: user.id };
+}
+
 /**
  * Runs `defineTests` against the real backend and against the app's in-memory server, which keeps
  * the two in agreement. The seeders give both the same data.
  */
 export function describeContract(name: string, defineTests, seeders: Seeders = {}) {
   const implementations = [
-    { label: 'backend', startServer: startTestServer, seedServer: seeders.seedBackend },
+    {
+      label: 'backend',
+      startServer: startTestServer,
+      seedServer: seeders.seedBackend,
+      signInEditor: backend => backend.signInEditor(),
+    },
     {
       label: 'in-memory server',
       startServer: startInMemoryServer,
       seedServer: seeders.seedInMemoryServer,
+      signInEditor: signInInMemoryEditor,
     },
   ];
 
-  describe.each(implementations)(`${name}: $label`, ({ startServer, seedServer }) => {
+  describe.each(implementations)(`${name}: $label`, ({ startServer, seedServer, signInEditor }) => {
     let server;
     beforeAll(async () => {
       server = await startServer();
@@ -35,6 +46,7 @@ export function describeContract(name: string, defineTests, seeders: Seeders = {
       findLatestCode,
       createVisitor: () => createApiClient(server.url),
       signInMember: () => signInClient(server.url, findLatestCode),
+      signInEditor: () => signInEditor(server),
     });
   });
 }

@@ -8,6 +8,10 @@ import type { Member } from '../http/request-values';
 import { AUTHOR_SQL } from './community-sql';
 import { findModelTags } from './model-tags';
 
+// With EXISTS, the planner may read all of the viewer's likes instead of one row for each post.
+const IS_LIKED_SQL =
+  '(SELECT count(*) > 0 FROM likes WHERE post_id = posts.id AND likes.user_id = :viewerId)';
+
 interface PostRow extends Omit<Post, 'models' | 'createdAt' | 'editedAt'> {
   createdAt: Date;
   editedAt: Date | null;
@@ -24,7 +28,7 @@ export async function readPosts(
     `SELECT id, user_id AS "userId", ${AUTHOR_SQL} AS author, text, images, model_ids AS "modelIds",
        like_count AS "likeCount", comment_count AS "commentCount", status,
        created_at AS "createdAt", edited_at AS "editedAt",
-       EXISTS (SELECT FROM likes WHERE post_id = posts.id AND likes.user_id = :viewerId) AS "isLiked"
+       ${IS_LIKED_SQL} AS "isLiked"
      FROM posts WHERE ${clauseSql}`,
     parameters,
   );

@@ -63,7 +63,7 @@ export const meStrings = defineStrings('me', {
     zh: '注销 {{email}} 后立即生效，无法恢复。',
     en: 'Deleting {{email}} takes effect at once and cannot be undone.',
   },
-  deletedSection: { zh: '将被删除', en: 'Deleted' },
+  deletedSection: { zh: '将被删除', en: 'Will be deleted' },
   deletedProfile: { zh: '邮箱、昵称、头像等资料', en: 'Your profile, picture and e-mail address' },
   deletedStudy: {
     zh: '学习进度、错题本和考试记录',

@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { diagnosticReportSchema } from '@hoverbook/core/account/diagnostics';
 import { signInRefusals } from '@hoverbook/core/account/refusals';
 import { codeRequestSchema, loginRequestSchema } from '@hoverbook/core/account/sign-in';
-import { profileUpdateSchema, type User } from '@hoverbook/core/account/user';
+import type { User } from '@hoverbook/core/account/user';
 import { getToken, parseBody, requireUser, type ServerContext } from './serverContext';
 
 function createUser(email: string): User {
@@ -55,13 +55,6 @@ export function addAccountRoutes(server: ServerContext) {
   });
 
   app.get('/me', request => request.json(requireUser(server, request)));
-
-  app.patch('/me', async request => {
-    const user = requireUser(server, request);
-    const update = await parseBody(profileUpdateSchema, request);
-    if (update.nickname) user.needsNickname = false;
-    return request.json(Object.assign(user, update));
-  });
 
   app.post('/diagnostics', async request => {
     diagnosticReports.push(await parseBody(diagnosticReportSchema, request));

@@ -6,6 +6,7 @@ import { commonRefusals, Refusal } from '@hoverbook/core/common/refusal';
 import { Hono } from 'hono';
 import { addAccountRoutes } from './accountRoutes';
 import { addCatalogRoutes } from './catalogRoutes';
+import { addCircleRoutes } from './circleRoutes';
 import { addExamRoutes } from './examRoutes';
 import { addNearbyRoutes } from './nearbyRoutes';
 import { addPlaceRoutes } from './placeRoutes';
@@ -51,6 +52,7 @@ export async function startInMemoryServer() {
     ...addCatalogRoutes(context),
     ...addExamRoutes(context),
   };
+  const { circle } = addCircleRoutes(context, areas);
 
   const httpServer = serve({
     fetch: context.app.fetch,
@@ -63,6 +65,7 @@ export async function startInMemoryServer() {
   return {
     ...context,
     ...areas,
+    circle,
     network,
     url: `http://127.0.0.1:${httpServer.address().port}`,
     async close() {

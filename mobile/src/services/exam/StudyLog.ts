@@ -169,6 +169,14 @@ export class StudyLog {
     });
   }
 
+  /** Runs after the queued writes, so none of them can restore part of the log. */
+  eraseLog(ownerId: string): Promise<void> {
+    return this.queue.runTask(() => {
+      this.unsavedEvents.delete(ownerId);
+      return this.storage.removeByPrefix(getStudyKey(ownerId));
+    });
+  }
+
   private async copyRecords(sourceOwnerId: string, targetOwnerId: string): Promise<void> {
     const attemptIds = new Set((await this.readSummaries(sourceOwnerId)).map(({ id }) => id));
     const attempts = await this.readExisting(

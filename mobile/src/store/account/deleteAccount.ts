@@ -2,6 +2,7 @@ import { isAxiosError } from 'axios';
 import { convertToApiError } from '../../services/apiError';
 import { getOwnerKey } from '../../services/storageKeys';
 import type { AppThunk } from '../createAppStore';
+import { discardOwnedMock } from '../exam/mockThunks';
 import { accountDeletionChanged } from '../sessionSlice';
 import { clearSession } from '../sessionThunks';
 
@@ -26,11 +27,13 @@ function requestDeletion(): AppThunk<Promise<void>> {
 
 /** Deletes the account on the server, then everything that this device holds for it. */
 export function deleteAccount(userId: string): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { storage }) => {
+  return async (dispatch, _getState, { exam, storage }) => {
     dispatch(accountDeletionChanged(true));
     try {
       await dispatch(requestDeletion());
       await dispatch(clearSession());
+      await dispatch(discardOwnedMock(userId));
+      await exam.studyLog.eraseLog(userId);
       await storage.removeByPrefix(getOwnerKey(userId, ''));
     } finally {
       dispatch(accountDeletionChanged(false));

@@ -56,6 +56,15 @@ export function saveMockAccess(): AppThunk {
   };
 }
 
+/** Erases the running mock without scoring it, if it belongs to `ownerId`. */
+export function discardOwnedMock(ownerId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { storage }) => {
+    if (getState().mock.running?.access.ownerId !== ownerId) return;
+    dispatch(mockLoaded(null));
+    await storage.removeKeys(Object.keys(CLEARED_VALUES));
+  };
+}
+
 /** Null if the bank is too small for the format's rule. */
 export function drawMockPaper(format: PaperFormat): AppThunk<PaperDefinition | null> {
   return (_dispatch, getState) => {
