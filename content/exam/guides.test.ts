@@ -9,8 +9,7 @@ import { HORIZONTAL_TOLERANCE_METRES } from '@hoverbook/core/exam/manoeuvres/man
 import { expect, test } from 'vitest';
 import { CONTENT_DIRECTORY } from '../../backend/src/content/content-files';
 import { readExamContent } from '../../backend/src/exam/content/exam-content-files';
-import { createFigurePalette } from '../../mobile/src/theme/figurePalette';
-import { darkTheme } from '../../mobile/src/theme/themes';
+import { DARK_FIGURE_PALETTE } from '../../mobile/src/theme/figurePalette';
 
 const { guides, keyPoints, figures } = await readExamContent(CONTENT_DIRECTORY);
 
@@ -78,8 +77,7 @@ test.each(Object.entries(DRILLS))('the %s drill links to an existing key point',
   expect(keyPoints.map(({ id }) => id)).toContain(drill.keyPointId);
 });
 
-test('figures use only the colours that the app maps to its themes', () => {
-  const palette = createFigurePalette(darkTheme);
+test('figures use only the colours that the app maps for the dark theme', () => {
   const colors = figures.flatMap(({ svg }) => svg.match(/(?<= (fill|stroke)=")[^"]+/g));
-  expect(colors.filter(color => color !== 'none' && !palette[color])).toEqual([]);
+  expect(colors.filter(color => color !== 'none' && !DARK_FIGURE_PALETTE[color])).toEqual([]);
 });

@@ -101,7 +101,7 @@ failures:
       en: Rolling the same way as the yaw
     correction:
       zh: 这是前飞的习惯，会把飞机推出圆外。先单练一个圆，边飞边说“左方向，右横滚”。
-      en: That forward-flight habit pushes you out of the circle. Fly one circle at a time, saying “left yaw, right roll”.
+      en: That forward-flight habit pushes you out of the circle. Fly one circle at a time, saying "left yaw, right roll".
   - fault:
       zh: 越退越快
       en: Gathering speed

@@ -58,7 +58,7 @@ steps:
 failures:
   - fault:
       zh: 只会说“多练”
-      en: Answering “more practice”
+      en: Answering "more practice"
     correction:
       zh: 说出练什么、练到什么标准、不达标时退回哪一步。
       en: Say what to practise, to what standard, and which step to go back to if it fails.

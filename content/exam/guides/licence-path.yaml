@@ -134,7 +134,7 @@ failures:
       en: Learning from an old bank
     correction:
       zh: 重量分类、空域和申请时限在2024年都变了。考前看一遍“新旧对照”。
-      en: Weight classes, airspace and application deadlines all changed in 2024. Read “What changed” before the exam.
+      en: Weight classes, airspace and application deadlines all changed in 2024. Read "What changed" before the exam.
   - fault:
       zh: 过了一科就停练
       en: Stopping after the first subject

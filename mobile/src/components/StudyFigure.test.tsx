@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import { render, screen } from '@testing-library/react-native';
 import { Rect } from 'react-native-svg';
 import { LanguageContext } from '../i18n/strings';
@@ -45,4 +47,12 @@ test("a figure takes the theme's colours", () => {
 test('a figure keeps the proportions of its viewBox', () => {
   renderFigure();
   expect(screen.getByRole('img')).toHaveStyle({ aspectRatio: 2 });
+});
+
+test('every shipped figure renders', () => {
+  const directory = path.join(__dirname, '../../../content/exam/figures');
+  for (const fileName of readdirSync(directory)) {
+    renderFigure({ svg: readFileSync(path.join(directory, fileName), 'utf8') });
+    expect(screen.getByRole('img')).not.toBeEmptyElement();
+  }
 });

@@ -3,7 +3,7 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { parse, SvgAst, type XmlAST } from 'react-native-svg';
 import { defineStrings, useLanguage, useStrings } from '../i18n/strings';
-import { createFigurePalette } from '../theme/figurePalette';
+import { DARK_FIGURE_PALETTE } from '../theme/figurePalette';
 import { useTheme } from '../theme/ThemeContext';
 import { fontFamily } from '../theme/tokens';
 
@@ -61,10 +61,10 @@ interface StudyFigureProps {
 export const StudyFigure = memo(function StudyFigure({ svg, language }: StudyFigureProps) {
   const t = useStrings(figureStrings);
   const appLanguage = useLanguage();
-  const theme = useTheme();
+  const { isDark } = useTheme();
   const { ast, labels, aspectRatio } = useMemo(
-    () => parseFigure(svg, language ?? appLanguage, createFigurePalette(theme)),
-    [svg, language, appLanguage, theme],
+    () => parseFigure(svg, language ?? appLanguage, isDark ? DARK_FIGURE_PALETTE : {}),
+    [svg, language, appLanguage, isDark],
   );
   return (
     <View

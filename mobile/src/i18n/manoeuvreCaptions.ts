@@ -133,7 +133,7 @@ const FORWARD_CAPTIONS: Record<FigureEightPhaseId, Caption> = {
     title: { zh: '右圆对头', en: 'Right circle, nose-in' },
     body: {
       zh: '偏外就多压一点右横滚，圆心始终在飞机的右边。',
-      en: 'If wide, add right roll: the circle’s centre is always on the aircraft’s right.',
+      en: 'If wide, add right roll: the centre stays on its right-hand side.',
     },
   },
   exit: {

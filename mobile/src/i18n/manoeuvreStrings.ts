@@ -28,7 +28,7 @@ export const manoeuvreStrings = defineStrings('manoeuvre', {
   },
   stickNote: {
     zh: '看方向即可，实际杆量要小得多',
-    en: 'Follow the directions. Real inputs are much smaller',
+    en: 'Real stick movements are much smaller',
   },
   throttlePositive: { zh: '加油门', en: 'Throttle up' },
   throttleNeutral: { zh: '油门保持', en: 'Throttle steady' },
@@ -36,10 +36,10 @@ export const manoeuvreStrings = defineStrings('manoeuvre', {
   pitchPositive: { zh: '俯仰前推', en: 'Pitch forward' },
   pitchNeutral: { zh: '俯仰居中', en: 'Pitch centred' },
   pitchNegative: { zh: '俯仰后拉', en: 'Pitch back' },
-  yawPositive: { zh: '方向向右', en: 'Yaw right' },
+  yawPositive: { zh: '右方向', en: 'Yaw right' },
   yawNeutral: { zh: '方向居中', en: 'Yaw centred' },
-  yawNegative: { zh: '方向向左', en: 'Yaw left' },
-  rollPositive: { zh: '横滚向右', en: 'Roll right' },
+  yawNegative: { zh: '左方向', en: 'Yaw left' },
+  rollPositive: { zh: '右横滚', en: 'Roll right' },
   rollNeutral: { zh: '横滚居中', en: 'Roll centred' },
-  rollNegative: { zh: '横滚向左', en: 'Roll left' },
+  rollNegative: { zh: '左横滚', en: 'Roll left' },
 });

@@ -20,8 +20,7 @@ export const studyStrings = defineStrings('study', {
   examPoint: { zh: '一句话考点', en: 'In one sentence' },
   practise: {
     zh: '练习 {{count}} 题',
-    en: 'Practise {{count}} questions',
-    enSingular: 'Practise 1 question',
+    en: 'Practise ({{count}})',
   },
   previousKeyPoint: { zh: '上一个考点', en: 'Previous key point' },
   nextKeyPoint: { zh: '下一个考点', en: 'Next key point' },
@@ -40,7 +39,7 @@ export const studyStrings = defineStrings('study', {
   reveal: { zh: '点击查看', en: 'Tap to show' },
   ruleChanges: { zh: '新旧对照', en: 'What changed' },
   ruleChangesIntro: {
-    zh: '不少题库还在教旧规定。遇到下面这些说法，以现行规定为准。',
+    zh: '不少题库还在教旧规定，请以现行规定为准。',
     en: 'Many banks still teach the old rules. Where you meet these answers, go by the rule now in force.',
   },
   before: { zh: '旧说法', en: 'Old answer' },
@@ -53,7 +52,7 @@ export const studyStrings = defineStrings('study', {
   checkForUpdates: { zh: '检查更新', en: 'Check for updates' },
 
   guides: { zh: '实操指南', en: 'Practical guides' },
-  checkedTotal: { zh: '已完成 {{count}}/{{total}} 项', en: '{{count}} of {{total}} done' },
+  checkedTotal: { zh: '已完成 {{count}}/{{total}}', en: '{{count}} of {{total}} done' },
   checkedCount: { zh: '自查 {{count}}/{{total}}', en: 'Checklist {{count}}/{{total}}' },
   upNext: { zh: '接下来：{{title}}', en: 'Next: {{title}}' },
   allChecked: { zh: '全部准备就绪，祝考试顺利', en: 'You are ready. Good luck on the day' },
@@ -64,7 +63,7 @@ export const studyStrings = defineStrings('study', {
   checklist: { zh: '自查清单', en: 'Checklist' },
   adviceNote: {
     zh: '做法和清单是训练建议，请以教员的指导和本机手册为准。',
-    en: 'The steps and checklist are training advice. Your instructor and the aircraft’s manual come first.',
+    en: 'The steps and checklist are training advice. Your instructor and the flight manual come first.',
   },
   missingGuideTitle: { zh: '你的执照没有这份指南', en: 'No such guide for your licence' },
   missingGuideMessage: { zh: '当前选择：{{category}}', en: 'You have chosen {{category}}' },

@@ -95,7 +95,7 @@ function createChargeCurrent(random: Random): Calculation {
   return {
     stem: {
       zh: `电池标有“${capacityAh * 1000} mAh ${dischargeRate}C”。按说明书以${chargeRate}C充电，充电电流应设为${BLANK}。`,
-      en: `A pack is marked “${capacityAh * 1000} mAh ${dischargeRate}C”. Its manual says to charge at ${chargeRate}C. What current should you set?`,
+      en: `A pack is marked ${capacityAh * 1000} mAh ${dischargeRate}C. Its manual says to charge at ${chargeRate}C. What current should you set?`,
     },
     result,
     working: {

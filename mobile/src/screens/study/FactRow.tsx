@@ -14,19 +14,20 @@ interface FactRowProps {
   onPress?(): void;
 }
 
-/** A label and its value, which moves to a line of its own when both do not fit. */
 export function FactRow({ fact, isValueHidden, onPress }: FactRowProps) {
   const t = useStrings(studyStrings);
   const language = useLanguage();
   const content = (
-    <Row wrap justify="space-between" style={styles.row}>
-      <Text variant="footnote" color="secondary">
+    <Row gap="lg" style={styles.row}>
+      <Text variant="footnote" color="secondary" flex>
         {pickText(fact.label, language)}
       </Text>
       {isValueHidden ? (
         <Badge label={t('reveal')} />
       ) : (
-        <Text bold>{pickText(fact.value, language)}</Text>
+        <Text align="right" bold style={styles.value}>
+          {pickText(fact.value, language)}
+        </Text>
       )}
     </Row>
   );
@@ -36,9 +37,8 @@ export function FactRow({ fact, isValueHidden, onPress }: FactRowProps) {
 const styles = StyleSheet.create({
   row: {
     minHeight: size.input,
-    alignContent: 'center',
-    columnGap: space.lg,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  value: { maxWidth: '55%' },
 });

@@ -42,9 +42,9 @@ function GuideDetail({ guide, nextGuide }: GuideDetailProps) {
   return (
     <Screen title={title}>
       <ScrollContent key={guide.id}>
-        <Text color="secondary">{guide.summary[language]}</Text>
         {guide.animation === 'yaw' && <YawPlayer category={category} />}
         {guide.animation === 'figure-eight' && <FigureEightPlayer category={category} />}
+        <Text color="secondary">{guide.summary[language]}</Text>
         {figure && (
           <Card>
             <StudyFigure svg={figure.svg} />

@@ -18,6 +18,15 @@ import { StudyGate } from '../exam/StudyGate';
 import { CompletionRing } from './CompletionRing';
 import { NoContent } from './NoContent';
 
+const getCheckedFraction = (guide: TrackedGuide) => guide.checkedCount / guide.checklist.length;
+
+/** The least complete guide rather than the first, whose checklist stays open until the licence. */
+function findNextGuide(guides: TrackedGuide[]): TrackedGuide | undefined {
+  const lowestFraction = Math.min(...guides.map(getCheckedFraction));
+  if (lowestFraction === 1) return undefined;
+  return guides.find(guide => getCheckedFraction(guide) === lowestFraction);
+}
+
 function PreparationHero({ guides }: { guides: TrackedGuide[] }) {
   const t = useStrings(studyStrings);
   const language = useLanguage();
@@ -26,7 +35,7 @@ function PreparationHero({ guides }: { guides: TrackedGuide[] }) {
   const items = guides.flatMap(guide => guide.checklist);
   const checkedCount = items.filter(item => item.isChecked).length;
   const fraction = checkedCount / items.length;
-  const nextGuide = guides.find(guide => guide.checkedCount < guide.checklist.length);
+  const nextGuide = findNextGuide(guides);
   return (
     <Hero>
       <Row gap="lg">
