@@ -92,3 +92,10 @@ test('instructors see the figure-8 flown backwards', async ({ page }) => {
 
   await expect(findImage(page, 'Right stick: Pitch back, Roll left')).toBeVisible();
 });
+
+test('helicopter instructors are told not to hold the stick in manual mode', async ({ page }) => {
+  await openGuides(page, 'helicopter-instructor');
+  await findRow(page, /^Backward figure-8/).click();
+
+  await expect(page.getByText('Pitch and roll here show the tilt to keep')).toBeVisible();
+});

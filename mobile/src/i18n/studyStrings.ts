@@ -57,6 +57,10 @@ export const studyStrings = defineStrings('study', {
   upNext: { zh: '接下来：{{title}}', en: 'Next: {{title}}' },
   allChecked: { zh: '全部准备就绪，祝考试顺利', en: 'You are ready. Good luck on the day' },
   animated: { zh: '动画', en: 'Animated' },
+  manualModeNote: {
+    zh: '动画中的俯仰和横滚表示要保持的倾斜方向。手动模式下建立姿态后就要回杆，不能一直压着。',
+    en: 'Pitch and roll here show the tilt to keep. In manual mode, set that tilt and release the stick instead of holding it.',
+  },
   tolerances: { zh: '考试标准', en: 'Official limits' },
   steps: { zh: '怎么做', en: 'How to do it' },
   failures: { zh: '常见失误', en: 'Common failures' },

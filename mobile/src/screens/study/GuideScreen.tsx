@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { StudyFigure } from '../../components/StudyFigure';
@@ -44,6 +45,9 @@ function GuideDetail({ guide, nextGuide }: GuideDetailProps) {
       <ScrollContent key={guide.id}>
         {guide.animation === 'yaw' && <YawPlayer category={category} />}
         {guide.animation === 'figure-eight' && <FigureEightPlayer category={category} />}
+        {guide.animation && category === 'helicopter-instructor' && (
+          <Notice tone="orange" message={t('manualModeNote')} />
+        )}
         <Text color="secondary">{guide.summary[language]}</Text>
         {figure && (
           <Card>
