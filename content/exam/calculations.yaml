@@ -66,7 +66,6 @@
     value: 18,
   }
 - { questionId: planning-maps-07, expression: '6 * 25000 / 100', value: 1500 }
-- { questionId: planning-tracks-03, expression: '240 + 110 - 320', value: 30 }
 - { questionId: planning-tracks-04, expression: '120 * (1 - 70 / 100)', value: 36 }
 - { questionId: planning-tracks-06, expression: '3000 / (15 + 5) + 3000 / (15 - 5)', value: 450 }
 - { questionId: planning-tracks-12, expression: '130 + 45 + 20 - 100', value: 95 }

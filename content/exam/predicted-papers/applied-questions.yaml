@@ -47,7 +47,7 @@ sections:
       - weather-wind-06
       - weather-air-masses-fronts-10
       - weather-shear-turbulence-12
-      - planning-tracks-03
+      - planning-maps-08
       - handling-circuit-05
       - handling-flare-09
       - handling-wind-06
@@ -94,9 +94,9 @@ sections:
       - weather-temperature-pressure-10
       - weather-air-masses-fronts-11
       - weather-charts-imagery-07
-      - planning-maps-08
       - planning-human-factors-03
       - planning-constraints-allocation-11
+      - planning-process-04
       - handling-wind-07
       - handling-ground-roll-05
       - handling-approach-and-throttle-08
@@ -115,7 +115,7 @@ sections:
     questionIds:
       - systems-links-06
       - systems-ground-station-03
-      - planning-process-04
+      - planning-tracks-04
       - planning-process-06
       - handling-launch-and-recovery-06
       - handling-control-modes-03

@@ -4,7 +4,7 @@ title:
   en: 'Paper 1: the new rules'
 reason:
   zh: 两部修订法律和两项国家标准已于 2026 年生效。本卷法规部分优先选入本年度新题，其余章节按考点权重选题。
-  en: Two revised laws and two national standards took effect in 2026. The law section favours this year’s questions, and the other chapters follow topic weight.
+  en: Two revised laws and two national standards took effect in 2026. The law section favours the latest questions, and the other chapters follow topic weight.
 order: 0
 sections:
   - aircraft:

@@ -175,7 +175,7 @@ questions:
         - The axial hinge
         - The vertical hinge
         - The horizontal hinge
-      explanation: Hinges are named for the direction of their pin. The horizontal hinge lets the blade flap up and down; the vertical hinge, despite its name, lets it lead and lag, and the axial hinge changes its pitch.
+      explanation: Chinese texts name each hinge for the direction of its pin. The horizontal (flapping) hinge lets the blade move up and down; the vertical (lead-lag) hinge lets it swing fore and aft, and the axial (feathering) hinge changes its pitch.
   - id: helicopter-rotor-controls-08
     type: single
     topic: 旋翼结构

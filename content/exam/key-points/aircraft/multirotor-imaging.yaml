@@ -77,7 +77,7 @@ questions:
       options:
         - Turn on the downward sensor and rely on it to clear the slope
         - Watch that the height above take-off keeps increasing
-        - Checking the path behind and posting an observer
+        - Check the path behind and post an observer
       explanation: Flying backwards, the camera does not show where the aircraft is going, so a survey and an observer are the safeguards. The slope may rise faster than the aircraft, so height above take-off proves nothing, and a downward sensor cannot see trees or wires behind.
   - id: multirotor-imaging-03
     type: single

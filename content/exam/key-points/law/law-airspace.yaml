@@ -136,8 +136,8 @@ questions:
     en:
       stem: Over which of these is the airspace controlled even below 120 m AGL?
       options:
-        - A drinking-water reserve
-        - A major immovable relic
+        - A drinking-water protection zone
+        - An important cultural heritage site
         - A large ordinary orchard
         - An expressway
       explanation: Infrastructure such as expressways, drinking-water reserves and major relics are all listed. An ordinary orchard is not, so it is flyable unless something else applies.

@@ -136,7 +136,7 @@ questions:
     explanation: 标准要求运行识别模块失效时无人机不能起飞，适飞空域也不例外。降低高度或事后补传，都无法提供飞行中的实时识别。
     source: GB 46750-2025
     en:
-      stem: The pre-flight self-test reports a failed identification module. The client urges "just five minutes in flyable airspace". What should the pilot do?
+      stem: The pre-flight self-test reports a failed remote ID module. The client urges "just five minutes in flyable airspace". What should the pilot do?
       options:
         - Fix the fault or change aircraft before taking off
         - Stay in visual line of sight and upload the data later

@@ -67,25 +67,6 @@ questions:
         - Keeping energy use low
         - Keeping the number of turns low
       explanation: A track that breaks a hard constraint is unusable, however much time it saves. Turns and energy are costs that can be traded.
-  - id: planning-tracks-03
-    type: single
-    topic: 航迹规划与优化
-    yearTag: 2027
-    figureId: planning-terrain-profile
-    stem: 无人机按图示相对起飞点的高度平飞，经过山顶时的真高是（　）。
-    options:
-      - 30米
-      - 110米
-      - 80米
-    answer: [0]
-    explanation: 飞行海拔为240＋110＝350米，过山顶时真高为350－320＝30米。110米是相对起飞点的高度，80米是山顶与起飞点的高差。
-    en:
-      stem: The drone flies level at the height shown above its take-off point. What is its height AGL over the summit?
-      options:
-        - 30 m
-        - 110 m
-        - 80 m
-      explanation: The flight altitude is 240 + 110 = 350 m, which is 350 − 320 = 30 m over the summit. The 110 m is measured from take-off, and 80 m is the rise of the ground.
   - id: planning-tracks-04
     type: single
     topic: 航迹规划与优化

@@ -70,7 +70,7 @@ questions:
     en:
       stem: A lecture tells the instructor little about what students have grasped. What best makes up for that?
       options:
-        - Mixing in questions and short exercises
+        - Mix in questions and short exercises
         - Ask at the end whether anyone has a question
         - Watch whether students nod and take notes
       explanation: Questions and short exercises make students produce an answer, which exposes misunderstanding. Nodding, note-taking and silence do not show understanding, since a student who has misunderstood seldom knows it.

@@ -160,18 +160,18 @@ questions:
     yearTag: 2026
     stem: 空速管带有排水孔的无人机在0 ℃以下的湿空气中平飞，油门、姿态、高度和地速都稳定，空速读数却逐渐降到接近零。最可能是（　）。
     options:
-      - 空速管进气口被冰堵塞
-      - 卫星天线结冰导致定位丢失
-      - 机翼积冰已经导致失速
+      - 进气口被冰堵塞，排水孔畅通
+      - 进气口和排水孔都被冰堵塞
+      - 只有静压孔被冰堵塞
     answer: [0]
-    explanation: 其他参数都正常而只有空速异常，应怀疑空速管结冰。若真的失速，高度和姿态不会保持稳定；空速也不是由卫星测得的。
+    explanation: 进气口堵塞而排水孔畅通时，管内的总压逐渐泄到与静压相等，空速读数便降到零。两处都堵时压力被封在管内，只堵静压孔时静压也被封住，这两种情况在稳定平飞中读数都不会下降。
     en:
       stem: A drone has a pitot probe with a drain hole. In damp air below 0 °C, power, attitude, height and ground speed are steady, yet indicated airspeed fades almost to zero. What is likeliest?
       options:
-        - Ice has blocked the pitot inlet
-        - Ice on the satellite antenna has lost the fix
-        - Wing ice has stalled the aircraft
-      explanation: When airspeed alone is abnormal, suspect an iced pitot tube. A real stall would upset height and attitude, and airspeed does not come from satellites.
+        - The inlet is iced and the drain hole is open
+        - Both the inlet and the drain hole are iced over
+        - Only the static port is iced
+      explanation: With the inlet blocked and the drain open, the pressure inside leaks down to static pressure and the reading falls to zero. Blocking both, or only the static port, traps the pressure, so the reading holds in steady level flight.
   - id: weather-icing-08
     type: single
     topic: 积冰
