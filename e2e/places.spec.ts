@@ -27,9 +27,13 @@ async function openDealerMap(page) {
   await findPins(page).first().hover();
 }
 
-async function measurePinGap(page) {
-  const first = await findPins(page).nth(-2).boundingBox();
-  const second = await findPins(page).nth(-1).boundingBox();
+/** Locates by name, because a pin's index changes when a group splits or leaves the view. */
+async function findPinAt(page, index) {
+  return findButton(page, await findPins(page).nth(index).getAttribute('aria-label'));
+}
+
+async function measurePinGap(pins) {
+  const [first, second] = await Promise.all(pins.map(pin => pin.boundingBox()));
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
@@ -69,7 +73,7 @@ test('the exact position is never sent', async ({ page }) => {
 
 test('a drag that starts on a pin pans the map', async ({ page }) => {
   await openDealerMap(page);
-  const pin = findButton(page, await findPins(page).first().getAttribute('aria-label'));
+  const pin = await findPinAt(page, 0);
   const start = await pin.boundingBox();
   await page.mouse.move(start.x + 20, start.y + 20);
   await page.mouse.down();
@@ -86,7 +90,8 @@ test('a drag that starts on a pin pans the map', async ({ page }) => {
 
 test('a pinch scales the map by the change in finger distance', async ({ page }) => {
   await openDealerMap(page);
-  const startGap = await measurePinGap(page);
+  const pins = [await findPinAt(page, -2), await findPinAt(page, -1)];
+  const startGap = await measurePinGap(pins);
   const session = await page.context().newCDPSession(page);
   const sendTouches = (type, offsets) =>
     session.send('Input.dispatchTouchEvent', {
@@ -97,7 +102,7 @@ test('a pinch scales the map by the change in finger distance', async ({ page })
   for (const offset of [120, 125]) await sendTouches('touchMove', [-offset, offset]);
   await sendTouches('touchEnd', []);
 
-  await expect.poll(async () => (await measurePinGap(page)) / startGap).toBeCloseTo(1.25, 1);
+  await expect.poll(async () => (await measurePinGap(pins)) / startGap).toBeCloseTo(1.25, 1);
 });
 
 test('zooming out draws the bundled raster tiles', async ({ page }) => {

@@ -24,6 +24,10 @@ body,
 * {
   scrollbar-width: none;
 }
+[data-testid='map-surface'] {
+  cursor: grab;
+  touch-action: none;
+}
 .external-app {
   width: 248px;
   border: 0;

@@ -8,7 +8,7 @@ import { mapSize, typography } from '../../theme/tokens';
 import type { Ring } from './guides';
 import { PinSymbol, PlaceName, PositionSymbol, RingLabel } from './MapSymbols';
 import { groupPins, type MapPin, type PinGroup } from './pinGroups';
-import { layOutLabels, type PositionedLabel } from './placeLabels';
+import { areOverlapping, layOutLabels, type PositionedLabel, type Rectangle } from './placeLabels';
 
 export const PIN_MARKER_SIZE = {
   width: mapSize.selectedPin,
@@ -44,11 +44,11 @@ function createPinMarker(group: PinGroup, options: MarkerOptions): MapMarker {
   };
 }
 
-function createRingMarker({ radiusKm, labelCoordinate }: Ring, language: Language): MapMarker {
+function createRingMarker(radiusKm: number, coordinate: Coordinate, language: Language): MapMarker {
   const text = formatDistance(radiusKm, language);
   return {
     key: `ring/${text}`,
-    coordinate: labelCoordinate,
+    coordinate,
     width: mapSize.ringLabelWidth,
     height: typography.badge.lineHeight,
     anchorY: 0.5,
@@ -83,19 +83,29 @@ function createNameMarker(label: PositionedLabel, language: Language): MapMarker
 export function createMarkers(options: MarkerOptions): MapMarker[] {
   const { viewport, language, rings, position, pins } = options;
   const box = getVisibleBox(viewport);
+  const { getPoint } = createProjection(viewport);
+
+  function getRectangle({ coordinate, width, height, anchorY }: MapMarker): Rectangle {
+    const { x, y } = getPoint(coordinate);
+    return { x, y: y + (0.5 - anchorY) * height, width, height };
+  }
+
   const symbols = [
-    ...rings.map(ring => createRingMarker(ring, language)),
     ...(position ? [createPositionMarker(position)] : []),
     ...groupPins(pins, viewport)
       .sort(([first], [second]) => second.coordinate.lat - first.coordinate.lat)
       .map(group => createPinMarker(group, options)),
   ].filter(marker => isInsideBox(marker.coordinate, box));
 
-  const { getPoint } = createProjection(viewport);
-  const obstacles = symbols.map(({ coordinate, width, height, anchorY }) => {
-    const { x, y } = getPoint(coordinate);
-    return { x, y: y + (0.5 - anchorY) * height, width, height };
-  });
-  const labels = layOutLabels(viewport, language, obstacles);
-  return [...labels.map(label => createNameMarker(label, language)), ...symbols];
+  const isUncovered = (marker: MapMarker) =>
+    !symbols.some(symbol => areOverlapping(getRectangle(symbol), getRectangle(marker)));
+  const ringLabels = rings.flatMap(
+    ({ radiusKm, labelCoordinates }) =>
+      labelCoordinates
+        .map(coordinate => createRingMarker(radiusKm, coordinate, language))
+        .find(isUncovered) ?? [],
+  );
+
+  const names = layOutLabels(viewport, language, [...ringLabels, ...symbols].map(getRectangle));
+  return [...names.map(name => createNameMarker(name, language)), ...ringLabels, ...symbols];
 }

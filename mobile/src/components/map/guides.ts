@@ -19,10 +19,12 @@ export interface MapRings {
 export interface Ring {
   radiusKm: number;
   outline: Coordinate[];
-  labelCoordinate: Coordinate;
+  /** Where the ring's label may go, in order of preference. */
+  labelCoordinates: Coordinate[];
 }
 
 const RING_SEGMENT_COUNT = 120;
+const LABEL_BEARING_OFFSETS = [0, 20, -20, 40, -40, 60, -60, 180];
 const MIN_RING_RADIUS_POINTS = 32;
 const MAX_RING_STEP_POINTS = 110;
 
@@ -39,7 +41,9 @@ export function createRings(viewport: Viewport, { center, radiiKm }: MapRings): 
       outline: Array.from({ length: RING_SEGMENT_COUNT }, (_, index) =>
         offsetCoordinate(center, radiusKm, (index * 360) / RING_SEGMENT_COUNT),
       ),
-      labelCoordinate: offsetCoordinate(center, radiusKm, isBelowMiddle ? 0 : 180),
+      labelCoordinates: LABEL_BEARING_OFFSETS.map(offset =>
+        offsetCoordinate(center, radiusKm, (isBelowMiddle ? 0 : 180) + offset),
+      ),
     }));
 }
 

@@ -57,7 +57,7 @@ const CHARACTER_WIDTH_EM = { zh: 1, en: 0.66 };
 
 const LINE_OFFSETS = [0, 1, -1];
 
-function areOverlapping(first: Rectangle, second: Rectangle): boolean {
+export function areOverlapping(first: Rectangle, second: Rectangle): boolean {
   return (
     Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
     Math.abs(first.y - second.y) < (first.height + second.height) / 2

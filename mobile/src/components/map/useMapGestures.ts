@@ -55,6 +55,10 @@ export function useMapGestures({ viewport, onCameraChange, onPress }: MapSurface
     setGestureCamera(camera);
   }
 
+  function recordTouches(event: GestureResponderEvent) {
+    lastSampleRef.current = readTouches(event);
+  }
+
   function isDragOrPinch(event: GestureResponderEvent): boolean {
     const { x, y, spread } = readTouches(event);
     const start = lastSampleRef.current;
@@ -70,11 +74,7 @@ export function useMapGestures({ viewport, onCameraChange, onPress }: MapSurface
     const previous = lastSampleRef.current;
     const current = readTouches(event);
     lastSampleRef.current = current;
-    const isPinch = current.spread > 0;
-    const wasPinch = previous.spread > 0;
-    // The midpoint jumps when a finger is added or lifted.
-    if (isPinch !== wasPinch) return;
-
+    const isPinch = previous.spread > 0 && current.spread > 0;
     const camera = moveCamera(
       { ...viewport, ...gestureCameraRef.current },
       getSurfacePoint(previous),
@@ -96,7 +96,7 @@ export function useMapGestures({ viewport, onCameraChange, onPress }: MapSurface
       ref: surfaceRef,
       // The capture phase also sees a touch that starts on a pin and may become a drag.
       onStartShouldSetResponderCapture(event: GestureResponderEvent) {
-        lastSampleRef.current = readTouches(event);
+        recordTouches(event);
         surfaceRef.current?.measure((_x, _y, _width, _height, pageX, pageY) => {
           pageOriginRef.current = { x: pageX, y: pageY };
         });
@@ -105,6 +105,9 @@ export function useMapGestures({ viewport, onCameraChange, onPress }: MapSurface
       onStartShouldSetResponder: () => true,
       onMoveShouldSetResponderCapture: isDragOrPinch,
       onResponderTerminationRequest: () => false,
+      // The midpoint jumps when a finger is added or lifted, which must not move the map.
+      onResponderStart: recordTouches,
+      onResponderEnd: recordTouches,
       onResponderMove: handleMove,
       onResponderTerminate: endGesture,
       onResponderRelease({ nativeEvent: { locationX, locationY } }: GestureResponderEvent) {
