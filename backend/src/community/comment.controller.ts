@@ -44,6 +44,6 @@ export class CommentController {
     @Param('id', { schema: commentSchema.shape.id }) id: string,
     @CurrentMember() member: Member,
   ): Promise<void> {
-    return this.comments.deleteComment(id, member.id);
+    return this.comments.deleteComment(id, member);
   }
 }

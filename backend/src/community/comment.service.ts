@@ -2,6 +2,7 @@ import type { CursorPage } from '@hoverbook/core/common/paging';
 import { commonRefusals } from '@hoverbook/core/common/refusal';
 import type { Comment, CommentInput, CommentQuery } from '@hoverbook/core/community/comment';
 import { createCursorPage, formatTimeCursor } from '@hoverbook/core/community/feed-cursor';
+import { canDeleteComment } from '@hoverbook/core/community/post-access';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { runNamedQuery } from '../database/named-query';
@@ -49,11 +50,11 @@ export class CommentService {
     return this.getComment(id);
   }
 
-  async deleteComment(id: string, memberId: string): Promise<void> {
+  async deleteComment(id: string, member: Member): Promise<void> {
     const comment = await this.getComment(id);
-    if (comment.userId !== memberId) throw commonRefusals.forbidden();
+    if (!canDeleteComment(comment, member)) throw commonRefusals.forbidden();
     await this.dataSource.transaction(async manager => {
-      const post = await lockPost(manager, comment.postId, memberId);
+      const post = await lockPost(manager, comment.postId, member.id);
       const { affected } = await manager.delete(CommentEntity, { id });
       if (!affected) return;
       const commentCount = post.commentCount - 1;

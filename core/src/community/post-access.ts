@@ -32,3 +32,10 @@ export function assertCanReportPost(post: PostState, memberId: string): void {
   if (post.status === 'deleted' || post.status === 'hidden') throw commonRefusals.notFound();
   if (post.userId === memberId) throw communityRefusals.ownPostReport();
 }
+
+export function canDeleteComment(
+  comment: { userId: string | null },
+  member: Pick<User, 'id' | 'role'>,
+): boolean {
+  return member.id === comment.userId || member.role === 'editor';
+}

@@ -1,4 +1,5 @@
 import type { Comment } from '@hoverbook/core/community/comment';
+import { canDeleteComment } from '@hoverbook/core/community/post-access';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
@@ -21,7 +22,7 @@ export function CommentCard({ comment }: { comment: Comment }) {
   const confirm = useConfirm();
   const toast = useToast();
   const [deleteComment] = useDeleteCommentMutation();
-  const isOwn = comment.userId === useUser()?.id;
+  const user = useUser();
 
   async function confirmDelete() {
     const isConfirmed = await confirm({
@@ -37,7 +38,7 @@ export function CommentCard({ comment }: { comment: Comment }) {
     <Card style={styles.card}>
       <Row justify="space-between">
         <Byline item={comment} compact />
-        {isOwn && (
+        {user && canDeleteComment(comment, user) && (
           <IconButton
             icon={Trash}
             color="hint"
