@@ -1,11 +1,14 @@
 import * as z from 'zod';
-import { contentIdSchema } from '../common/schemas';
+import { contentIdSchema, createLocalizedTextSchema } from '../common/schemas';
 import { AIRCRAFT_TYPES, LICENCE_LEVELS, splitCategory, type LicenceCategory } from './categories';
 
 export const GUIDE_ANIMATIONS = ['yaw', 'figure-eight'] as const;
 export type GuideAnimation = (typeof GUIDE_ANIMATIONS)[number];
 
-const textSchema = z.object({ zh: z.string().min(1), en: z.string().min(1) });
+const MAX_TEXT_LENGTH = 1000;
+const MAX_ENTRY_COUNT = 60;
+
+const textSchema = createLocalizedTextSchema(MAX_TEXT_LENGTH);
 
 /** The licence categories that a guide, or one entry of it, serves. An absent list means all. */
 const scopeSchema = z.object({
@@ -22,11 +25,18 @@ export const guideSchema = scopeSchema.extend({
   source: textSchema,
   figureId: contentIdSchema.optional(),
   animation: z.enum(GUIDE_ANIMATIONS).optional(),
-  tolerances: z.array(scopeSchema.extend({ label: textSchema, value: textSchema })),
-  steps: z.array(scopeSchema.extend({ title: textSchema, body: textSchema })),
-  failures: z.array(scopeSchema.extend({ fault: textSchema, correction: textSchema })),
+  tolerances: z
+    .array(scopeSchema.extend({ label: textSchema, value: textSchema }))
+    .max(MAX_ENTRY_COUNT),
+  steps: z.array(scopeSchema.extend({ title: textSchema, body: textSchema })).max(MAX_ENTRY_COUNT),
+  failures: z
+    .array(scopeSchema.extend({ fault: textSchema, correction: textSchema }))
+    .max(MAX_ENTRY_COUNT),
   /** Phones store checked items by `id`, so an id outlives any rewording of its text. */
-  checklist: z.array(scopeSchema.extend({ id: contentIdSchema, text: textSchema })).min(1),
+  checklist: z
+    .array(scopeSchema.extend({ id: contentIdSchema, text: textSchema }))
+    .min(1)
+    .max(MAX_ENTRY_COUNT),
 });
 export type Guide = z.infer<typeof guideSchema>;
 

@@ -1,3 +1,4 @@
+import { pickText } from '@hoverbook/core/common/language';
 import { getCategoryName } from '@hoverbook/core/exam/categories';
 import Route from 'lucide-react-native/icons/route';
 import { Button } from '../../components/Button';
@@ -37,7 +38,7 @@ function GuideDetail({ guide, nextGuide }: GuideDetailProps) {
   // A string title would be truncated to one line.
   const title = (
     <Text variant="heading" role="heading">
-      {guide.title[language]}
+      {pickText(guide.title, language)}
     </Text>
   );
   return (
@@ -48,7 +49,7 @@ function GuideDetail({ guide, nextGuide }: GuideDetailProps) {
         {guide.animation && category === 'helicopter-instructor' && (
           <Notice tone="orange" message={t('manualModeNote')} />
         )}
-        <Text color="secondary">{guide.summary[language]}</Text>
+        <Text color="secondary">{pickText(guide.summary, language)}</Text>
         {figure && (
           <Card>
             <StudyFigure svg={figure.svg} />
@@ -76,7 +77,7 @@ function GuideDetail({ guide, nextGuide }: GuideDetailProps) {
         </Section>
         {nextGuide && (
           <Button
-            label={t('upNext', { title: nextGuide.title[language] })}
+            label={t('upNext', { title: pickText(nextGuide.title, language) })}
             onPress={() => navigation.setParams({ id: nextGuide.id })}
           />
         )}

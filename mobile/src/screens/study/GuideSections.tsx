@@ -1,3 +1,4 @@
+import { pickText } from '@hoverbook/core/common/language';
 import type { Guide } from '@hoverbook/core/exam/guide';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Square from 'lucide-react-native/icons/square';
@@ -35,8 +36,8 @@ export function GuideSteps({ steps }: Pick<Guide, 'steps'>) {
             {index < steps.length - 1 && <View style={styles.connector} />}
           </Column>
           <Column gap="xs" flex>
-            <Text variant="subheading">{title[language]}</Text>
-            <Text color="secondary">{body[language]}</Text>
+            <Text variant="subheading">{pickText(title, language)}</Text>
+            <Text color="secondary">{pickText(body, language)}</Text>
           </Column>
         </Row>
       ))}
@@ -52,8 +53,8 @@ export function GuideFailures({ failures }: Pick<Guide, 'failures'>) {
         <Row key={index} gap="md" padding="lg" align="flex-start">
           <Icon icon={CircleX} color="danger" size="lg" />
           <Column gap="xs" flex>
-            <Text bold>{fault[language]}</Text>
-            <Text color="secondary">{correction[language]}</Text>
+            <Text bold>{pickText(fault, language)}</Text>
+            <Text color="secondary">{pickText(correction, language)}</Text>
           </Column>
         </Row>
       ))}
@@ -89,7 +90,7 @@ export function GuideChecklist({ guide }: { guide: TrackedGuide }) {
           onPress={() => toggleItem(key)}
         >
           <ListRow
-            title={text[language]}
+            title={pickText(text, language)}
             leading={
               <Icon
                 icon={isChecked ? SquareCheckBig : Square}

@@ -1,3 +1,4 @@
+import { pickText } from '@hoverbook/core/common/language';
 import { getCategoryName } from '@hoverbook/core/exam/categories';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -54,7 +55,7 @@ function PreparationHero({ guides }: { guides: TrackedGuide[] }) {
       {nextGuide ? (
         <Button
           variant="hero"
-          label={t('upNext', { title: nextGuide.title[language] })}
+          label={t('upNext', { title: pickText(nextGuide.title, language) })}
           onPress={() => navigation.navigate('Guide', { id: nextGuide.id })}
           compact
         />
@@ -83,7 +84,7 @@ export default function GuidesScreen({ navigation }: ScreenProps<'Guides'>) {
               {guides.map(({ id, title, animation, checklist, checkedCount }, index) => (
                 <ListRow
                   key={id}
-                  title={title[language]}
+                  title={pickText(title, language)}
                   subtitle={t('checkedCount', { count: checkedCount, total: checklist.length })}
                   leading={
                     <CompletionRing
