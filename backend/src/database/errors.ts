@@ -16,3 +16,7 @@ export function isDatabaseUnavailable(error: unknown): boolean {
 export function isForeignKeyViolation(error: unknown): boolean {
   return getErrorCode(error) === '23503';
 }
+
+export function isUniqueViolation(error: unknown): boolean {
+  return getErrorCode(error) === '23505';
+}

@@ -8,7 +8,7 @@ import {
 } from './input-fields';
 
 export const BRAND_NAME_MAX_LENGTH = 30;
-const MAX_SORT_ORDER = 9999;
+export const MAX_BRAND_SORT_ORDER = 9999;
 
 export const brandInputSchema = z.object({
   name: createTextSchema(1, BRAND_NAME_MAX_LENGTH),
@@ -16,7 +16,9 @@ export const brandInputSchema = z.object({
   /** Without a logo, the app draws the name as a tile. */
   logoUrl: imageUrlSchema.nullable().default(null),
   /** Lower values are listed first. */
-  sortOrder: typedNumberSchema.pipe(z.int().min(0).max(MAX_SORT_ORDER)).default(MAX_SORT_ORDER),
+  sortOrder: typedNumberSchema
+    .pipe(z.int().min(0).max(MAX_BRAND_SORT_ORDER))
+    .default(MAX_BRAND_SORT_ORDER),
   en: z.object({ name: createOptionalTextSchema(BRAND_NAME_MAX_LENGTH) }).prefault({}),
 });
 export type BrandInput = z.output<typeof brandInputSchema>;

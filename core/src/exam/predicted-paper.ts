@@ -19,9 +19,8 @@ export function listPaperQuestionIds(
   return [...new Set(sections.flatMap(section => section.questionIds))];
 }
 
-export const predictedPaperSchema = z
+export const predictedPaperInputSchema = z
   .object({
-    id: contentIdSchema,
     order: z.int32().min(0),
     title: createLocalizedTextSchema(120),
     /** Why these questions were chosen. */
@@ -41,6 +40,8 @@ export const predictedPaperSchema = z
       ['sections'],
     ),
   );
+
+export const predictedPaperSchema = predictedPaperInputSchema.safeExtend({ id: contentIdSchema });
 export type PredictedPaper = z.infer<typeof predictedPaperSchema>;
 
 /** The ids of the questions whose `isPredicted` is true. */

@@ -1,7 +1,7 @@
 import type { Question, QuestionInput } from './question';
 
 /** Compares the texts of the correct options, so reordering the options is not a new key. */
-function hasSameKey(left: QuestionInput, right: QuestionInput): boolean {
+export function hasSameKey(left: QuestionInput, right: QuestionInput): boolean {
   const serializeKey = ({ answer, options }: QuestionInput) =>
     JSON.stringify(answer.map(index => options[index]).sort());
   return serializeKey(left) === serializeKey(right);

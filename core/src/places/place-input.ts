@@ -19,14 +19,16 @@ const MAX_CITY_DISTANCE_KM = 850;
 
 const DECIMAL_PATTERN = /^[+-]?\d+(\.\d+)?$/;
 
-const typedDegreesSchema = z.union([z.number(), z.string().max(40)]).transform((value, context) => {
-  if (typeof value === 'number') return value;
-  const decimal = value.normalize('NFKC').replace('。', '.').trim().replace(/°$/, '');
-  if (DECIMAL_PATTERN.test(decimal)) return Number(decimal);
-  const text = { zh: '请填写十进制度数，如 22.5431', en: 'Use decimal degrees, such as 22.5431' };
-  context.addIssue({ code: 'custom', ...createIssueOptions(text) });
-  return z.NEVER;
-});
+export const typedDegreesSchema = z
+  .union([z.number(), z.string().max(40)])
+  .transform((value, context) => {
+    if (typeof value === 'number') return value;
+    const decimal = value.normalize('NFKC').replace('。', '.').trim().replace(/°$/, '');
+    if (DECIMAL_PATTERN.test(decimal)) return Number(decimal);
+    const text = { zh: '请填写十进制度数，如 22.5431', en: 'Use decimal degrees, such as 22.5431' };
+    context.addIssue({ code: 'custom', ...createIssueOptions(text) });
+    return z.NEVER;
+  });
 
 function describeCoordinateError({ lat, lng }: Coordinate, city: City): LocalizedText | undefined {
   if (isInsideBox({ lat: lng, lng: lat }, CHINA_BOUNDS)) {

@@ -14,7 +14,12 @@ import type {
   StudyContent,
   StudyContentKind,
 } from '@hoverbook/core/exam/study-content';
-import type { ChapterSummary, KeyPoint, RuleChange } from '@hoverbook/core/exam/study-notes';
+import type {
+  ChapterSummary,
+  Figure,
+  KeyPoint,
+  RuleChange,
+} from '@hoverbook/core/exam/study-notes';
 
 export function getItemKey({ kind, id }: Pick<StudyChange, 'kind' | 'id'>): string {
   return `${kind}/${id}`;
@@ -34,6 +39,7 @@ export class Bank {
   readonly keyPoints: readonly KeyPoint[];
   readonly summaries: readonly ChapterSummary[];
   readonly ruleChanges: readonly RuleChange[];
+  readonly figures: readonly Figure[];
   readonly guides: readonly Guide[];
   readonly predictedPapers: readonly PredictedPaper[];
   private readonly itemsByKey: Map<string, StudyChange>;
@@ -45,6 +51,7 @@ export class Bank {
     this.keyPoints = sortByChapter(sortByOrder(listContent('key-point')));
     this.summaries = sortByChapter(listContent('summary'));
     this.ruleChanges = sortByOrder(listContent('rule-change'));
+    this.figures = listContent('figure');
     this.guides = sortByOrder(listContent('guide'));
     this.predictedPapers = sortByOrder(listContent('predicted-paper'));
     this.itemsByKey = new Map(items.map(item => [getItemKey(item), item]));
