@@ -3,6 +3,7 @@ import { ScheduleModule } from '@nestjs/schedule';
 import { AccountModule } from './account/account.module';
 import { CatalogModule } from './catalog/catalog.module';
 import { CommunityModule } from './community/community.module';
+import { EditorModule } from './editor/editor.module';
 import { ExamModule } from './exam/exam.module';
 import { MediaModule } from './media/media.module';
 import { MonitoringModule } from './monitoring/monitoring.module';
@@ -18,6 +19,7 @@ import { RealtimeModule } from './realtime/realtime.module';
     AccountModule,
     CatalogModule,
     CommunityModule,
+    EditorModule,
     ExamModule,
     MediaModule,
     MonitoringModule,

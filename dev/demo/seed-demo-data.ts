@@ -4,6 +4,7 @@ import { TEST_LOGINS } from '../test-logins';
 import { seedDemoFeed } from './demo-feed';
 import { seedDemoInvitations } from './demo-invitations';
 import { refreshDemoLocations, seedDemoPilots } from './demo-pilots';
+import { seedDemoEditorQueues } from './demo-editor-queues';
 import { seedDemoPlaces } from './demo-places';
 import { seedStudyHistory } from './demo-study-history';
 import { insertDemoUsers } from './demo-users';
@@ -20,6 +21,7 @@ const DEMO_SEEDERS: ((context: DemoContext) => Promise<void>)[] = [
   // Each runs once for a database, after the shipped content is loaded.
   seedDemoFeed,
   seedDemoPlaces,
+  seedDemoEditorQueues,
   seedDemoPilots,
   seedDemoInvitations,
   seedStudyHistory,

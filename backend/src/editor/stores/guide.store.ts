@@ -1,0 +1,36 @@
+import type { RecordInputs, RecordQuery } from '@hoverbook/core/editor/records';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { lockStudyContent, saveStudyContent } from '../../exam/study-revisions';
+import { createSummaryPage, type RecordStore } from '../record-store';
+import { assertReferencesExist } from './references';
+import { findStudyInput, listStudyItems, sortByOrder } from './study-items';
+
+type GuideInput = RecordInputs['guides'];
+
+@Injectable()
+export class GuideStore implements RecordStore<GuideInput> {
+  readonly contentKind = 'guide';
+  readonly lockRecords = lockStudyContent;
+
+  constructor(private readonly dataSource: DataSource) {}
+
+  async listSummaries(query: RecordQuery) {
+    const guides = sortByOrder(await listStudyItems(this.dataSource.manager, this.contentKind));
+    const summaries = guides.map(({ id, title, summary }) => ({ id, title, subtitle: summary }));
+    return createSummaryPage(summaries, query);
+  }
+
+  findInput(manager: EntityManager, id: string) {
+    return findStudyInput(manager, this.contentKind, id);
+  }
+
+  async saveInput(manager: EntityManager, id: string, input: GuideInput) {
+    await assertReferencesExist(manager, 'figure', [input.figureId]);
+    await saveStudyContent(manager, this.contentKind, [{ id, content: { ...input, id } }]);
+  }
+
+  async deleteRecord(manager: EntityManager, id: string) {
+    await saveStudyContent(manager, this.contentKind, [{ id, content: null }]);
+  }
+}
