@@ -14,6 +14,7 @@ import {
   assertAcceptsReactions,
   assertCanDeletePost,
   assertCanEditPost,
+  canDeleteComment,
   canReadPost,
 } from '@hoverbook/core/community/post-access';
 import { CircleState, getNewResourceId, getTimePage } from './circleState';
@@ -165,7 +166,7 @@ function addCommentRoutes(server: ServerContext, circle: CircleState) {
     const user = requireUser(server, request);
     const comment = findComment(request.req.param('id'));
     if (!comment) throw commonRefusals.notFound();
-    if (comment.userId !== user.id) throw commonRefusals.forbidden();
+    if (!canDeleteComment(comment, user)) throw commonRefusals.forbidden();
     circle.comments = circle.comments.filter(candidate => candidate !== comment);
     return request.body(null, 204);
   });
