@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/tokens';
+import { ListCell } from './ListCell';
 import { useContentPadding } from './Screen';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -30,6 +31,7 @@ export function List<Item>(props: ListProps<Item>) {
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => renderItem(item, index)}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
