@@ -7,7 +7,7 @@ const MEETING_PINS = {
   city: { lat: 22.5561, lng: 114.0556 },
   countryside: { lat: 22.7712, lng: 113.9603 },
   sky: { lat: 22.5823, lng: 114.2148 },
-  river: { lat: 22.5218, lng: 113.9931 },
+  river: { lat: 22.5302, lng: 113.9861 },
   other: { lat: 22.6931, lng: 114.0312 },
 };
 

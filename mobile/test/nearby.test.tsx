@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@hoverbook/core/common/time';
 import { getCell, getCellCenter } from '@hoverbook/core/geo/cells';
 import { offsetCoordinate } from '@hoverbook/core/geo/distance';
 import { findCityByName } from '@hoverbook/core/geo/regions';
@@ -120,4 +121,14 @@ test("offline, a pilot's profile shows the banner and cannot invite", async () =
   act(() => device.setConnected(false));
   expect(screen.getByText('You are offline')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Invite to fly' })).toBeDisabled();
+});
+
+test('old results are refreshed when the app returns to the foreground', async () => {
+  await searchAroundPosition();
+  await screen.findByText('Try a larger radius');
+  act(() => device.setForeground(false));
+  addPilot('Owl');
+  device.advanceTime(HOUR_MS);
+  act(() => device.setForeground(true));
+  expect(await screen.findByText('Owl')).toBeVisible();
 });

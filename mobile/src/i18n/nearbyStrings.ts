@@ -3,7 +3,7 @@ import { defineStrings } from './strings';
 export const nearbyStrings = defineStrings('nearby', {
   introTitle: { zh: '找到身边的飞友', en: 'Find someone to fly with' },
   introMessage: {
-    zh: '登录后查看附近飞手的机型和爱好，约上一起飞。',
+    zh: '登录后看看附近谁在飞，约上一起飞。',
     en: 'Sign in to see what pilots near you fly, and invite them out.',
   },
   privacyAreaTitle: { zh: '只显示大致区域', en: 'Only a rough area is shown' },
@@ -13,7 +13,7 @@ export const nearbyStrings = defineStrings('nearby', {
   },
   privacyChoiceTitle: { zh: '是否出现由你决定', en: 'You choose to be seen' },
   privacyChoiceMessage: {
-    zh: '位置共享默认关闭，7 天未更新自动删除',
+    zh: '共享默认关闭，7 天未更新即删除',
     en: 'Sharing starts off, and your area is deleted after 7 days away',
   },
   privacyPinTitle: { zh: '集合点仅双方可见', en: 'Meeting spots stay private' },
@@ -28,8 +28,8 @@ export const nearbyStrings = defineStrings('nearby', {
     en: 'Your location is used to work out distances. Nobody sees you unless you share it.',
   },
   shareLocation: { zh: '位置共享', en: 'Share my location' },
-  sharingOn: { zh: '别人只能看到约 1 公里的范围', en: 'Pilots see your area, to about 1 km' },
-  sharingOff: { zh: '开启后，附近飞手才能找到你', en: 'Turn on so pilots can find you' },
+  sharingOn: { zh: '只显示约 1 公里的范围', en: 'Pilots see your area, to about 1 km' },
+  sharingOff: { zh: '开启后，飞友才能找到你', en: 'Turn on so pilots can find you' },
 
   showMap: { zh: '地图', en: 'Show map' },
   showList: { zh: '列表', en: 'Show list' },
@@ -38,7 +38,7 @@ export const nearbyStrings = defineStrings('nearby', {
   cappedPilotCount: { zh: '{{count}}+ 位飞手', en: '{{count}}+ pilots' },
   seenRecently: { zh: '近 7 天出现过', en: 'Seen in the last 7 days' },
   approximatePosition: { zh: '按你的大致位置计算', en: 'From your approximate location' },
-  cityFromNetwork: { zh: '城市根据网络判断', en: 'City estimated from your network' },
+  cityFromNetwork: { zh: '根据网络推测的城市', en: 'City estimated from your network' },
   sameArea: { zh: '约 1 公里内', en: 'Within about 1 km' },
   distance: { zh: '{{distance}} 公里', en: '{{distance}} km' },
   showMorePins: {
@@ -58,6 +58,7 @@ export const nearbyStrings = defineStrings('nearby', {
   unknownCityMessage: { zh: '选择城市，查看那里的飞手', en: 'Choose one to see the pilots there' },
 
   pilotTitle: { zh: '飞手主页', en: 'Pilot' },
+  pilotUnavailable: { zh: '无法查看这位飞手', en: 'This pilot is not available' },
   joined: { zh: '{{month}}加入', en: 'Joined {{month}}' },
   drones: { zh: '机型', en: 'Drones' },
   noDrones: { zh: '还没有填写机型', en: 'No drones listed' },

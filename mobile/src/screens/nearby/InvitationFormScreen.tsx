@@ -26,7 +26,6 @@ import { useLanguage, useStrings } from '../../i18n/strings';
 import type { ScreenProps } from '../../navigation/routes';
 import { useIsOnline, useUser } from '../../store/hooks';
 import { useGetPilotQuery } from '../../store/nearby/pilotApi';
-import { THEME_ICONS } from './themeIcons';
 import { useInvitationForm } from './useInvitationForm';
 
 interface InvitationFieldsProps {
@@ -89,7 +88,7 @@ function InvitationFields({ control, recipient, cityCode }: InvitationFieldsProp
                   <Chip
                     key={theme}
                     label={t(theme)}
-                    icon={THEME_ICONS[theme]}
+
                     selected={field.value === theme}
                     onPress={() => field.onChange(theme)}
                   />

@@ -49,8 +49,8 @@ export function NearbyPilots() {
         </ScrollContent>
       );
     }
-    // The list also shows the map's loading, failed and empty states.
-    if (prefersMap && search.cell && search.total > 0) {
+    // The list also shows the map's failed and empty states.
+    if (prefersMap && search.cell && (search.total > 0 || search.query.isFetching)) {
       return <PilotMap search={search} cell={search.cell} onOpenPilot={openPilot} />;
     }
     return (

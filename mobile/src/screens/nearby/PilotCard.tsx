@@ -29,7 +29,7 @@ export function PilotCard({ pilot, onPress }: { pilot: NearbyPilot; onPress(): v
                 </Text>
               )}
             </Row>
-            <Text variant="footnote" color="secondary" numberOfLines={2}>
+            <Text variant="footnote" color="secondary" numberOfLines={1}>
               {formatModelNames(pilot, language)}
             </Text>
           </Column>

@@ -60,19 +60,18 @@ function ModelRows({ models }: Pick<PilotProfile, 'models'>) {
   const catalogModels = useModelsByIds(models.map(model => model.id));
   return (
     <ListGroup>
-      {models.map(model => (
-        <ListRow
-          key={model.id}
-          title={localizeResource(model, language).name}
-          leading={
-            <ModelThumbnail
-              model={catalogModels.find(({ id }) => id === model.id) ?? { images: [] }}
-              size="sm"
-            />
-          }
-          onPress={() => navigation.push('Model', { id: model.id })}
-        />
-      ))}
+      {models.map(model => {
+        const details = catalogModels.find(({ id }) => id === model.id);
+        return (
+          <ListRow
+            key={model.id}
+            title={localizeResource(model, language).name}
+            subtitle={details && localizeResource(details, language).description}
+            leading={<ModelThumbnail model={details ?? { images: [] }} size="md" />}
+            onPress={() => navigation.push('Model', { id: model.id })}
+          />
+        );
+      })}
     </ListGroup>
   );
 }

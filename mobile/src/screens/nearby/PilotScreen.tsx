@@ -1,14 +1,17 @@
 import type { PilotProfile } from '@hoverbook/core/nearby/pilot';
 import Ban from 'lucide-react-native/icons/ban';
 import Send from 'lucide-react-native/icons/send';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { MemberGate } from '../../components/MemberGate';
 import { QueryView } from '../../components/QueryView';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { blockStrings } from '../../i18n/blockStrings';
+import { describeError } from '../../i18n/describeError';
 import { invitationStrings } from '../../i18n/invitationStrings';
 import { nearbyStrings } from '../../i18n/nearbyStrings';
-import { useStrings } from '../../i18n/strings';
+import { useLanguage, useStrings } from '../../i18n/strings';
 import type { ScreenProps } from '../../navigation/routes';
 import { isApiError } from '../../services/apiError';
 import { useIsOnline } from '../../store/hooks';
@@ -21,6 +24,7 @@ function PilotView({ navigation, route, memberId }: ScreenProps<'Pilot'> & { mem
   const t = useStrings(nearbyStrings);
   const tBlock = useStrings(blockStrings);
   const tInvitation = useStrings(invitationStrings);
+  const language = useLanguage();
   const isOnline = useIsOnline();
   const blockMember = useBlockMember();
   const query = useGetPilotQuery(id);
@@ -56,9 +60,18 @@ function PilotView({ navigation, route, memberId }: ScreenProps<'Pilot'> & { mem
   return (
     <Screen title={t('pilotTitle')} footer={footer}>
       <ScrollContent>
-        <QueryView query={{ ...query, currentData: pilot }}>
-          {profile => <PilotDetails pilot={profile} distanceKm={distanceKm} />}
-        </QueryView>
+        {isUnavailable ? (
+          <EmptyState
+            icon={UserRoundX}
+            tone="grey"
+            title={t('pilotUnavailable')}
+            message={describeError(query.error, language)}
+          />
+        ) : (
+          <QueryView query={query}>
+            {profile => <PilotDetails pilot={profile} distanceKm={distanceKm} />}
+          </QueryView>
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -5,6 +5,7 @@ import { isMeetingInFuture } from '@hoverbook/core/nearby/invitation-rules';
 import { nearbyRefusals } from '@hoverbook/core/nearby/refusals';
 import dayjs from 'dayjs';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { v4 as createUuid, v5 as createNameBasedUuid } from 'uuid';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { useToast } from '../../components/useToast';
@@ -47,7 +48,7 @@ export function useInvitationForm(toUserId: string) {
   });
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
-  const submitForm = form.handleSubmit(async ({ pin, ...values }) => {
+  const validateAndSend = form.handleSubmit(async ({ pin, ...values }) => {
     const data = { ...values, ...pin, toUserId };
     // A retry repeats the key, while an edited invitation gets a new one.
     const idempotencyKey = createNameBasedUuid(JSON.stringify(data), formId);
@@ -57,6 +58,12 @@ export function useInvitationForm(toUserId: string) {
     allowLeaving();
     navigation.replace('Invitations', { box: 'sent' });
   });
+
+  function submitForm() {
+    // With the keyboard open, an error on one of the first fields would be scrolled out of view.
+    Keyboard.dismiss();
+    void validateAndSend();
+  }
 
   return { form, submitForm };
 }
