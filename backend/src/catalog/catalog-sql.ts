@@ -25,6 +25,9 @@ export const MODEL_ORDER_SQL: Record<ModelSort, string> = {
   releaseDate: 'release_start_date DESC NULLS LAST, name, id',
 };
 
+/** Sorting more matches than this costs more than scanning an order's index for one page. */
+const MAX_SORTED_MATCHES = 400;
+
 function joinConditions(conditions: (string | false | undefined)[]): string {
   return conditions.filter(Boolean).join(' AND ');
 }
@@ -48,7 +51,7 @@ function createFilterSql(filters: ModelFilters) {
     parameters: {
       ...filters,
       ...Object.fromEntries(terms.map((term, index) => [`term${index}`, term])),
-      allTerms: terms.join(' '),
+      grams: terms.flatMap(term => term.match(/.{1,2}/gu) ?? []),
       brandId: brandId ?? '',
       scenario: scenario ?? '',
       minPriceFen: minPriceCny && convertToFen(minPriceCny),
@@ -57,25 +60,42 @@ function createFilterSql(filters: ModelFilters) {
   };
 }
 
-export function createModelListSql(query: ModelQuery) {
-  const { textSql, categorySql, rangeSql, parameters } = createFilterSql(query);
-  // The index finds the texts that have every gram; strpos then checks the grams' order.
-  const matchingTextsSql = `model_search_texts
-    WHERE list_search_grams(search_text) @> list_search_grams(:allTerms) AND ${textSql}`;
-  const idsSql = query.ids && 'id = ANY(:ids)';
-  const searchSql = textSql && `id IN (SELECT model_id FROM ${matchingTextsSql})`;
-  const conditionSql = joinConditions([categorySql, rangeSql, idsSql, searchSql]) || 'true';
+interface ModelListSql {
+  totalSql: string;
+  /** The condition on `models`, in the form that is faster for this number of matches. */
+  createConditionSql(total: number): string;
+  parameters: object;
+}
 
-  function createTotalSql(): string {
-    if (rangeSql || idsSql || (textSql && categorySql)) {
-      return `SELECT count(*) FROM models WHERE ${conditionSql}`;
-    }
-    if (textSql) return `SELECT count(*) FROM ${matchingTextsSql}`;
-    return `SELECT coalesce(sum(model_count), 0) FROM model_counts
-      WHERE brand_id = :brandId AND scenario = :scenario`;
+export function createModelListSql(query: ModelQuery): ModelListSql {
+  const { textSql, categorySql, rangeSql, parameters } = createFilterSql(query);
+  if (!textSql && !rangeSql && !query.ids) {
+    return {
+      totalSql: `SELECT coalesce(sum(model_count), 0) AS total FROM model_counts
+        WHERE brand_id = :brandId AND scenario = :scenario`,
+      createConditionSql: () => categorySql || 'true',
+      parameters,
+    };
   }
 
-  return { conditionSql, totalSql: createTotalSql(), parameters };
+  const matchSql = joinConditions([
+    query.ids && 'model_id = ANY(:ids)',
+    rangeSql,
+    categorySql,
+    textSql,
+  ]);
+  // Implied by textSql, and added only so that the GIN index can narrow the candidates.
+  const gramSql = textSql && 'list_search_grams(search_text) @> :grams';
+  const matchesSql = `model_search WHERE ${joinConditions([matchSql, gramSql])}`;
+  return {
+    totalSql: `SELECT count(*) AS total FROM ${matchesSql}`,
+    // The planner cannot estimate text matches. It never turns a scalar subquery into a join.
+    createConditionSql: total =>
+      total <= MAX_SORTED_MATCHES
+        ? `id IN (SELECT model_id FROM ${matchesSql})`
+        : `(SELECT ${matchSql} FROM model_search WHERE model_id = id)`,
+    parameters,
+  };
 }
 
 export function createArticleListSql(query: ArticleQuery) {
@@ -84,10 +104,10 @@ export function createArticleListSql(query: ArticleQuery) {
   const conditionSql = joinConditions([
     query.type && 'type = :type',
     query.modelId && 'model_ids @> ARRAY[:modelId]',
-    modelSql && `EXISTS (SELECT FROM models WHERE id = ANY(model_ids) AND ${modelSql})`,
+    modelSql && `EXISTS (SELECT FROM model_search WHERE model_id = ANY(model_ids) AND ${modelSql})`,
     textSql &&
       `((${textSql}) OR EXISTS (
-        SELECT FROM model_search_texts WHERE model_id = ANY(model_ids) AND ${textSql}))`,
+        SELECT FROM model_search WHERE model_id = ANY(model_ids) AND ${textSql}))`,
   ]);
   return { conditionSql: conditionSql || 'true', parameters };
 }

@@ -19,7 +19,6 @@ export class ModelEntity {
   @Column('bigint', { nullable: true }) priceMinFen!: number | null;
   @Column('bigint', { nullable: true }) priceMaxFen!: number | null;
   @Column('boolean') isPriceApproximate!: boolean;
-  @Column('double precision', { nullable: true }) weightG!: number | null;
   @Column('text', { array: true }) images!: string[];
   @Column('jsonb') specs!: SpecValues;
   @Column('text') specNote!: string;

@@ -33,19 +33,17 @@ export class ModelService {
   }
 
   async listModels(query: ModelQuery): Promise<Page<Model>> {
-    const { conditionSql, totalSql, parameters } = createModelListSql(query);
-    const [items, [{ total }]] = await Promise.all([
-      this.selectModels(
-        `WHERE ${conditionSql} ORDER BY ${MODEL_ORDER_SQL[query.sort]}
-         LIMIT :pageSize OFFSET :offset`,
-        { ...parameters, pageSize: query.pageSize, offset: getPageOffset(query) },
-      ),
-      runNamedQuery<[{ total: number }]>(
-        this.dataSource,
-        `SELECT (${totalSql}) AS total`,
-        parameters,
-      ),
-    ]);
+    const { createConditionSql, totalSql, parameters } = createModelListSql(query);
+    const [{ total }] = await runNamedQuery<[{ total: number }]>(
+      this.dataSource,
+      totalSql,
+      parameters,
+    );
+    const items = await this.selectModels(
+      `WHERE ${createConditionSql(total)} ORDER BY ${MODEL_ORDER_SQL[query.sort]}
+       LIMIT :pageSize OFFSET :offset`,
+      { ...parameters, pageSize: query.pageSize, offset: getPageOffset(query) },
+    );
     return createPage(query, items, total);
   }
 

@@ -13,6 +13,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import type { Member } from '../http/request-values';
+import { createBlockedSql } from '../nearby/block-sql';
 import { Clock } from '../platform/clock';
 import { deleteOwnedRecord } from './delete-owned-record';
 import { refuseMissingModel } from './missing-model';
@@ -29,7 +30,7 @@ const MODEL_COLUMN = `(
   SELECT json_build_object('name', name, 'images', images, 'en', json_build_object('name', en -> 'name'))
   FROM models WHERE id = model_id) AS model`;
 
-const PAGE_SQL = 'ORDER BY created_at DESC, id LIMIT $2 OFFSET $3';
+const ORDER_SQL = 'ORDER BY created_at DESC, id';
 
 function serializeRow<Fields>(row: Fields & { createdAt: Date }) {
   const { createdAt, ...fields } = row;
@@ -44,13 +45,19 @@ export class ReviewService {
     private readonly clock: Clock,
   ) {}
 
-  async listModelReviews(query: ReviewQuery): Promise<Page<Review>> {
-    const [rows, total] = await Promise.all([
+  /** Omits reviews by members who have blocked, or are blocked by, `viewerId`. */
+  async listModelReviews(query: ReviewQuery, viewerId?: string): Promise<Page<Review>> {
+    const visibleReviewsSql = `reviews
+      WHERE model_id = $1 AND NOT ${createBlockedSql('reviews.user_id', '$2')}`;
+    const [rows, [{ total }]] = await Promise.all([
       this.dataSource.query<Row<Review>[]>(
-        `SELECT ${REVIEW_COLUMNS} FROM reviews WHERE model_id = $1 ${PAGE_SQL}`,
-        [query.modelId, query.pageSize, getPageOffset(query)],
+        `SELECT ${REVIEW_COLUMNS} FROM ${visibleReviewsSql} ${ORDER_SQL} LIMIT $3 OFFSET $4`,
+        [query.modelId, viewerId, query.pageSize, getPageOffset(query)],
       ),
-      this.dataSource.manager.countBy(ReviewEntity, { modelId: query.modelId }),
+      this.dataSource.query<[{ total: number }]>(
+        `SELECT count(*) AS total FROM ${visibleReviewsSql}`,
+        [query.modelId, viewerId],
+      ),
     ]);
     return createPage(query, rows.map(serializeRow), total);
   }
@@ -58,7 +65,8 @@ export class ReviewService {
   async listOwnReviews(userId: string, query: PageQuery): Promise<Page<ReviewWithModel>> {
     const [rows, total] = await Promise.all([
       this.dataSource.query<Row<ReviewWithModel>[]>(
-        `SELECT ${REVIEW_COLUMNS}, ${MODEL_COLUMN} FROM reviews WHERE user_id = $1 ${PAGE_SQL}`,
+        `SELECT ${REVIEW_COLUMNS}, ${MODEL_COLUMN} FROM reviews
+         WHERE user_id = $1 ${ORDER_SQL} LIMIT $2 OFFSET $3`,
         [userId, query.pageSize, getPageOffset(query)],
       ),
       this.dataSource.manager.countBy(ReviewEntity, { userId }),

@@ -26,8 +26,11 @@ export class ReviewsController {
   @Get('reviews')
   @Access('public')
   @Returns(200, createPageSchema(reviewSchema))
-  listReviews(@Query({ schema: reviewQuerySchema }) query: ReviewQuery): Promise<Page<Review>> {
-    return this.reviews.listModelReviews(query);
+  listReviews(
+    @Query({ schema: reviewQuerySchema }) query: ReviewQuery,
+    @CurrentMember() member: Member | undefined,
+  ): Promise<Page<Review>> {
+    return this.reviews.listModelReviews(query, member?.id);
   }
 
   @Get('me/reviews')

@@ -14,6 +14,7 @@ import { pinyin } from 'pinyin-pro';
 import type { EntityManager } from 'typeorm';
 import { ArticleEntity } from './article.entity';
 import { BrandEntity } from './brand.entity';
+import { ModelSearchEntity } from './model-search.entity';
 import { ModelEntity } from './model.entity';
 
 // Each save function inserts or replaces one record, and must run inside a transaction.
@@ -34,14 +35,6 @@ function createModelSearchText(model: ModelEntity, brand: BrandEntity): string {
   return createSearchText([...listModelPhrases(model, brand), ...romanizedNames]);
 }
 
-async function saveSearchTexts(manager: EntityManager, models: ModelEntity[], brand: BrandEntity) {
-  await manager.query(
-    `INSERT INTO model_search_texts SELECT * FROM unnest($1::text[], $2::text[])
-     ON CONFLICT (model_id) DO UPDATE SET search_text = excluded.search_text`,
-    [models.map(model => model.id), models.map(model => createModelSearchText(model, brand))],
-  );
-}
-
 export async function saveBrand(
   manager: EntityManager,
   id: string,
@@ -49,7 +42,12 @@ export async function saveBrand(
 ): Promise<void> {
   const brand = { ...input, id };
   await manager.upsert(BrandEntity, brand, ['id']);
-  await saveSearchTexts(manager, await manager.findBy(ModelEntity, { brandId: id }), brand);
+  const models = await manager.findBy(ModelEntity, { brandId: id });
+  await manager.query(
+    `UPDATE model_search SET search_text = texts.search_text
+     FROM unnest($1::text[], $2::text[]) AS texts (id, search_text) WHERE model_id = texts.id`,
+    [models.map(model => model.id), models.map(model => createModelSearchText(model, brand))],
+  );
 }
 
 export async function saveModel(
@@ -72,10 +70,17 @@ export async function saveModel(
     priceMinFen: convertOptionalPrice(priceMinCny),
     priceMaxFen: convertOptionalPrice(priceMaxCny),
     releaseStartDate: input.releaseDate && getReleaseStartDate(input.releaseDate),
-    weightG: getFlyingWeightG(input.specs),
+  };
+  const searchEntry: ModelSearchEntity = {
+    modelId: id,
+    retailPriceFen: model.retailPriceFen,
+    weightG: getFlyingWeightG(model.specs),
+    brandId: model.brandId,
+    scenarios: model.scenarios,
+    searchText: createModelSearchText(model, brand),
   };
   await manager.upsert(ModelEntity, model, ['id']);
-  await saveSearchTexts(manager, [model], brand);
+  await manager.upsert(ModelSearchEntity, searchEntry, ['modelId']);
 }
 
 export async function saveArticle(

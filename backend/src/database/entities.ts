@@ -4,6 +4,7 @@ export { UserEntity } from '../account/user.entity';
 export { ArticleEntity } from '../catalog/article.entity';
 export { BrandEntity } from '../catalog/brand.entity';
 export { FavouriteEntity } from '../catalog/favourite.entity';
+export { ModelSearchEntity } from '../catalog/model-search.entity';
 export { ModelEntity } from '../catalog/model.entity';
 export { PurchasePriceEntity } from '../catalog/purchase-price.entity';
 export { ReviewEntity } from '../catalog/review.entity';

@@ -24,7 +24,6 @@ const MODELS_SQL = `
     price_min_fen bigint CHECK (price_min_fen <= retail_price_fen),
     price_max_fen bigint CHECK (price_max_fen >= retail_price_fen),
     is_price_approximate boolean NOT NULL,
-    weight_g double precision,
     images text[] NOT NULL,
     specs jsonb NOT NULL,
     spec_note text NOT NULL,
@@ -74,13 +73,16 @@ const SEARCH_SQL = `
       generate_series(1, 2) AS gram_length
   $$;
 
-  -- Separate from models, so that counting a view does not rewrite the GIN index.
-  CREATE TABLE model_search_texts (
+  -- What a search filters by. Unlike models, it is narrow and is not rewritten by each view.
+  CREATE TABLE model_search (
     model_id text PRIMARY KEY REFERENCES models ON DELETE CASCADE,
+    retail_price_fen bigint,
+    weight_g double precision,
+    brand_id text NOT NULL,
+    scenarios text[] NOT NULL,
     search_text text COLLATE "C" NOT NULL
   );
-  CREATE INDEX ON model_search_texts USING gin (list_search_grams(search_text))
-    WITH (fastupdate = off);
+  CREATE INDEX ON model_search USING gin (list_search_grams(search_text)) WITH (fastupdate = off);
 `;
 
 const MODEL_COUNTS_SQL = `
@@ -188,7 +190,7 @@ export class Catalog1799000000003 implements MigrationInterface {
     await queryRunner.query(`
       DROP FUNCTION add_model_counts;
       DROP TABLE search_history, favourites, reviews, purchase_prices, model_views, model_counts,
-        model_search_texts, articles, models, brands;
+        model_search, articles, models, brands;
       DROP FUNCTION update_star_counts, update_model_counts, list_search_grams;
     `);
   }
