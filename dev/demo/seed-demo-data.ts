@@ -5,6 +5,7 @@ import { seedDemoFeed } from './demo-feed';
 import { seedDemoInvitations } from './demo-invitations';
 import { refreshDemoLocations, seedDemoPilots } from './demo-pilots';
 import { seedDemoEditorQueues } from './demo-editor-queues';
+import { seedDemoCatalog } from './demo-catalog';
 import { seedDemoPlaces } from './demo-places';
 import { seedStudyHistory } from './demo-study-history';
 import { insertDemoUsers } from './demo-users';
@@ -20,6 +21,7 @@ export interface DemoContext {
 const DEMO_SEEDERS: ((context: DemoContext) => Promise<void>)[] = [
   // Each runs once for a database, after the shipped content is loaded.
   seedDemoFeed,
+  seedDemoCatalog,
   seedDemoPlaces,
   seedDemoEditorQueues,
   seedDemoPilots,

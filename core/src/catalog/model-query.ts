@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { MAX_PAGE_SIZE, pageQuerySchema } from '../common/paging';
-import { contentIdSchema, createTextSchema } from '../common/schemas';
+import { contentIdSchema, createIssueOptions, createTextSchema } from '../common/schemas';
 import { MAX_PRICE_CNY, typedNumberSchema } from './input-fields';
 import { SCENARIOS } from './scenarios';
 import { SEARCH_MAX_LENGTH } from './search';
@@ -10,7 +10,7 @@ export const MODEL_SORTS = ['views', 'viewsTotal', 'price', 'priceDesc', 'releas
 export type ModelSort = (typeof MODEL_SORTS)[number];
 
 /** An inclusive bound. A blank one is no bound. */
-export const boundSchema = typedNumberSchema
+const boundSchema = typedNumberSchema
   .pipe(z.number().max(MAX_PRICE_CNY).nullable())
   .transform(bound => bound ?? undefined)
   .optional();
@@ -37,3 +37,13 @@ export const modelQuerySchema = pageQuerySchema.extend({
   sort: z.enum(MODEL_SORTS).default('views'),
 });
 export type ModelQuery = z.output<typeof modelQuerySchema>;
+
+export const priceRangeSchema = modelFiltersSchema
+  .pick({ minPriceCny: true, maxPriceCny: true })
+  .refine(
+    ({ minPriceCny = 0, maxPriceCny = Infinity }) => minPriceCny <= maxPriceCny,
+    createIssueOptions({ zh: '不能低于最低价', en: 'Must not be below the minimum' }, [
+      'maxPriceCny',
+    ]),
+  );
+export type PriceRange = z.output<typeof priceRangeSchema>;

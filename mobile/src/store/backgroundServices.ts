@@ -2,6 +2,7 @@ import type { Unsubscribe } from '../device/Device';
 import type { Services } from '../services/Services';
 import { api } from './api';
 import { startHiddenPostService } from './circle/hiddenPostService';
+import { startCompareTrayService } from './catalog/compareTrayService';
 import type { AppStore } from './createAppStore';
 import { startDiagnosticsService } from './diagnosticsService';
 import { startEnvironmentService } from './environmentService';
@@ -18,6 +19,7 @@ const BACKGROUND_SERVICES: BackgroundService[] = [
   // They start after the session and the preferences are restored.
   startDiagnosticsService,
   startChecklistService,
+  startCompareTrayService,
   startEnvironmentService,
   startExamService,
   startHiddenPostService,

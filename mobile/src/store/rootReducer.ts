@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { api } from './api';
 import { circleSlice } from './circle/circleSlice';
+import { compareTraySlice } from './catalog/compareTraySlice';
 import { environmentSlice } from './environmentSlice';
 import { checklistSlice } from './guides/checklistSlice';
 import { positionSlice } from './places/positionSlice';
@@ -19,6 +20,7 @@ export const rootReducer = combineSlices(
   checklistSlice,
   bankSlice,
   circleSlice,
+  compareTraySlice,
   environmentSlice,
   positionSlice,
   mockSlice,

@@ -1,4 +1,5 @@
 import type { Model } from '@hoverbook/core/catalog/model';
+import { formatRetailPrice } from '@hoverbook/core/catalog/prices';
 import { localizeResource } from '@hoverbook/core/common/language';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -7,7 +8,6 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { catalogStrings } from '../../i18n/catalogStrings';
-import { formatRetailPrice } from '../../i18n/formatModel';
 import { useLanguage, useStrings } from '../../i18n/strings';
 import { useListModelsInfiniteQuery } from '../../store/catalog/catalogApi';
 import { useModelsByIds } from '../../store/catalog/useModelsByIds';

@@ -11,6 +11,8 @@ export const MAX_PAGE_SIZE = 100;
 export type ModelListParams = Partial<Omit<ModelQuery, 'page' | 'ids'>>;
 export type ArticleListParams = Partial<Omit<ArticleQuery, 'page'>>;
 
+export const getModelUrl = (id: string) => `/models/${encodeURIComponent(id)}`;
+
 export const catalogApi = api
   .enhanceEndpoints({ addTagTypes: ['Brand', 'Model', 'Article'] })
   .injectEndpoints({
@@ -47,8 +49,8 @@ export const catalogApi = api
         providesTags: ['Model'],
       }),
       getModel: build.query<Model, string>({
-        query: id => ({ url: `/models/${encodeURIComponent(id)}` }),
-        providesTags: (_model, _error, id) => [{ type: 'Model', id }],
+        query: id => ({ url: getModelUrl(id) }),
+        providesTags: ['Model'],
       }),
       listArticles: build.infiniteQuery<Page<ListedArticle>, ArticleListParams, number>({
         infiniteQueryOptions: PAGE_NUMBER_OPTIONS,

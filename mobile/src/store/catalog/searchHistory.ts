@@ -1,5 +1,7 @@
 import type { SearchHistory } from '@hoverbook/core/catalog/member-data';
+import { SEARCH_MAX_LENGTH } from '@hoverbook/core/catalog/search';
 import { trimSearchHistory } from '@hoverbook/core/catalog/search-history';
+import { countCharacters } from '@hoverbook/core/common/characters';
 import { convertToApiError } from '../../services/apiError';
 import { getOwnerKey, VISITOR_ID } from '../../services/storageKeys';
 import type { AppThunk } from '../createAppStore';
@@ -29,8 +31,11 @@ export function readSearchHistory(): AppThunk<Promise<string[]>> {
   };
 }
 
-export function addSearchQuery(query: string): AppThunk<Promise<void>> {
+/** Ignores `text` that the server would refuse. */
+export function addSearchQuery(text: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
+    const query = text.trim();
+    if (query === '' || countCharacters(query) > SEARCH_MAX_LENGTH) return;
     const key = getHistoryKey(selectOwnerId(getState()));
     const history = await dispatch(readStoredHistory(key));
     const localQueries = trimSearchHistory([query, ...history.localQueries]);

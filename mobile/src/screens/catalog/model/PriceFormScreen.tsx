@@ -1,0 +1,128 @@
+import {
+  type PurchasePriceInput,
+  purchasePriceInputSchema,
+} from '@hoverbook/core/catalog/member-data';
+import { MAX_PRICE_REPORT_AGE_DAYS } from '@hoverbook/core/catalog/purchase-prices';
+import { getChinaDate } from '@hoverbook/core/common/time';
+import dayjs from 'dayjs';
+import { useController } from 'react-hook-form';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { DateField } from '../../../components/form/DateField';
+import { FormTextField } from '../../../components/form/FormTextField';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { Screen, ScrollContent } from '../../../components/Screen';
+import { useToast } from '../../../components/useToast';
+import { useDevice } from '../../../device/DeviceContext';
+import { commonStrings } from '../../../i18n/commonStrings';
+import { describeError } from '../../../i18n/describeError';
+import { modelStrings } from '../../../i18n/modelStrings';
+import { useLanguage, useStrings } from '../../../i18n/strings';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
+import { isApiError } from '../../../services/apiError';
+import {
+  useDeletePurchasePriceMutation,
+  useSavePurchasePriceMutation,
+} from '../../../store/catalog/activityApi';
+import { useIsOnline } from '../../../store/hooks';
+import { DeleteButton } from '../DeleteButton';
+import { ModelFormHeading } from './ModelFormHeading';
+import { type ModelFormData, ModelFormLoader } from './ModelFormLoader';
+
+const FIELDS_BY_REFUSAL_CODE: Record<string, keyof PurchasePriceInput> = {
+  price_out_of_range: 'priceCny',
+  future_purchase: 'purchasedOn',
+};
+
+function PriceForm({ model, purchasePrice }: ModelFormData) {
+  const t = useStrings(modelStrings);
+  const tCommon = useStrings(commonStrings);
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const toast = useToast();
+  const isOnline = useIsOnline();
+  const today = getChinaDate(useDevice().getTimeMs());
+  const [savePrice] = useSavePurchasePriceMutation();
+  const [deletePrice] = useDeletePurchasePriceMutation();
+  const form = useSchemaForm(purchasePriceInputSchema, {
+    modelId: model.id,
+    priceCny: String(purchasePrice?.priceCny ?? ''),
+    purchasedOn: purchasePrice?.purchasedOn ?? today,
+  });
+  const purchaseDate = useController({ control: form.control, name: 'purchasedOn' });
+  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+
+  function closeForm() {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  const submitPrice = form.handleSubmit(async input => {
+    try {
+      await savePrice(input).unwrap();
+      toast.showSuccess(tCommon('saved'));
+      closeForm();
+    } catch (error) {
+      const field = isApiError(error) && FIELDS_BY_REFUSAL_CODE[error.code ?? ''];
+      if (field) form.setError(field, { message: describeError(error, language) });
+      else toast.showError(error);
+    }
+  });
+
+  return (
+    <Screen
+      title={t('reportPrice')}
+      actions={
+        purchasePrice && (
+          <DeleteButton
+            confirmationTitle={t('deletePriceTitle')}
+            onDelete={() => deletePrice(purchasePrice.id).unwrap().then(closeForm)}
+          />
+        )
+      }
+      footer={
+        <Button
+          label={tCommon('save')}
+          flex={1}
+          disabled={!isOnline}
+          loading={form.formState.isSubmitting}
+          onPress={submitPrice}
+        />
+      }
+    >
+      <ScrollContent>
+        <Card gap="lg">
+          <ModelFormHeading model={model} />
+          <FormTextField
+            control={form.control}
+            name="priceCny"
+            label={t('pricePaid')}
+            hint={t('pricePaidHint')}
+            inputMode="decimal"
+            autoFocus={!purchasePrice}
+          />
+          <DateField
+            label={t('purchaseDate')}
+            hint={t('purchaseDateHint', { count: MAX_PRICE_REPORT_AGE_DAYS })}
+            error={purchaseDate.fieldState.error?.message}
+            mode="date"
+            maximumDate={dayjs(today).endOf('day').toDate()}
+            value={dayjs(purchaseDate.field.value).toDate()}
+            onChange={date => purchaseDate.field.onChange(dayjs(date).format('YYYY-MM-DD'))}
+          />
+        </Card>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export default function PriceFormScreen({ route }: ScreenProps<'PriceForm'>) {
+  const t = useStrings(modelStrings);
+  return (
+    <ModelFormLoader modelId={route.params.modelId} title={t('reportPrice')}>
+      {data => <PriceForm {...data} />}
+    </ModelFormLoader>
+  );
+}
