@@ -15,7 +15,7 @@ export const DEFAULT_RADIUS_KM: RadiusKm = 20;
 export const AUTO_CITY = 'auto';
 
 /** A search has at most this many results, the nearest ones, which bounds its cost in a dense city. */
-export const MAX_LISTED_PILOTS = 500;
+export const MAX_LISTED_PILOTS = 200;
 
 export const pilotSchema = userSchema
   .pick({ nickname: true, avatarUrl: true, interests: true })
