@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { HOUR_MS } from '@hoverbook/core/common/time';
-import { parse as parseYaml } from 'yaml';
+import { load as parseYaml } from 'js-yaml';
 import * as z from 'zod';
 import { UserEntity } from '../../backend/src/account/user.entity';
 import { CommentEntity } from '../../backend/src/community/comment.entity';

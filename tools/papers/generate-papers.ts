@@ -7,7 +7,7 @@ import {
   splitCategory,
 } from '@hoverbook/core/exam/categories';
 import type { Question } from '@hoverbook/core/exam/question';
-import { stringify } from 'yaml';
+import { dump as formatYaml } from 'js-yaml';
 import * as z from 'zod';
 import { CONTENT_DIRECTORY, readYamlFile } from '../../backend/src/content/content-files';
 import { readExamContent } from '../../backend/src/exam/content/exam-content-files';
@@ -67,6 +67,6 @@ for (const [order, { isInFocus, ...description }] of PAPER_THEMES.entries()) {
   for (const id of sections.flatMap(section => section.questionIds)) usedIds.add(id);
   await writeFile(
     path.join(OUTPUT_DIRECTORY, `${description.id}.yaml`),
-    stringify({ ...description, order, sections }, { lineWidth: 0, singleQuote: true }),
+    formatYaml({ ...description, order, sections }, { lineWidth: -1 }),
   );
 }

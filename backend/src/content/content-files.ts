@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { parse } from 'yaml';
+import { load as parseYaml } from 'js-yaml';
 import * as z from 'zod';
 import { OperatorError } from '../operator-error';
 
@@ -11,7 +11,7 @@ export async function readYamlFile<Schema extends z.ZodType>(
   filePath: string,
   schema: Schema,
 ): Promise<z.output<Schema>> {
-  const result = schema.safeParse(parse(await readFile(filePath, 'utf8')));
+  const result = schema.safeParse(parseYaml(await readFile(filePath, 'utf8')));
   if (result.success) return result.data;
   throw new OperatorError(`Invalid content in ${filePath}:\n${z.prettifyError(result.error)}`);
 }

@@ -6,7 +6,7 @@ import { modelInputSchema } from '@hoverbook/core/catalog/model-input';
 import { getSpecValues } from '@hoverbook/core/catalog/specs';
 import { getThumbnailUrl } from '@hoverbook/core/common/media-url';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
-import { stringify } from 'yaml';
+import { dump as formatYaml } from 'js-yaml';
 import { MODEL_FIELDS } from '../../../../core/test/catalog-factories';
 import { startTestServer } from '../../../test/test-server';
 import { CONTENT_DIRECTORY } from '../../content/content-files';
@@ -62,9 +62,9 @@ describe('loading again', () => {
     const model = { ...MODEL_FIELDS, ...texts, id: 'sample', specs: {}, en: texts };
     await writeContentFile(
       'brands.yaml',
-      stringify([{ id: 'dji', name: '大疆', en: { name: 'DJI' } }]),
+      formatYaml([{ id: 'dji', name: '大疆', en: { name: 'DJI' } }]),
     );
-    await writeContentFile('models/dji.yaml', stringify([model]));
+    await writeContentFile('models/dji.yaml', formatYaml([model]));
     await writeContentFile('images/sample.webp', 'first picture');
     await writeContentFile('images/sample.thumb.webp', 'thumbnail');
     await loadCatalog(contentDirectory);
