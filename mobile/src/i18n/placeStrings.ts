@@ -21,17 +21,17 @@ export const placeStrings = defineStrings('places', {
 
   dealerEmptyTitle: { zh: '经销商正在收录中', en: 'No dealers are listed yet' },
   dealerEmptyMessage: {
-    zh: '过些天再来看看。眼下可以在品牌官网查询授权门店。',
+    zh: '可以先到品牌官网查询授权门店。',
     en: "Check back soon. For now, a maker's own website lists its authorised shops.",
   },
   repairEmptyTitle: { zh: '维修点正在收录中', en: 'No repair shops are listed yet' },
   repairEmptyMessage: {
-    zh: '过些天再来看看。眼下可以联系品牌官方售后寄修。',
+    zh: '可以先联系品牌官方售后寄修。',
     en: "Check back soon. For now, ask the maker's support about a repair by post.",
   },
   schoolEmptyTitle: { zh: '培训机构正在收录中', en: 'No schools are listed yet' },
   schoolEmptyMessage: {
-    zh: '过些天再来看看。眼下可以先在“考证”里学习理论。',
+    zh: '可以先在“考证”里学习理论。',
     en: 'Check back soon. For now, you can start on the theory in the Exam tab.',
   },
   noMatchTitle: { zh: '没有符合条件的结果', en: 'Nothing matches' },
