@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/ThemeContext';
 import type { ColorName, ToneName } from '../theme/themes';
@@ -16,7 +17,13 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessible label. */
-export function Icon({ icon: Glyph, size = 'md', color = 'text', tone, filled }: IconProps) {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 'md',
+  color = 'text',
+  tone,
+  filled,
+}: IconProps) {
   const { colors, tones } = useTheme();
   const strokeColor = tone ? tones[tone].text : colors[color];
   return (
@@ -29,7 +36,7 @@ export function Icon({ icon: Glyph, size = 'md', color = 'text', tone, filled }:
       />
     </View>
   );
-}
+});
 
 /** An icon on a tinted square. */
 export function TintedIcon({ icon, tone = 'blue', size = 'md' }: Omit<IconProps, 'color'>) {
