@@ -1,10 +1,8 @@
 import { categorySchema } from '@hoverbook/core/exam/category-schemas';
-import { groupByChapter } from '@hoverbook/core/exam/chapters';
-import { getMastery } from '@hoverbook/core/exam/mastery';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import School from 'lucide-react-native/icons/school';
 import Search from 'lucide-react-native/icons/search';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { Button } from '../../components/Button';
 import { Chip, HorizontalScroller } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
@@ -21,7 +19,7 @@ import { practiceStrings } from '../../i18n/practiceStrings';
 import { useStrings } from '../../i18n/strings';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useCategoryQuestions, useGetProgress } from '../../store/exam/examHooks';
+import { useStudyOverview } from '../../store/exam/studyOverview';
 import { updateStudyPreferences } from '../../store/exam/studyPreferencesSlice';
 import { selectAttempts } from '../../store/exam/studySlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -34,26 +32,13 @@ import { GENERAL_MODES } from './practice/generalModes';
 import { StudyGate } from './StudyGate';
 import { useSyncOnFocus } from './useSyncOnFocus';
 
-function useChapterMastery() {
-  const questions = useCategoryQuestions();
-  const getProgress = useGetProgress();
-  return useMemo(
-    () =>
-      [...groupByChapter(questions)].map(([chapter, group]) => ({
-        chapter,
-        ...getMastery(group, getProgress),
-      })),
-    [questions, getProgress],
-  );
-}
-
 function HomeSections() {
   const t = useStrings(examHomeStrings);
   const tMock = useStrings(mockStrings);
   const tPractice = useStrings(practiceStrings);
   const navigation = useAppNavigation();
   const lastScore = useAppSelector(state => selectAttempts(state)[0]?.score);
-  const chapters = useChapterMastery();
+  const { chapters } = useStudyOverview();
   const wrongCount = chapters.reduce((total, chapter) => total + chapter.wrongCount, 0);
   const changedKeyCount = chapters.reduce((total, chapter) => total + chapter.changedKeyCount, 0);
   return (

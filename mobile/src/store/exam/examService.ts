@@ -7,6 +7,7 @@ import { selectOwnerId } from '../sessionSlice';
 import { combineSubscriptions, observeStore } from '../subscriptions';
 import { restoreBank } from './bankSlice';
 import { restoreMock, saveMockAccess, tickMock } from './mockThunks';
+import { precomputeStudyOverview } from './studyOverview';
 import { restoreStudyPreferences } from './studyPreferencesSlice';
 import { loadStudyLog } from './studyThunks';
 import { syncExamData, syncStudyLog } from './syncThunks';
@@ -25,6 +26,7 @@ export function restoreExamData(): AppThunk<Promise<void>> {
       dispatch(loadStudyLog()),
       dispatch(restoreMock()),
     ]);
+    dispatch(precomputeStudyOverview());
   };
 }
 

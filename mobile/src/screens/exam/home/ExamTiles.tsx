@@ -1,12 +1,11 @@
 import { getCategoryGuides } from '@hoverbook/core/exam/guide';
-import { getLatestYear, listNewQuestions } from '@hoverbook/core/exam/practice';
+import { getLatestYear } from '@hoverbook/core/exam/practice';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import BookX from 'lucide-react-native/icons/book-x';
 import FileText from 'lucide-react-native/icons/file-text';
 import Joystick from 'lucide-react-native/icons/joystick';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Timer from 'lucide-react-native/icons/timer';
-import { useMemo } from 'react';
 import { Grid } from '../../../components/Grid';
 import { ShortcutTile } from '../../../components/ShortcutTile';
 import { examHomeStrings } from '../../../i18n/examHomeStrings';
@@ -14,7 +13,8 @@ import { mockStrings } from '../../../i18n/mockStrings';
 import { practiceStrings } from '../../../i18n/practiceStrings';
 import { useStrings } from '../../../i18n/strings';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useBank, useCategory, useCategoryQuestions } from '../../../store/exam/examHooks';
+import { useBank, useCategory } from '../../../store/exam/examHooks';
+import { useStudyOverview } from '../../../store/exam/studyOverview';
 
 export function ExamTiles({ wrongCount }: { wrongCount: number }) {
   const t = useStrings(examHomeStrings);
@@ -23,8 +23,7 @@ export function ExamTiles({ wrongCount }: { wrongCount: number }) {
   const navigation = useAppNavigation();
   const bank = useBank();
   const category = useCategory();
-  const questions = useCategoryQuestions();
-  const newQuestions = useMemo(() => listNewQuestions(questions), [questions]);
+  const { newQuestions } = useStudyOverview();
   const rule = bank.getPaperRule(category, 'standard');
   const keyPoints = bank.keyPoints.filter(keyPoint => keyPoint.categories.includes(category));
   return (

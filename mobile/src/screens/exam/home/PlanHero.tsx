@@ -12,7 +12,7 @@ import { mockStrings } from '../../../i18n/mockStrings';
 import { practiceStrings } from '../../../i18n/practiceStrings';
 import { useStrings } from '../../../i18n/strings';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useStudyPlan } from '../../../store/exam/useStudyPlan';
+import { useStudyOverview } from '../../../store/exam/studyOverview';
 
 // The ring has a fixed diameter; the plan screen repeats its figures at any text size.
 const MAX_RING_FONT_SCALE = 1.1;
@@ -22,7 +22,7 @@ export function PlanHero() {
   const tMock = useStrings(mockStrings);
   const tPractice = useStrings(practiceStrings);
   const navigation = useAppNavigation();
-  const { plan, readiness, daysToExam } = useStudyPlan();
+  const { plan, readiness, daysToExam } = useStudyOverview();
   const estimate = readiness.status === 'estimated' ? readiness : null;
   const reviewCount = plan.due.length + plan.weak.length;
   const remainingCount = reviewCount + plan.unseen.length;

@@ -12,7 +12,7 @@ import { practiceStrings } from '../../../i18n/practiceStrings';
 import { useStrings } from '../../../i18n/strings';
 import type { ScreenProps } from '../../../navigation/routes';
 import { updateStudyPreferences } from '../../../store/exam/studyPreferencesSlice';
-import { useStudyPlan } from '../../../store/exam/useStudyPlan';
+import { useStudyOverview } from '../../../store/exam/studyOverview';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { StatRow } from '../StatRow';
 import { StudyGate } from '../StudyGate';
@@ -50,7 +50,7 @@ function ExamDateField() {
 export default function StudyPlanScreen({ navigation }: ScreenProps<'StudyPlan'>) {
   const t = useStrings(examHomeStrings);
   const tPractice = useStrings(practiceStrings);
-  const { plan, readiness } = useStudyPlan();
+  const { plan, readiness } = useStudyOverview();
   const footer = listPlanQuestions(plan).length > 0 && (
     <Button
       label={t('continue')}

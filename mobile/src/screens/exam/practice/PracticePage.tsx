@@ -11,6 +11,7 @@ import { Notice } from '../../../components/Notice';
 import { ScrollContent } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { practiceStrings } from '../../../i18n/practiceStrings';
+import { questionStrings } from '../../../i18n/questionStrings';
 import { useStrings } from '../../../i18n/strings';
 import { selectGetProgress } from '../../../store/exam/studySlice';
 import { useAppSelector, useAppStore } from '../../../store/hooks';
@@ -38,7 +39,8 @@ function WrongAnswerStatus({ questionId }: { questionId: string }) {
 
 interface PracticePageProps {
   entry: PracticeEntry;
-  caption: string;
+  index: number;
+  total: number;
   /** The options of a multiple choice that are selected but not yet confirmed. */
   draft: number[];
   isReadThrough: boolean;
@@ -47,13 +49,15 @@ interface PracticePageProps {
 
 export const PracticePage = memo(function PracticePage({
   entry,
-  caption,
+  index,
+  total,
   draft,
   isReadThrough,
   onSelect,
 }: PracticePageProps) {
   const { question, seed, selection } = entry;
   const t = useStrings(practiceStrings);
+  const tQuestion = useStrings(questionStrings);
   const store = useAppStore();
   // Read once, so that the notice does not vanish and shift the options when one is tapped.
   const [isKeyChanged] = useState(() =>
@@ -77,7 +81,7 @@ export const PracticePage = memo(function PracticePage({
       {isKeyChanged && <Notice tone="orange" message={t('keyChanged')} />}
       <QuestionView
         question={question}
-        caption={caption}
+        caption={tQuestion('position', { number: index + 1, total })}
         optionOrder={optionOrder}
         selection={selection ?? draft}
         isRevealed={isRevealed}

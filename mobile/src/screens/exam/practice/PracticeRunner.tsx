@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Button, type ButtonProps } from '../../../components/Button';
 import { useConfirm } from '../../../components/OverlayHost';
 import { practiceStrings } from '../../../i18n/practiceStrings';
@@ -33,6 +33,7 @@ export function PracticeRunner({ practice, isReadThrough, onRestart }: PracticeR
   const { entries, index, isLast, draft, changeIndex, selectOption, submitAnswer, discardSession } =
     usePracticeControls(practice);
   const [view, setView] = useState<'question' | 'sheet' | 'summary'>('question');
+  const openSheet = useCallback(() => setView('sheet'), []);
   const currentEntry = entries[index]!;
   const { id: questionId, revision } = currentEntry.question;
 
@@ -90,7 +91,8 @@ export function PracticeRunner({ practice, isReadThrough, onRestart }: PracticeR
         renderPage={(entry, pageIndex) => (
           <PracticePage
             entry={entry}
-            caption={tQuestion('position', { number: pageIndex + 1, total: entries.length })}
+            index={pageIndex}
+            total={entries.length}
             draft={pageIndex === index ? draft : EMPTY_DRAFT}
             isReadThrough={isReadThrough}
             onSelect={selectOption}
@@ -101,7 +103,7 @@ export function PracticeRunner({ practice, isReadThrough, onRestart }: PracticeR
         index={index}
         marker={<BookmarkButton questionId={questionId} />}
         onIndexChange={changeIndex}
-        onOpenSheet={() => setView('sheet')}
+        onOpenSheet={openSheet}
       >
         <Button {...getMainAction()} flex={1} />
       </QuestionToolbar>

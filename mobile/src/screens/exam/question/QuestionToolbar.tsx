@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactNode, useCallback } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
@@ -17,6 +17,8 @@ interface QuestionToolbarProps extends PropsWithChildren {
   onOpenSheet(): void;
 }
 
+const ToolbarButton = memo(IconButton);
+
 /** The bar beneath a `QuestionPager`. Its child is the main button. */
 export function QuestionToolbar({
   index,
@@ -28,17 +30,18 @@ export function QuestionToolbar({
   const t = useStrings(questionStrings);
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const showPrevious = useCallback(() => onIndexChange(index - 1), [onIndexChange, index]);
   return (
     <Row gap="sm" style={[styles.toolbar, { paddingBottom: space.md + bottom }]}>
-      <IconButton
+      <ToolbarButton
         icon={ChevronLeft}
         label={t('previous')}
         color="secondary"
         disabled={index === 0}
-        onPress={() => onIndexChange(index - 1)}
+        onPress={showPrevious}
       />
       {marker}
-      <IconButton
+      <ToolbarButton
         icon={LayoutGrid}
         label={t('answerSheet')}
         color="secondary"
