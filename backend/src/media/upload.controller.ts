@@ -5,23 +5,11 @@ import {
   uploadSchema,
 } from '@hoverbook/core/community/upload';
 import { Controller, Post, Req } from '@nestjs/common';
-import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import type { FastifyRequest } from 'fastify';
 import { Access, Returns } from '../http/access';
 import { CurrentMember, type Member } from '../http/request-values';
-import { getErrorCode } from '../operator-error';
+import { AcceptsFile, readUploadedFile } from '../http/uploaded-file';
 import { UploadService } from './upload.service';
-
-async function readUploadedFile(request: FastifyRequest): Promise<Buffer | undefined> {
-  try {
-    const file = await request.file({ limits: { fileSize: MAX_UPLOAD_BYTES } });
-    return await file?.toBuffer();
-  } catch (error) {
-    // Every other error of the parser means that the body is not valid multipart/form-data.
-    const isTooLarge = getErrorCode(error) === 'FST_REQ_FILE_TOO_LARGE';
-    throw isTooLarge ? uploadRefusals.tooManyBytes() : uploadRefusals.missingFile();
-  }
-}
 
 @Controller('uploads')
 export class UploadController {
@@ -29,17 +17,13 @@ export class UploadController {
 
   @Post()
   @Access('member')
-  @ApiConsumes('multipart/form-data')
-  @ApiBody({
-    schema: { type: 'object', properties: { file: { type: 'string', format: 'binary' } } },
-  })
+  @AcceptsFile()
   @Returns(201, uploadSchema)
   async createUpload(
     @CurrentMember() member: Member,
     @Req() request: FastifyRequest,
   ): Promise<Upload> {
-    const bytes = await readUploadedFile(request);
-    if (!bytes) throw uploadRefusals.missingFile();
+    const { bytes } = await readUploadedFile(request, MAX_UPLOAD_BYTES, uploadRefusals);
     return this.uploads.createUpload(member.id, bytes);
   }
 }
