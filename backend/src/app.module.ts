@@ -5,6 +5,7 @@ import { CatalogModule } from './catalog/catalog.module';
 import { CommunityModule } from './community/community.module';
 import { EditorModule } from './editor/editor.module';
 import { ExamModule } from './exam/exam.module';
+import { ImportModule } from './import/import.module';
 import { MediaModule } from './media/media.module';
 import { MonitoringModule } from './monitoring/monitoring.module';
 import { NearbyModule } from './nearby/nearby.module';
@@ -21,6 +22,7 @@ import { RealtimeModule } from './realtime/realtime.module';
     CommunityModule,
     EditorModule,
     ExamModule,
+    ImportModule,
     MediaModule,
     MonitoringModule,
     NearbyModule,

@@ -17,6 +17,7 @@ export { QuestionReportEntity } from '../exam/question-report.entity';
 export { QuestionEntity } from '../exam/question.entity';
 export { StudyRecordEntity } from '../exam/study-record.entity';
 export { StudyRevisionEntity } from '../exam/study-revision.entity';
+export { ImportEntryEntity, ImportJobEntity } from '../import/import-job.entity';
 export { UploadEntity } from '../media/upload.entity';
 export { BlockEntity } from '../nearby/block.entity';
 export { InvitationEntity } from '../nearby/invitation.entity';

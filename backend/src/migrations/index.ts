@@ -6,3 +6,4 @@ export * from './1799000000004-places';
 export * from './1799000000006-community';
 export * from './1799000000005-nearby';
 export * from './1799000000007-editor';
+export * from './1799000000008-import';
