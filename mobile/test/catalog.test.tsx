@@ -64,6 +64,28 @@ test('a favourite that was never opened on this phone opens offline after a rest
   expect(screen.getAllByText('46 min')[0]).toBeVisible();
 });
 
+test('the heart adds a favourite', async () => {
+  await storeSession(server, device);
+  await renderApp(device);
+  await openModel('DJI Air 3');
+  await pressButton('Add to favourites');
+
+  await waitFor(() => expect(server.catalog.favourites).toMatchObject([{ modelId: 'dji-air-3' }]));
+  expect(await screen.findByLabelText('Remove from favourites')).toBeVisible();
+});
+
+test("a deleted review leaves the model's page", async () => {
+  const { user } = await storeSession(server, device);
+  const review = { id: 'own', userId: user.id, modelId: 'dji-air-3', stars: 2, text: 'Too loud' };
+  server.catalog.reviews.push({ ...review, createdAt: '2026-06-01T00:00:00.000Z' });
+  await renderApp(device);
+  await openModel('DJI Air 3');
+  fireEvent.press(await screen.findByLabelText('Delete'));
+  fireEvent.press(await screen.findByText('Delete'));
+
+  await waitFor(() => expect(screen.queryByText('Too loud')).not.toBeOnTheScreen());
+});
+
 test('Compare drops a model that has been deleted', async () => {
   await renderApp(device);
   await openModel('DJI Air 3');

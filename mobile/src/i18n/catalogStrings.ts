@@ -1,7 +1,7 @@
 import { defineStrings } from './strings';
 
 export const catalogStrings = defineStrings('catalog', {
-  searchCatalog: { zh: '搜索机型、品牌、文章', en: 'Search drones' },
+  searchCatalog: { zh: '搜索机型或文章', en: 'Search drones' },
   newReleases: { zh: '新品上市', en: 'New releases' },
   brands: { zh: '品牌', en: 'Brands' },
   rankings: { zh: '人气榜', en: 'Rankings' },

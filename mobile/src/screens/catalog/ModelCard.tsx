@@ -15,7 +15,7 @@ import { listSpecHighlights } from '../../i18n/formatModel';
 import { useLanguage, useStrings } from '../../i18n/strings';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createStyles } from '../../theme/ThemeContext';
-import { avatarSize, radius, size, space } from '../../theme/tokens';
+import { radius, size, space } from '../../theme/tokens';
 import { useCompareTray } from './compare/useCompareTray';
 import { RatingLabel } from './RatingLabel';
 import { RetailPrice } from './RetailPrice';
@@ -89,7 +89,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   priceLine: {
     alignContent: 'center',
-    minHeight: avatarSize.sm,
+    minHeight: size.chip,
     columnGap: space.sm,
     paddingRight: size.chip,
   },

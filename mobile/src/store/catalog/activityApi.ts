@@ -7,11 +7,12 @@ import type { Model, ViewCounts } from '@hoverbook/core/catalog/model';
 import type { Review, ReviewInput, ReviewWithModel } from '@hoverbook/core/catalog/review';
 import type { Page } from '@hoverbook/core/common/paging';
 import { PAGE_NUMBER_OPTIONS } from '../api';
+import { AUTHOR_TAGS } from '../circle/postApi';
 import { catalogApi, getModelUrl, MAX_PAGE_SIZE } from './catalogApi';
 
 /** What people do with models: views, favourites, reviews and price reports. */
 const activityApi = catalogApi
-  .enhanceEndpoints({ addTagTypes: ['Favourite', 'Review', 'PurchasePrice'] })
+  .enhanceEndpoints({ addTagTypes: ['Favourite', 'Review', 'PurchasePrice', ...AUTHOR_TAGS] })
   .injectEndpoints({
     endpoints: build => ({
       recordModelView: build.mutation<ViewCounts, string>({
@@ -53,7 +54,7 @@ const activityApi = catalogApi
           url: '/reviews',
           params: { modelId: queryArg, page: pageParam },
         }),
-        providesTags: ['Review'],
+        providesTags: ['Review', ...AUTHOR_TAGS],
       }),
       listOwnReviews: build.infiniteQuery<Page<ReviewWithModel>, void, number>({
         infiniteQueryOptions: PAGE_NUMBER_OPTIONS,

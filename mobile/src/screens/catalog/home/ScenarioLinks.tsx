@@ -10,7 +10,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sprout from 'lucide-react-native/icons/sprout';
 import UtilityPole from 'lucide-react-native/icons/utility-pole';
 import Zap from 'lucide-react-native/icons/zap';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../../components/Card';
 import { TintedIcon } from '../../../components/Icon';
 import { Column } from '../../../components/Layout';
@@ -18,6 +18,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useLanguage } from '../../../i18n/strings';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { scenarioColumnWidth } from '../../../theme/catalogTokens';
 import type { ToneName } from '../../../theme/themes';
 import { space } from '../../../theme/tokens';
 
@@ -34,48 +35,48 @@ const SCENARIO_ICONS: Record<Scenario, { icon: LucideIcon; tone: ToneName }> = {
   research_education: { icon: FlaskConical, tone: 'purple' },
 };
 
-const COLUMN_COUNT = 5;
-const SCENARIO_COLUMNS = Array.from({ length: COLUMN_COUNT }, (_, columnIndex) =>
-  SCENARIOS.filter((_, index) => index % COLUMN_COUNT === columnIndex),
-);
+const MIN_COLUMN_COUNT = 2;
+const MAX_COLUMN_COUNT = 5;
 
-/** Two rows of five, which scroll sideways where their labels need more width. */
+/** Five columns, or fewer where the labels need more width. */
+function useScenarioColumns(): Scenario[][] {
+  const { width, fontScale } = useWindowDimensions();
+  const columnWidth = scenarioColumnWidth[useLanguage()] * fontScale;
+  const fittingCount = Math.floor((width - 2 * space.lg) / columnWidth);
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.min(MAX_COLUMN_COUNT, fittingCount));
+  return Array.from({ length: columnCount }, (_, columnIndex) =>
+    SCENARIOS.filter((_, index) => index % columnCount === columnIndex),
+  );
+}
+
 export function ScenarioLinks() {
   const language = useLanguage();
   const navigation = useAppNavigation();
+  const columns = useScenarioColumns();
   return (
-    <Card flush>
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.columns}
-      >
-        {SCENARIO_COLUMNS.map((scenarios, columnIndex) => (
-          <Column key={columnIndex} style={styles.column}>
-            {scenarios.map(scenario => (
-              <Touchable
-                key={scenario}
-                onPress={() => navigation.navigate('ModelList', { scenario })}
-                style={styles.link}
-              >
-                <TintedIcon {...SCENARIO_ICONS[scenario]} />
-                <Text variant="caption">{SCENARIO_NAMES[scenario][language]}</Text>
-              </Touchable>
-            ))}
-          </Column>
-        ))}
-      </ScrollView>
+    <Card style={styles.card}>
+      {columns.map((scenarios, columnIndex) => (
+        <Column key={columnIndex} style={styles.column}>
+          {scenarios.map(scenario => (
+            <Touchable
+              key={scenario}
+              onPress={() => navigation.navigate('ModelList', { scenario })}
+              style={styles.link}
+            >
+              <TintedIcon {...SCENARIO_ICONS[scenario]} />
+              <Text variant="caption" align="center">
+                {SCENARIO_NAMES[scenario][language]}
+              </Text>
+            </Touchable>
+          ))}
+        </Column>
+      ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { flexGrow: 1, paddingVertical: space.sm },
-  column: { flexGrow: 1 },
-  link: {
-    alignItems: 'center',
-    gap: space.xxs,
-    padding: space.xs,
-  },
+  card: { flexDirection: 'row', paddingHorizontal: space.xs, paddingVertical: space.sm },
+  column: { flexGrow: 1, flexShrink: 1 },
+  link: { alignItems: 'center', gap: space.xxs, paddingVertical: space.xs },
 });

@@ -1,6 +1,6 @@
 import type { PurchasePrice } from '@hoverbook/core/catalog/member-data';
 import type { Model } from '@hoverbook/core/catalog/model';
-import { formatPriceRange, formatYuan } from '@hoverbook/core/catalog/prices';
+import { formatPriceRange, formatRetailPrice, formatYuan } from '@hoverbook/core/catalog/prices';
 import { MAX_PRICE_REPORT_AGE_DAYS } from '@hoverbook/core/catalog/purchase-prices';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { PropsWithChildren } from 'react';
@@ -42,7 +42,7 @@ interface PriceCardProps {
 export function PriceCard({ model, ownPrice, onReportPrice }: PriceCardProps) {
   const t = useStrings(modelStrings);
   const language = useLanguage();
-  const takesReports = model.retailPriceCny !== null;
+  const hasRetailPrice = model.retailPriceCny !== null;
   const median = model.purchasePriceMedianCny;
   const range = model.priceMinCny === model.priceMaxCny ? null : formatPriceRange(model, language);
   return (
@@ -52,9 +52,13 @@ export function PriceCard({ model, ownPrice, onReportPrice }: PriceCardProps) {
           label={t('retailPrice')}
           note={t('priceAsOf', { date: formatDate(model.figuresAsOf, language) })}
         >
-          <RetailPrice model={model} variant="title" />
+          {hasRetailPrice ? (
+            <RetailPrice model={model} variant="title" />
+          ) : (
+            <Text variant="heading">{formatRetailPrice(model, language)}</Text>
+          )}
         </PriceColumn>
-        {takesReports && (
+        {hasRetailPrice && (
           <PriceColumn
             label={t('medianPaid')}
             note={t('reportCount', {
@@ -77,7 +81,7 @@ export function PriceCard({ model, ownPrice, onReportPrice }: PriceCardProps) {
           {t('kitPrices', { range })}
         </Text>
       )}
-      {takesReports && (
+      {hasRetailPrice && (
         <Button
           label={
             ownPrice ? t('editPrice', { price: formatYuan(ownPrice.priceCny) }) : t('reportPrice')
