@@ -4,12 +4,7 @@ import { createFirstRevision, createNextRevision } from '@hoverbook/core/exam/qu
 import { getSearchText } from '@hoverbook/core/exam/question-search';
 import { Any, type EntityManager } from 'typeorm';
 import { QuestionEntity } from './question.entity';
-import {
-  appendRevisions,
-  assertExpectedRevision,
-  type ContentWrite,
-  lockStudyContent,
-} from './study-revisions';
+import { appendRevisions, type ContentWrite, lockStudyContent } from './study-revisions';
 
 // Bounds the size of one statement and the time for which the event loop is blocked.
 const BATCH_SIZE = 500;
@@ -25,7 +20,6 @@ async function createRevisions(
   const lastOrder = (await manager.maximum(QuestionEntity, 'sortOrder')) ?? 0;
   return writes.flatMap((write, index) => {
     const current = currentById.get(write.id);
-    assertExpectedRevision(write, current?.revision ?? 0);
     if (!current) return [createFirstRevision(write.id, write.content, lastOrder + index + 1)];
     const isUnchanged = isDeepStrictEqual(current, { ...current, ...write.content });
     return isUnchanged ? [] : [createNextRevision(current, write.content)];

@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { examRefusals } from '@hoverbook/core/exam/refusals';
 import type { StudyContent, StudyContentKind } from '@hoverbook/core/exam/study-content';
 import type { EntityManager } from 'typeorm';
 
@@ -13,8 +12,6 @@ export interface StudyRevision<Kind extends StudyContentKind> {
 export interface ContentWrite<Content> {
   id: string;
   content: Content;
-  /** When given, the save is refused with 409 unless this is the current revision (0 if new). */
-  expectedRevision?: number;
 }
 
 /**
@@ -23,14 +20,6 @@ export interface ContentWrite<Content> {
  */
 export async function lockStudyContent(manager: EntityManager): Promise<void> {
   await manager.query('LOCK TABLE study_revisions IN SHARE ROW EXCLUSIVE MODE');
-}
-
-export function assertExpectedRevision(
-  write: ContentWrite<unknown>,
-  currentRevision: number,
-): void {
-  if ((write.expectedRevision ?? currentRevision) !== currentRevision)
-    throw examRefusals.staleRevision();
 }
 
 /** The current revisions, deletions included, of the items with `ids`, or of all items of `kind`. */
@@ -82,7 +71,6 @@ export async function saveStudyContent<Kind extends Exclude<StudyContentKind, 'q
   const currentById = new Map(currentRevisions.map(current => [current.id, current]));
   const revisions = writes.flatMap(write => {
     const { revision = 0, content = null } = currentById.get(write.id) ?? {};
-    assertExpectedRevision(write, revision);
     if (isDeepStrictEqual(content, write.content)) return [];
     return [{ id: write.id, revision: revision + 1, content: write.content }];
   });

@@ -1,11 +1,6 @@
 import { Refusal } from '../common/refusal';
 
 export const examRefusals = {
-  staleRevision: () =>
-    new Refusal(409, 'stale_revision', {
-      zh: '其他编辑刚刚修改了这项内容',
-      en: 'Another editor has changed this in the meantime',
-    }),
   unknownRevision: () =>
     new Refusal(400, 'unknown_revision', {
       zh: '服务器上没有这个版本的题目',
