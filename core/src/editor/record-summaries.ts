@@ -7,11 +7,14 @@ import { type Language, type LocalizedText, pickText } from '../common/language'
 import { getChinaDate } from '../common/time';
 import { getCategoryName } from '../exam/categories';
 import { CHAPTER_NAMES } from '../exam/chapters';
+import type { Guide } from '../exam/guide';
 import { PAPER_FORMAT_NAMES, type PaperRule } from '../exam/paper-rule';
 import { type Question, QUESTION_TYPE_NAMES } from '../exam/question';
 import { normalizeText, splitSearchTerms } from '../exam/question-search';
 import type { KeyPoint } from '../exam/study-notes';
+import { findCity } from '../geo/regions';
 import type { Place } from '../places/place';
+import { describeScope } from './describe-categories';
 
 export const localizedTextSchema = z.object({ zh: z.string(), en: z.string() });
 
@@ -44,6 +47,11 @@ export function summarizeKeyPoint({ id, title, chapter, summary }: KeyPoint): Re
   return { id, title, subtitle: joinTexts(CHAPTER_NAMES[chapter], summary) };
 }
 
+export function summarizeGuide(guide: Guide): RecordSummary {
+  const subtitle = { zh: describeScope(guide, 'zh'), en: describeScope(guide, 'en') };
+  return { id: guide.id, title: guide.title, subtitle };
+}
+
 export function summarizePaperRule(rule: PaperRule): RecordSummary {
   const { id, category, format, questionCount, durationMin, passScore } = rule;
   return {
@@ -58,12 +66,14 @@ export function summarizePaperRule(rule: PaperRule): RecordSummary {
 
 export function summarizeModel(model: Model): RecordSummary {
   const { id, name, en, images, retailPriceCny, figuresAsOf } = model;
-  const price =
-    retailPriceCny === null ? { zh: '暂无报价', en: 'No price' } : formatYuan(retailPriceCny);
+  const asOfText = { zh: `截至 ${figuresAsOf}`, en: `as of ${figuresAsOf}` };
   return {
     id,
     title: { zh: name, en: en.name },
-    subtitle: joinTexts(price, { zh: `截至 ${figuresAsOf}`, en: `as of ${figuresAsOf}` }),
+    subtitle:
+      retailPriceCny === null
+        ? { zh: '暂无报价', en: 'No price' }
+        : joinTexts(formatYuan(retailPriceCny), asOfText),
     imageUrl: images[0],
   };
 }
@@ -87,10 +97,12 @@ export function summarizeArticle(article: ListedArticle): RecordSummary {
   };
 }
 
-export function summarizePlace({ id, name, address, phone, en }: Place): RecordSummary {
+/** The title includes the city, because the branches of a chain share one name. */
+export function summarizePlace(place: Place): RecordSummary {
+  const { id, name, address, phone, city, cityCode, en } = place;
   return {
     id,
-    title: { zh: name, en: en?.name ?? '' },
+    title: joinTexts({ zh: name, en: en?.name ?? '' }, findCity(cityCode)?.name ?? city),
     subtitle: joinTexts({ zh: address, en: en?.address ?? '' }, phone),
   };
 }

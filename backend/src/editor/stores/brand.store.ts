@@ -1,15 +1,14 @@
 import type { BrandInput } from '@hoverbook/core/catalog/brand';
 import type { LocalizedText } from '@hoverbook/core/common/language';
 import { createDependentGroup } from '@hoverbook/core/editor/dependents';
-import { summarizeBrand } from '@hoverbook/core/editor/record-summaries';
+import { summarizeBrand, summarizePlace } from '@hoverbook/core/editor/record-summaries';
 import type { RecordQuery } from '@hoverbook/core/editor/records';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { ArrayContains, DataSource, type EntityManager } from 'typeorm';
 import { BrandEntity } from '../../catalog/brand.entity';
 import { CATALOG_CONTENT_KINDS, saveBrand } from '../../catalog/save-catalog';
+import { PlaceEntity } from '../../places/place.entity';
 import { createSummaryPage, type RecordStore } from '../record-store';
-
-const NAME_COLUMNS = `name AS zh, coalesce(en ->> 'name', '') AS en`;
 
 @Injectable()
 export class BrandStore implements RecordStore<BrandInput> {
@@ -38,13 +37,14 @@ export class BrandStore implements RecordStore<BrandInput> {
 
   async listDependents(manager: EntityManager, id: string) {
     const modelNames = await manager.query<LocalizedText[]>(
-      `SELECT ${NAME_COLUMNS} FROM models WHERE brand_id = $1 ORDER BY name`,
+      `SELECT name AS zh, en ->> 'name' AS en FROM models WHERE brand_id = $1 ORDER BY name`,
       [id],
     );
-    const placeNames = await manager.query<LocalizedText[]>(
-      `SELECT ${NAME_COLUMNS} FROM places WHERE brand_ids @> ARRAY[$1] ORDER BY name`,
-      [id],
-    );
+    const places = await manager.find(PlaceEntity, {
+      where: { brandIds: ArrayContains([id]) },
+      order: { cityCode: 'ASC', name: 'ASC' },
+    });
+    const placeNames = places.map(place => summarizePlace(place).title);
     return [createDependentGroup('models', modelNames), createDependentGroup('places', placeNames)];
   }
 

@@ -1,3 +1,4 @@
+import { summarizeGuide } from '@hoverbook/core/editor/record-summaries';
 import type { RecordInputs, RecordQuery } from '@hoverbook/core/editor/records';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
@@ -17,8 +18,7 @@ export class GuideStore implements RecordStore<GuideInput> {
 
   async listSummaries(query: RecordQuery) {
     const guides = sortByOrder(await listStudyItems(this.dataSource.manager, this.contentKind));
-    const summaries = guides.map(({ id, title, summary }) => ({ id, title, subtitle: summary }));
-    return createSummaryPage(summaries, query);
+    return createSummaryPage(guides.map(summarizeGuide), query);
   }
 
   findInput(manager: EntityManager, id: string) {
