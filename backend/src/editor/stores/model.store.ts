@@ -35,8 +35,7 @@ export class ModelStore implements RecordStore<ModelInput> {
   async findInput(manager: EntityManager, modelId: string) {
     const model = await manager.findOneBy(ModelEntity, { id: modelId });
     if (!model) return null;
-    const { id, releaseStartDate, weightG, retailPriceFen, priceMinFen, priceMaxFen, ...fields } =
-      model;
+    const { id, releaseStartDate, retailPriceFen, priceMinFen, priceMaxFen, ...fields } = model;
     return {
       ...fields,
       retailPriceCny: convertOptionalPrice(retailPriceFen),

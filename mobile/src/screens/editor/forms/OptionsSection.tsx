@@ -13,7 +13,6 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { type PropsWithChildren, use } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
-import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/form/TextField';
 import { Icon } from '../../../components/Icon';
