@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { SOCKET_PATH, SOCKET_PROTOCOL } from '@hoverbook/core/common/realtime';
+import { SOCKET_PATH, SOCKET_PROTOCOL, type SocketFrame } from '@hoverbook/core/common/realtime';
 import { WebSocket } from 'ws';
 
 /** A client of /ws that records the frames it receives. */
@@ -8,7 +8,7 @@ export function openTestSocket(baseUrl: string, token?: string, query = '') {
     baseUrl + SOCKET_PATH + query,
     token ? [SOCKET_PROTOCOL, token] : [],
   );
-  const unreadFrames = [];
+  const unreadFrames: SocketFrame[] = [];
   socket.on('message', text => unreadFrames.push(JSON.parse(String(text))));
   return {
     socket,
