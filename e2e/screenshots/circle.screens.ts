@@ -26,7 +26,7 @@ test('feeds, viewer and post', async ({ page }) => {
   await captureScreen(page, 'circle-post', { height: 1000 });
   await findButton(page, 'More').click();
   await findButton(page, 'Report post').click();
-  await page.getByRole('radio', { name: 'Something else' }).click();
+  await page.getByRole('radio', { name: 'False information' }).click();
   await captureScreen(page, 'circle-report');
 });
 

@@ -6,8 +6,8 @@ export const aboutStrings = defineStrings('about', {
   contentSection: { zh: '关于内容', en: 'About the content' },
   authorship: { zh: '由 AI 模型编写', en: 'Written by AI models' },
   authorshipDetail: {
-    zh: '题目、考点笔记、实操指南和文章均由 AI 模型编写并由 AI 模型核对，可能有误。',
-    en: 'The questions, notes, guides and articles are model-written and model-checked. They may contain mistakes.',
+    zh: '内置的题目、考点笔记和文章均由 AI 模型编写和核对，可能有误。',
+    en: 'The built-in questions, notes and articles are model-written and model-checked. They may contain mistakes.',
   },
   bank: { zh: '不是民航局官方题库', en: "Not CAAC's question bank" },
   bankDetail: {

@@ -6,7 +6,7 @@ export const circleStrings = defineStrings('circle', {
   newPost: { zh: '发动态', en: 'New post' },
   emptyFeedTitle: { zh: '还没有动态', en: 'No posts yet' },
   emptyFeedMessage: {
-    zh: '分享一次飞行、一张航拍或备考心得吧。',
+    zh: '分享你的航拍或备考心得吧。',
     en: 'Share a flight, a picture or a study tip.',
   },
   myPosts: { zh: '我的动态', en: 'My posts' },

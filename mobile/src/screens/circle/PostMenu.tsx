@@ -4,6 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
+import { useConfirmDiscard } from '../../components/form/useConfirmDiscard';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { useConfirm } from '../../components/OverlayHost';
 import { Sheet } from '../../components/Sheet';
@@ -16,14 +17,14 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { deletePost } from '../../store/circle/postThunks';
 import { useAppDispatch, useUser } from '../../store/hooks';
 import { useBlockMember } from '../nearby/useBlockMember';
-import { ReportSheet } from './ReportSheet';
+import { ReportForm, useReasonForm } from './ReportForm';
 
 interface PostMenuProps {
   post: Post;
   onClose(): void;
 }
 
-function AuthorActions({ post, onClose }: PostMenuProps) {
+function AuthorMenu({ post, onClose }: PostMenuProps) {
   const t = useStrings(circleStrings);
   const tCommon = useStrings(commonStrings);
   const confirm = useConfirm();
@@ -51,26 +52,32 @@ function AuthorActions({ post, onClose }: PostMenuProps) {
   }
 
   return (
-    <ListGroup>
-      {post.status !== 'hidden' && (
-        <ListRow icon={SquarePen} title={t('editPost')} onPress={editPost} />
-      )}
-      <ListRow
-        icon={Trash}
-        title={t('deletePost')}
-        isDestructive
-        onPress={() => confirmDelete().catch(toast.showError)}
-      />
-    </ListGroup>
+    <Sheet title={tCommon('more')} onClose={onClose}>
+      <ListGroup>
+        {post.status !== 'hidden' && (
+          <ListRow icon={SquarePen} title={t('editPost')} onPress={editPost} />
+        )}
+        <ListRow
+          icon={Trash}
+          title={t('deletePost')}
+          isDestructive
+          onPress={() => confirmDelete().catch(toast.showError)}
+        />
+      </ListGroup>
+    </Sheet>
   );
 }
 
-function ReaderActions({ post: { id, author }, onClose }: PostMenuProps) {
+function ReaderMenu({ post: { id, author }, onClose }: PostMenuProps) {
   const t = useStrings(circleStrings);
+  const tCommon = useStrings(commonStrings);
   const tReport = useStrings(reportStrings);
   const navigation = useAppNavigation();
   const blockMember = useBlockMember();
+  const confirmDiscard = useConfirmDiscard();
   const [isReporting, setIsReporting] = useState(false);
+  const reasonForm = useReasonForm();
+  const { isDirty } = reasonForm.formState;
 
   async function blockAuthor() {
     if (!author || !(await blockMember(author))) return;
@@ -78,30 +85,32 @@ function ReaderActions({ post: { id, author }, onClose }: PostMenuProps) {
     if (navigation.isFocused()) navigation.goBack();
   }
 
+  async function closeSheet() {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
   return (
-    <>
-      <ListGroup>
-        <ListRow
-          icon={Flag}
-          tone="orange"
-          title={tReport('report')}
-          onPress={() => setIsReporting(true)}
-        />
-        {author && (
-          <ListRow icon={Ban} title={t('blockAuthor')} isDestructive onPress={blockAuthor} />
-        )}
-      </ListGroup>
-      {isReporting && <ReportSheet postId={id} onClose={onClose} />}
-    </>
+    <Sheet title={isReporting ? tReport('report') : tCommon('more')} onClose={closeSheet}>
+      {isReporting ? (
+        <ReportForm postId={id} form={reasonForm} onSent={onClose} />
+      ) : (
+        <ListGroup>
+          <ListRow
+            icon={Flag}
+            tone="orange"
+            title={tReport('report')}
+            onPress={() => setIsReporting(true)}
+          />
+          {author && (
+            <ListRow icon={Ban} title={t('blockAuthor')} isDestructive onPress={blockAuthor} />
+          )}
+        </ListGroup>
+      )}
+    </Sheet>
   );
 }
 
 export function PostMenu(props: PostMenuProps) {
-  const t = useStrings(commonStrings);
   const isAuthor = props.post.userId === useUser()?.id;
-  return (
-    <Sheet title={t('more')} onClose={props.onClose}>
-      {isAuthor ? <AuthorActions {...props} /> : <ReaderActions {...props} />}
-    </Sheet>
-  );
+  return isAuthor ? <AuthorMenu {...props} /> : <ReaderMenu {...props} />;
 }

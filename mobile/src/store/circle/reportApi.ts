@@ -15,6 +15,7 @@ export const reportApi = postApi
     endpoints: build => ({
       reportPost: build.mutation<Report, ReportInput>({
         query: data => ({ method: 'POST', url: '/reports', data }),
+        invalidatesTags: report => (report ? [{ type: 'Post', id: report.postId }] : []),
       }),
       listReportedPosts: build.infiniteQuery<Page<ReportedPost>, void, number>({
         infiniteQueryOptions: PAGE_NUMBER_OPTIONS,

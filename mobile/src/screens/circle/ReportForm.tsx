@@ -8,11 +8,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/form/FormTextField';
-import { useConfirmDiscard } from '../../components/form/useConfirmDiscard';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { Icon } from '../../components/Icon';
 import { ListGroup, ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/Sheet';
 import { Touchable } from '../../components/Touchable';
 import { useToast } from '../../components/useToast';
 import { reportStrings } from '../../i18n/reportStrings';
@@ -23,21 +21,28 @@ import { useIsOnline } from '../../store/hooks';
 const REASON_OPTIONS = [...PRESET_REASONS, 'other'] as const;
 const reasonFormSchema = reportInputSchema.pick({ reason: true });
 
-export function ReportSheet({ postId, onClose }: { postId: string; onClose(): void }) {
+export const useReasonForm = () => useSchemaForm(reasonFormSchema, { reason: '' });
+
+interface ReportFormProps {
+  postId: string;
+  form: ReturnType<typeof useReasonForm>;
+  onSent(): void;
+}
+
+export function ReportForm({ postId, form, onSent }: ReportFormProps) {
   const t = useStrings(reportStrings);
   const toast = useToast();
   const isOnline = useIsOnline();
-  const confirmDiscard = useConfirmDiscard();
   const [reportPost, { isLoading }] = useReportPostMutation();
   const [selectedOption, setSelectedOption] = useState<(typeof REASON_OPTIONS)[number]>();
-  const form = useSchemaForm(reasonFormSchema, { reason: '' });
-  const { isDirty } = form.formState;
+  // The presets are hidden while typing, so that the field and the button fit above the keyboard.
+  const visibleOptions = selectedOption === 'other' ? [selectedOption] : REASON_OPTIONS;
 
   async function sendReport({ reason }: { reason: string }) {
     const { error } = await reportPost({ postId, reason });
     if (error) return toast.showError(error);
     toast.showSuccess(t('reportSent'));
-    onClose();
+    onSent();
   }
 
   async function submitReport() {
@@ -45,33 +50,17 @@ export function ReportSheet({ postId, onClose }: { postId: string; onClose(): vo
     else if (selectedOption) await sendReport({ reason: selectedOption });
   }
 
-  async function closeSheet() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
-      title={t('report')}
-      onClose={closeSheet}
-      footer={
-        <Button
-          label={t('sendReport')}
-          flex={1}
-          disabled={!isOnline || !selectedOption}
-          loading={isLoading}
-          onPress={submitReport}
-        />
-      }
-    >
+    <>
       <ListGroup>
-        {REASON_OPTIONS.map(option => {
+        {visibleOptions.map(option => {
           const isSelected = option === selectedOption;
           return (
             <Touchable
               key={option}
               role="radio"
               aria-checked={isSelected}
-              onPress={() => setSelectedOption(option)}
+              onPress={() => setSelectedOption(isSelected ? undefined : option)}
             >
               <ListRow
                 title={t(option)}
@@ -97,6 +86,12 @@ export function ReportSheet({ postId, onClose }: { postId: string; onClose(): vo
           autoFocus
         />
       )}
-    </Sheet>
+      <Button
+        label={t('sendReport')}
+        disabled={!isOnline || !selectedOption}
+        loading={isLoading}
+        onPress={submitReport}
+      />
+    </>
   );
 }
