@@ -83,7 +83,7 @@ test('a member’s app shows the key that an editor corrected and the price that
     await expect(findText(secondPage, priceText).first()).toBeVisible();
   }
   await signIn(secondPage, await createMember());
-  await expectMemberToSee(/^(Wrong|Incorrect)$/, '¥5,000');
+  await expectMemberToSee(/^Incorrect$/, '¥5,000');
 
   await openTab(page, 'Me');
   await findButton(page, 'Editor area').click();
@@ -138,6 +138,21 @@ test('a save over another editor’s newer one is refused, and the form keeps bo
     stem: 'My stem',
     explanation: 'Their explanation',
   });
+});
+
+test('a draft that teaches an outdated rule shows today’s rule until its key is corrected', async ({
+  page,
+}) => {
+  const fields = {
+    status: 'draft',
+    stem: '微型无人机的空机重量上限是（　）。',
+    options: ['7千克', '0.25千克'],
+  };
+  const question = await addRecord('questions', fields);
+  await page.goto(`/editor/questions/form/${question.id}`);
+  await expect(findText(page, 'The rule today: micro is under 0.25 kg')).toBeVisible();
+  await page.getByRole('radio', { name: 'B is correct' }).click();
+  await expect(findText(page, 'The rule today')).toBeHidden();
 });
 
 test('an ambiguous number is refused beside its field', async ({ page }) => {

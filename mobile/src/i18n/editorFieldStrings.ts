@@ -45,6 +45,8 @@ export const editorFieldStrings = defineStrings('editorField', {
     zh: '正确答案已改动。保存后，做过这道题的考生会看到提示并重做，已有成绩不变。',
     en: 'The correct answer has changed. Candidates who learnt the old one will be told and asked again. Past results stay as they are.',
   },
+  outdatedTitle: { zh: '这道题可能沿用了旧规定', en: 'This may teach an outdated rule' },
+  currentRule: { zh: '现行规定：{{rule}}', en: 'The rule today: {{rule}}' },
   explanation: { zh: '解析', en: 'Explanation' },
   afterAnswering: { zh: '作答后显示', en: 'Shown after answering' },
   status: { zh: '状态', en: 'Status' },

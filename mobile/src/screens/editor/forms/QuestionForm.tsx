@@ -13,14 +13,11 @@ import {
   QUESTION_STATUSES,
   QUESTION_TYPE_NAMES,
   QUESTION_TYPES,
-  type QuestionInput,
 } from '@hoverbook/core/exam/question';
-import { hasSameKey } from '@hoverbook/core/exam/question-revision';
 import { useController, useWatch } from 'react-hook-form';
 import { Field } from '../../../components/form/Field';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { Notice } from '../../../components/Notice';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useDevice } from '../../../device/DeviceContext';
 import { editorFieldStrings } from '../../../i18n/editorFieldStrings';
@@ -39,6 +36,7 @@ import { TranslatedField } from '../fields/TranslatedField';
 import { FeedbackSection } from '../queues/FeedbackSection';
 import { RecordForm } from '../RecordForm';
 import { OptionsSection, type QuestionControlProps } from './OptionsSection';
+import { KeyChangeNotice, OutdatedRuleNotice } from './QuestionNotices';
 import { QuestionPreview } from './QuestionPreview';
 
 function StatusControl({ control }: QuestionControlProps) {
@@ -61,19 +59,6 @@ function TypeControl({ control }: QuestionControlProps) {
       }}
     />
   );
-}
-
-function KeyChangeNotice({
-  control,
-  storedInput,
-}: QuestionControlProps & { storedInput: QuestionInput }) {
-  const t = useStrings(editorFieldStrings);
-  const isKeyChanged = useWatch({
-    control,
-    compute: values =>
-      values.answer.length > 0 && !hasSameKey(storedInput, convertToQuestionInput(values)),
-  });
-  return isKeyChanged && <Notice tone="orange" message={t('keyChanged')} />;
 }
 
 /** Offers the key points of the question's chapter. */
@@ -141,6 +126,7 @@ export function QuestionForm({ session }: ResourceFormProps<'questions'>) {
         {record?.status === 'published' && (
           <KeyChangeNotice control={control} storedInput={record} />
         )}
+        <OutdatedRuleNotice control={control} />
       </OptionsSection>
       <FormSection title={t('afterAnswering')}>
         <TranslatedField
