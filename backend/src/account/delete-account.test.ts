@@ -59,6 +59,11 @@ async function createMemberData() {
     await otherMember.put(`/blocks/${member.id}`),
   ];
   expect(responses.filter(response => response.status >= 300)).toEqual([]);
+  await server.dataSource.query(
+    `INSERT INTO import_jobs (id, editor_id, kind, summary, expires_at)
+     VALUES (gen_random_uuid(), $1, 'questions', '{}', 'infinity')`,
+    [member.id],
+  );
   const { id, email, deviceId, token } = member;
   return [id, email, deviceId, hashSecret(token), nickname, city, query, avatarUrl, pendingUrl];
 }

@@ -30,6 +30,16 @@ export class ResponseCache {
     return this.enqueueWrite(() => this.storage.removeKeys([key]));
   }
 
+  /** Also removes the index entries, whose keys hold the owner's id and search terms. */
+  removeByPrefix(prefix: string): Promise<void> {
+    return this.enqueueWrite(async () => {
+      await this.storage.removeByPrefix(prefix);
+      const index = (await this.storage.readValue<IndexEntry[]>(INDEX_KEY)) ?? [];
+      const keptEntries = index.filter(entry => !entry.key.startsWith(prefix));
+      await this.storage.writeValues({ [INDEX_KEY]: keptEntries });
+    });
+  }
+
   private enqueueWrite(runWrite: () => Promise<void>): Promise<void> {
     this.lastWrite = this.lastWrite.then(runWrite).catch(() => undefined);
     return this.lastWrite;

@@ -41,13 +41,13 @@ export function saveUser(user: User): AppThunk<Promise<void>> {
 
 /** Returns to visitor mode on this device. The member's own data stays for the next sign-in. */
 export function clearSession({ needsSignInPrompt = false } = {}): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { device, storage }) => {
+  return async (dispatch, getState, { device, responseCache, storage }) => {
     const cachePrefix = getCacheKey(selectOwnerId(getState()), '');
     dispatch(signedOut({ needsSignInPrompt }));
     dispatch(api.util.resetApiState());
     await Promise.all([
       storage.removeKeys([USER_KEY]),
-      storage.removeByPrefix(cachePrefix),
+      responseCache.removeByPrefix(cachePrefix),
       device.tokenStore.clearToken(),
     ]);
   };
