@@ -1,14 +1,15 @@
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 
-const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+export const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+export const LOADER_ARGUMENTS = ['--import', '@oxc-node/core/register'];
 
 /** Runs a TypeScript entry point as the npm scripts do, with only `environment` as its settings. */
 export function runScript(scriptArguments: string[], environment: NodeJS.ProcessEnv) {
   return new Promise<{ exitCode: unknown; stdout: string; stderr: string }>(resolve => {
     execFile(
       process.execPath,
-      ['--import', '@oxc-node/core/register', ...scriptArguments],
+      [...LOADER_ARGUMENTS, ...scriptArguments],
       { cwd: PROJECT_DIRECTORY, env: environment, maxBuffer: Infinity },
       (error, stdout, stderr) => resolve({ exitCode: error ? error.code : 0, stdout, stderr }),
     );

@@ -1,14 +1,9 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { pino } from 'pino';
-import { createTemporaryDatabase, dropDatabase } from '../../dev/databases';
-import { startMailInbox } from '../../dev/mail-inbox';
 import { UserService } from '../src/account/user.service';
-import { connectDatabase } from '../src/database/data-source';
 import { type ServerOptions, startServer } from '../src/server';
 import { parseSettings, settingsSchema } from '../src/settings';
 import { createApiClient, signInClient } from './api-client';
+import { startBackingServices } from './backing-services';
 import { TestClock } from './test-clock';
 
 type TestServerOptions = Omit<ServerOptions, 'settings'> & { environment?: NodeJS.ProcessEnv };
@@ -17,20 +12,12 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** The real backend on a free port, with a migrated empty database and an SMTP inbox of its own. */
 export async function startTestServer(options: TestServerOptions = {}) {
-  const databaseUrl = await createTemporaryDatabase();
-  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'hoverbook-media-'));
-  const dataSource = await connectDatabase(databaseUrl);
-  await dataSource.runMigrations();
-
-  const inbox = await startMailInbox();
+  const services = await startBackingServices();
+  const { dataSource, inbox } = services;
   const clock = new TestClock();
   const logLines: string[] = [];
   const environment = {
-    DATABASE_URL: databaseUrl,
-    SMTP_URL: inbox.smtpUrl,
-    MAIL_FROM: 'no-reply@example.test',
-    MEDIA_DIR: mediaDirectory,
-    PORT: '0',
+    ...services.environment,
     RATE_LIMIT_PER_MINUTE: '10000000',
     ...options.environment,
   };
@@ -58,10 +45,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     },
     async close() {
       await application.close();
-      await dataSource.destroy();
-      await inbox.close();
-      await dropDatabase(databaseUrl);
-      await rm(mediaDirectory, { recursive: true });
+      await services.close();
     },
   };
 }
