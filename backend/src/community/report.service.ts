@@ -9,6 +9,7 @@ import { assertCanReportPost } from '@hoverbook/core/community/post-access';
 import { communityRefusals } from '@hoverbook/core/community/refusals';
 import {
   hasReachedReportThreshold,
+  type QueuedReport,
   type Report,
   type ReportedPost,
   type ReportInput,
@@ -25,16 +26,16 @@ import { PostEntity } from './post.entity';
 import { readPost, readPosts } from './read-posts';
 import { ReportEntity } from './report.entity';
 
-function convertToReport({ reviewedRevision, createdAt, ...report }: ReportEntity): Report {
-  return { ...report, createdAt: createdAt.toISOString() };
+function convertToReport({ id, postId, reporterId, reason, createdAt }: ReportEntity): Report {
+  return { id, postId, reporterId, reason, createdAt: createdAt.toISOString() };
 }
 
-async function listOpenReports(manager: EntityManager, postIds: string[]): Promise<Report[]> {
+async function listOpenReports(manager: EntityManager, postIds: string[]): Promise<QueuedReport[]> {
   const reports = await manager.find(ReportEntity, {
     where: { postId: In(postIds), reviewedRevision: IsNull() },
     order: { createdAt: 'ASC' },
   });
-  return reports.map(convertToReport);
+  return reports.map(report => ({ ...convertToReport(report), reportedText: report.reportedText }));
 }
 
 async function queuePostForReview(manager: EntityManager, id: string): Promise<void> {

@@ -17,13 +17,15 @@ export type ReportInput = z.infer<typeof reportInputSchema>;
 export const reportSchema = reportInputSchema.extend({
   id: z.uuid(),
   reporterId: z.uuid().nullable(),
-  /** The post's text at the time of the report. */
-  reportedText: z.string(),
   createdAt: dateTimeSchema,
 });
 export type Report = z.infer<typeof reportSchema>;
 
-export const reportedPostSchema = postSchema.extend({ reports: z.array(reportSchema) });
+/** Adds the post's text at the time of the report, which the reporter may not be allowed to read. */
+export const queuedReportSchema = reportSchema.extend({ reportedText: z.string() });
+export type QueuedReport = z.infer<typeof queuedReportSchema>;
+
+export const reportedPostSchema = postSchema.extend({ reports: z.array(queuedReportSchema) });
 export type ReportedPost = z.infer<typeof reportedPostSchema>;
 
 export type ReviewDecision = 'restore' | 'uphold';

@@ -4,6 +4,7 @@ import { assertCanReportPost } from '@hoverbook/core/community/post-access';
 import { communityRefusals } from '@hoverbook/core/community/refusals';
 import {
   hasReachedReportThreshold,
+  queuedReportSchema,
   reportInputSchema,
   reportSchema,
   STATUS_AFTER_REVIEW,
@@ -54,7 +55,7 @@ export function addReportRoutes(server: ServerContext, circle: CircleState) {
       .reverse()
       .map(post => ({
         ...circle.serializePost(post, editor),
-        reports: reportSchema.array().parse(listReports(post)),
+        reports: queuedReportSchema.array().parse(listReports(post)),
       }));
     return request.json(slicePage(parseInput(pageQuerySchema, request.req.query()), posts));
   });
