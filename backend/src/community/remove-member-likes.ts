@@ -7,10 +7,14 @@ export async function removeMemberLikes(
   userId: string,
   now: Date,
 ): Promise<void> {
-  // The member's own posts are locked in the same id order, because deleting the account updates them.
+  // Deleting the account also updates the member's posts, comments and reports. Their posts are
+  // locked here, before the hot score counter, to keep the lock order of `lockPost`.
   await manager.query(
     `SELECT FROM posts WHERE id IN (
-       SELECT post_id FROM likes WHERE user_id = $1 UNION SELECT id FROM posts WHERE user_id = $1
+       SELECT id FROM posts WHERE user_id = $1
+       UNION SELECT post_id FROM likes WHERE user_id = $1
+       UNION SELECT post_id FROM comments WHERE user_id = $1
+       UNION SELECT post_id FROM reports WHERE reporter_id = $1
      ) ORDER BY id FOR NO KEY UPDATE`,
     [userId],
   );

@@ -23,6 +23,7 @@ import {
   LessThanOrEqual,
   MoreThan,
 } from 'typeorm';
+import { lockUser } from '../account/lock-user';
 import { Clock } from '../platform/clock';
 import { publishNotification } from '../realtime/notifications';
 import { assertNotBlocked, lockMemberPair } from './block-sql';
@@ -117,6 +118,8 @@ export class InvitationService {
     input: InvitationInput,
   ): Promise<Invitation> {
     await this.dataSource.transaction(async manager => {
+      // Account deletion locks the user and then the quota row, so this must use the same order.
+      await lockUser(manager, fromUserId, 'for_key_share');
       await lockMemberPair(manager, fromUserId, input.toUserId);
       const isRetry = await manager.existsBy(InvitationEntity, { id });
       if (isRetry) return;
