@@ -19,6 +19,8 @@ import { CodeSender } from './code-sender';
 import { hashSecret } from './hash-secret';
 import { SignInCodeEntity } from './sign-in-code.entity';
 
+type CodeState = Pick<SignInCodeEntity, 'codeHash' | 'sentAt' | 'codeFailureCount'>;
+
 const hashCode = (email: string, code: string) => hashSecret(`${email}:${code}`);
 
 @Injectable()
@@ -34,16 +36,16 @@ export class SignInCodeService {
   async sendCode(email: string, language: Language): Promise<void> {
     const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
     const codeHash = hashCode(email, code);
-    await this.storeCode(email, codeHash);
+    const previousCode = await this.replaceCode(email, codeHash);
     try {
       await this.codeSender.sendCode(email, code, language);
     } catch (error) {
       this.logger.error({ event: 'code_delivery_failed', error: serializeError(error) });
-      // An undelivered code must not use the quota or start the resend delay.
+      // An undelivered code must not use the quota, start the resend delay or cancel a delivered one.
       await this.dataSource.manager.update(
         SignInCodeEntity,
         { email, codeHash },
-        { codeHash: null, sentAt: null, dailyCodeCount: () => 'daily_code_count - 1' },
+        { ...previousCode, dailyCodeCount: () => 'daily_code_count - 1' },
       );
       throw signInRefusals.mailUnavailable();
     }
@@ -79,18 +81,25 @@ export class SignInCodeService {
     await this.dataSource.manager.delete(SignInCodeEntity, { quotaDate: LessThan(yesterday) });
   }
 
-  private storeCode(email: string, codeHash: string): Promise<void> {
+  /** Stores `codeHash` as the address's code, and returns the state of the code that it replaces. */
+  private replaceCode(email: string, codeHash: string): Promise<CodeState> {
     return this.dataSource.transaction(async manager => {
       const row = await this.lockAddress(manager, email);
       if (row.dailyCodeCount >= MAX_CODES_PER_DAY) throw signInRefusals.dailyLimit();
       const waitMs = CODE_RESEND_DELAY_MS - this.getCodeAgeMs(row);
       if (waitMs > 0) throw signInRefusals.resendTooSoon(Math.ceil(waitMs / SECOND_MS));
 
-      row.codeHash = codeHash;
-      row.sentAt = this.clock.getDate();
-      row.codeFailureCount = 0;
-      row.dailyCodeCount += 1;
-      await manager.update(SignInCodeEntity, { email }, row);
+      await manager.update(
+        SignInCodeEntity,
+        { email },
+        {
+          codeHash,
+          sentAt: this.clock.getDate(),
+          codeFailureCount: 0,
+          dailyCodeCount: row.dailyCodeCount + 1,
+        },
+      );
+      return { codeHash: row.codeHash, sentAt: row.sentAt, codeFailureCount: row.codeFailureCount };
     });
   }
 
