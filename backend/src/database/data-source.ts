@@ -1,3 +1,4 @@
+import type { Client } from 'pg';
 import { DataSource } from 'typeorm';
 import * as migrations from '../migrations';
 import { OperatorError } from '../operator-error';
@@ -7,6 +8,14 @@ import { SnakeCaseNamingStrategy } from './snake-case-naming';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
+/**
+ * A client has no `error` listener while the pool hands it to TypeORM, so a disconnect at that moment
+ * would end the process. Its queries still reject, and the pool then discards it.
+ */
+function ignoreErrorEvents(client: Client): void {
+  client.on('error', () => {});
+}
+
 export async function connectDatabase(databaseUrl: string): Promise<DataSource> {
   const dataSource = new DataSource({
     type: 'postgres',
@@ -15,6 +24,7 @@ export async function connectDatabase(databaseUrl: string): Promise<DataSource> 
     applicationName: 'hoverbook',
     installExtensions: false,
     parseInt8: true,
+    extra: { onConnect: ignoreErrorEvents },
     entities: Object.values(entities),
     migrations: Object.values(migrations),
     namingStrategy: new SnakeCaseNamingStrategy(),

@@ -1,7 +1,8 @@
 import { getErrorCode } from '../operator-error';
 
-// Socket errors, then SQLSTATE classes 08 (connection), 53 (resources) and 57P (shutdown).
-const UNAVAILABLE_CODE_PATTERN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08|53|57P)/;
+// Socket and DNS errors, then SQLSTATE 08 (connection), 40P01 (deadlock), 53 (resources), 57P (shutdown).
+const UNAVAILABLE_CODE_PATTERN =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|08|40P01|53|57P)/;
 // pg and TypeORM raise these without a distinct code.
 const UNAVAILABLE_MESSAGE_PATTERN =
   /Connection terminated|timeout exceeded when trying|not queryable|already released|connect ENOENT/;
