@@ -31,6 +31,12 @@ test('an unreachable database gives one message without the password', async () 
   );
 });
 
+test('a malformed SMTP_URL gives one message without the password', async () => {
+  expect(await getStartFailure({ SMTP_URL: 'smtp://user:sec#ret@127.0.0.1' })).toBe(
+    'Invalid settings: SMTP_URL must be a URL with its user and password percent-encoded.',
+  );
+});
+
 test('a port in use gives one message', async () => {
   const { port } = new URL(server.url);
   expect(await getStartFailure({ PORT: port })).toBe(

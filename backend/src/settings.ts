@@ -12,7 +12,10 @@ export const portSchema = z.coerce
 
 export const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
-  SMTP_URL: z.string().regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
+  SMTP_URL: z
+    .string()
+    .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')
+    .refine(url => URL.canParse(url), 'must be a URL with its user and password percent-encoded'),
   MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
   MEDIA_DIR: z.string().transform(directory => path.resolve(directory)),
   PORT: portSchema.default(3000),
