@@ -7,7 +7,7 @@ import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import type { Logger } from 'pino';
 import backendPackage from '../../package.json' with { type: 'json' };
 import type { Settings } from '../settings';
-import { RefusalFilter } from './refusal.filter';
+import { RefusalFilter, sendRefusal } from './refusal.filter';
 import { createValidationPipes } from './validation';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
@@ -20,6 +20,8 @@ export function createHttpAdapter(settings: Settings): FastifyAdapter {
     trustProxy: settings.TRUST_PROXY,
     bodyLimit: MAX_JSON_BODY_BYTES,
     genReqId: () => randomUUID(),
+    // The router refuses a malformed URL or an oversized path parameter before any filter runs.
+    frameworkErrors: sendRefusal,
   });
 }
 

@@ -36,22 +36,24 @@ function convertToRefusal(error: unknown): Refusal {
     : commonRefusals.internalError();
 }
 
+const logger = new Logger();
+
 /** Gives every error the one response shape, and hides the details of unexpected ones. */
+export function sendRefusal(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const refusal = convertToRefusal(error);
+  if (refusal.status >= 500) logger.error({ requestId: request.id, error: serializeError(error) });
+  const body: RefusalBody = {
+    code: refusal.code,
+    message: refusal.text[getRequestLanguage(request)],
+    requestId: request.id,
+  };
+  reply.status(refusal.status).send(body);
+}
+
 @Catch()
 export class RefusalFilter implements ExceptionFilter {
-  private readonly logger = new Logger();
-
   catch(error: unknown, host: ArgumentsHost): void {
-    const request = host.switchToHttp().getRequest<FastifyRequest>();
-    const refusal = convertToRefusal(error);
-    if (refusal.status >= 500) {
-      this.logger.error({ requestId: request.id, error: serializeError(error) });
-    }
-    const body: RefusalBody = {
-      code: refusal.code,
-      message: refusal.text[getRequestLanguage(request)],
-      requestId: request.id,
-    };
-    host.switchToHttp().getResponse<FastifyReply>().status(refusal.status).send(body);
+    const http = host.switchToHttp();
+    sendRefusal(error, http.getRequest(), http.getResponse());
   }
 }

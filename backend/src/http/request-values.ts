@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Role } from '@hoverbook/core/account/user';
+import { createValidationRefusal } from '@hoverbook/core/common/issue-text';
 import { type Language, resolveLanguage } from '@hoverbook/core/common/language';
-import { commonRefusals } from '@hoverbook/core/common/refusal';
 import { createParamDecorator } from '@nestjs/common';
+import { ApiHeader, type ApiHeaderOptions } from '@nestjs/swagger';
 import type { FastifyRequest } from 'fastify';
-import { v5 as createNameBasedUuid, validate as isUuid } from 'uuid';
+import { v5 as createNameBasedUuid } from 'uuid';
+import * as z from 'zod';
 
 /** The signed-in caller of a request. */
 export interface Member {
@@ -15,8 +17,43 @@ export interface Member {
 
 export type AuthenticatedRequest = FastifyRequest & { member?: Member };
 
-function createRequestDecorator(getValue: (request: AuthenticatedRequest) => unknown) {
-  return createParamDecorator((_, context) => getValue(context.switchToHttp().getRequest()));
+const MAX_IDEMPOTENCY_KEY_LENGTH = 255;
+
+function createRequestDecorator(
+  getValue: (request: AuthenticatedRequest) => unknown,
+  enhancers: ParameterDecorator[] = [],
+) {
+  return createParamDecorator(
+    (_, context) => getValue(context.switchToHttp().getRequest()),
+    enhancers,
+  );
+}
+
+/** Validates the optional header `name`, and lists it in the route's OpenAPI operation. */
+function createHeaderDecorator(
+  name: string,
+  schema: z.ZodType<string>,
+  getValue: (header: string | undefined, request: AuthenticatedRequest) => unknown,
+) {
+  const headersSchema = z.object({ [name]: schema.optional() });
+  const jsonSchema = z.toJSONSchema(schema, {
+    target: 'openapi-3.0',
+  }) as ApiHeaderOptions['schema'];
+  const documentHeader: ParameterDecorator = (target, key) => {
+    ApiHeader({ name, required: false, schema: jsonSchema })(
+      target,
+      key!,
+      Object.getOwnPropertyDescriptor(target, key!)!,
+    );
+  };
+  return createRequestDecorator(
+    request => {
+      const { data: headers, error } = headersSchema.safeParse(request.headers);
+      if (error) throw createValidationRefusal(error.issues);
+      return getValue(headers[name], request);
+    },
+    [documentHeader],
+  );
 }
 
 export function getRequestLanguage(request: FastifyRequest): Language {
@@ -29,21 +66,17 @@ export const RequestLanguage = createRequestDecorator(getRequestLanguage);
 export const CurrentMember = createRequestDecorator(request => request.member);
 
 /** The X-Device-Id header, or undefined when it is absent. */
-export const DeviceId = createRequestDecorator(request => {
-  const deviceId = request.headers['x-device-id'];
-  if (deviceId === undefined || isUuid(deviceId)) return deviceId;
-  throw commonRefusals.invalidInput({
-    zh: 'X-Device-Id 必须是 UUID',
-    en: 'X-Device-Id must be a UUID',
-  });
-});
+export const DeviceId = createHeaderDecorator('x-device-id', z.uuid(), deviceId => deviceId);
 
 /**
  * The id for the row that a request creates. The same member, route and Idempotency-Key always give
  * the same id, so a retry conflicts on the primary key instead of adding a second row.
  */
-export const NewResourceId = createRequestDecorator(request => {
-  const idempotencyKey = request.headers['idempotency-key'];
-  if (!idempotencyKey || !request.member) return randomUUID();
-  return createNameBasedUuid(`${request.routeOptions.url} ${idempotencyKey}`, request.member.id);
-});
+export const NewResourceId = createHeaderDecorator(
+  'idempotency-key',
+  z.string().max(MAX_IDEMPOTENCY_KEY_LENGTH),
+  (idempotencyKey, request) => {
+    if (!idempotencyKey || !request.member) return randomUUID();
+    return createNameBasedUuid(`${request.routeOptions.url} ${idempotencyKey}`, request.member.id);
+  },
+);

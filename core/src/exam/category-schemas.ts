@@ -7,4 +7,5 @@ export const categorySchema = z.enum(LICENCE_CATEGORIES);
 export const categoriesSchema = z
   .array(categorySchema)
   .min(1)
+  .max(LICENCE_CATEGORIES.length)
   .overwrite(categories => LICENCE_CATEGORIES.filter(category => categories.includes(category)));

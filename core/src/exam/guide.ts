@@ -12,8 +12,8 @@ const textSchema = createLocalizedTextSchema(MAX_TEXT_LENGTH);
 
 /** The licence categories that a guide, or one entry of it, serves. An absent list means all. */
 const scopeSchema = z.object({
-  aircraft: z.array(z.enum(AIRCRAFT_TYPES)).min(1).optional(),
-  levels: z.array(z.enum(LICENCE_LEVELS)).min(1).optional(),
+  aircraft: z.array(z.enum(AIRCRAFT_TYPES)).min(1).max(AIRCRAFT_TYPES.length).optional(),
+  levels: z.array(z.enum(LICENCE_LEVELS)).min(1).max(LICENCE_LEVELS.length).optional(),
 });
 type Scope = z.infer<typeof scopeSchema>;
 

@@ -45,6 +45,12 @@ function describeCoordinateError({ lat, lng }: Coordinate, city: City): Localize
   };
 }
 
+/** The field that shows a coordinate error: `lng` if it alone is out of range, otherwise `lat`. */
+function getInvalidAxis({ lat, lng }: Coordinate): keyof Coordinate {
+  const isLatitudeInRange = lat >= CHINA_BOUNDS.south && lat <= CHINA_BOUNDS.north;
+  return isLatitudeInRange && !isInsideBox({ lat, lng }, CHINA_BOUNDS) ? 'lng' : 'lat';
+}
+
 /**
  * A place as a form, an imported row or a request body gives it. The output is in WGS-84 and has no
  * `datum`, so parsing it again, as the server does after a form, changes nothing.
@@ -78,7 +84,10 @@ export const placeInputSchema = z
 
     const coordinateError = describeCoordinateError(fields, city);
     if (coordinateError) {
-      context.addIssue({ code: 'custom', ...createIssueOptions(coordinateError, ['lat']) });
+      context.addIssue({
+        code: 'custom',
+        ...createIssueOptions(coordinateError, [getInvalidAxis(fields)]),
+      });
       return z.NEVER;
     }
 

@@ -10,7 +10,11 @@ import {
 } from '../geo/regions';
 
 /** A province or city: its GB/T 2260 code, or its name in Chinese or English. */
-export const regionNameSchema = z.string().trim().max(40);
+export const regionNameSchema = z
+  .string()
+  .trim()
+  .max(40)
+  .regex(/^[^\0]*$/);
 
 function describeCityError(cityName: string, province: Province | undefined): LocalizedText {
   if (listCitiesByName(cityName).length === 0) {
