@@ -16,6 +16,9 @@ const SOURCE_FILES = {
   'NotoSansSC-Bold.ttf': '700Bold/NotoSansSC_700Bold.ttf',
 };
 
+// Noto Sans SC draws these full-width, which leaves gaps in English, so the system font draws them.
+const EXCLUDED_CHARACTER_PATTERN = /[·‘’]/g;
+
 function listBaseCharacters(): string {
   const latin1Codes = Array.from({ length: 0xe0 }, (_, index) => 0x20 + index);
   const gb2312Bytes: number[] = [];
@@ -40,7 +43,9 @@ async function readDirectoryText(directory: string): Promise<string> {
 const projectTexts = await Promise.all(
   TEXT_DIRECTORIES.map(directory => readDirectoryText(path.join(PROJECT_DIRECTORY, directory))),
 );
-const characters = [...new Set(listBaseCharacters() + projectTexts.join(''))].join('');
+const characters = [...new Set(listBaseCharacters() + projectTexts.join(''))]
+  .join('')
+  .replace(EXCLUDED_CHARACTER_PATTERN, '');
 
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 await copyFile(
