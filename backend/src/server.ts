@@ -2,14 +2,13 @@ import 'reflect-metadata';
 import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { WsAdapter } from '@nestjs/platform-ws';
-import { pino } from 'pino';
 import { AppModule } from './app.module';
 import { assertMigrated, connectDatabase } from './database/data-source';
 import { configureHttp, createHttpAdapter } from './http/configure-http';
 import { IpLocator } from './nearby/ip-locator';
 import { getErrorCode, OperatorError } from './operator-error';
 import { Clock } from './platform/clock';
-import { createNestLogger } from './platform/logging';
+import { createLogger, createNestLogger } from './platform/logging';
 import type { ServerDependencies } from './platform/platform.module';
 
 /** Entry points hand in what differs from production, such as a test's clock. */
@@ -17,7 +16,12 @@ export type ServerOptions = Pick<ServerDependencies, 'settings'> &
   Partial<Omit<ServerDependencies, 'dataSource'>>;
 
 export async function startServer(options: ServerOptions): Promise<NestFastifyApplication> {
-  const { settings, clock = new Clock(), logger = pino(), ipLocator = new IpLocator() } = options;
+  const {
+    settings,
+    clock = new Clock(),
+    logger = createLogger(),
+    ipLocator = new IpLocator(),
+  } = options;
   const dataSource = await connectDatabase(settings.DATABASE_URL);
   await assertMigrated(dataSource);
 

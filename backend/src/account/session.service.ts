@@ -33,8 +33,9 @@ export class SessionService {
 
   async findMember(token: string): Promise<Member | undefined> {
     const tokenHash = hashSecret(token);
+    // Every signed-in request runs this. A join takes longer to plan than the subquery does.
     const [user]: { id: string; role: Role }[] = await this.dataSource.query(
-      `SELECT users.id, users.role FROM sessions JOIN users ON users.id = sessions.user_id
+      `SELECT user_id AS id, (SELECT role FROM users WHERE users.id = user_id) FROM sessions
        WHERE token_hash = $1 AND expires_at > $2`,
       [tokenHash, this.clock.getDate()],
     );

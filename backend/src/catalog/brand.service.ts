@@ -1,14 +1,9 @@
 import type { Brand } from '@hoverbook/core/catalog/brand';
-import {
-  createPage,
-  getPageOffset,
-  type Page,
-  type PageQuery,
-} from '@hoverbook/core/common/paging';
+import type { Page, PageQuery } from '@hoverbook/core/common/paging';
 import { commonRefusals } from '@hoverbook/core/common/refusal';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { BrandEntity } from './brand.entity';
+import { runPageQuery } from '../database/page-query';
 
 const SELECT_BRANDS_SQL = `
   SELECT id, name, aliases, en, logo_url AS "logoUrl", sort_order AS "sortOrder",
@@ -27,14 +22,10 @@ export class BrandService {
     return brand;
   }
 
-  async listBrands(query: PageQuery): Promise<Page<Brand>> {
-    const [items, total] = await Promise.all([
-      this.dataSource.query<Brand[]>(
-        `${SELECT_BRANDS_SQL} ORDER BY sort_order, name, id LIMIT $1 OFFSET $2`,
-        [query.pageSize, getPageOffset(query)],
-      ),
-      this.dataSource.manager.count(BrandEntity),
-    ]);
-    return createPage(query, items, total);
+  listBrands(query: PageQuery): Promise<Page<Brand>> {
+    return runPageQuery(this.dataSource, query, {
+      rowsSql: `${SELECT_BRANDS_SQL} ORDER BY sort_order, name, id`,
+      totalSql: 'SELECT count(*) FROM brands',
+    });
   }
 }

@@ -2,6 +2,9 @@ import type { ArticleQuery } from '@hoverbook/core/catalog/article';
 import type { ModelFilters, ModelQuery, ModelSort } from '@hoverbook/core/catalog/model-query';
 import { convertToFen } from '@hoverbook/core/catalog/prices';
 import { splitSearchTerms } from '@hoverbook/core/catalog/search';
+import type { DataSource } from 'typeorm';
+import { runNamedQuery } from '../database/named-query';
+import { joinConditions } from '../database/sql-fragments';
 
 /** Selects a `ModelRecord`. Needs the parameter `priceWindowStart`. */
 export const MODEL_COLUMNS = `models.id, brand_id AS "brandId", name, aliases, description,
@@ -27,10 +30,6 @@ export const MODEL_ORDER_SQL: Record<ModelSort, string> = {
 
 /** Sorting more matches than this costs more than scanning an order's index for one page. */
 const MAX_SORTED_MATCHES = 400;
-
-function joinConditions(conditions: (string | false | undefined)[]): string {
-  return conditions.filter(Boolean).join(' AND ');
-}
 
 /** SQL conditions for `filters`, each empty when it does not apply, and their parameters. */
 function createFilterSql(filters: ModelFilters) {
@@ -60,20 +59,14 @@ function createFilterSql(filters: ModelFilters) {
   };
 }
 
-interface ModelListSql {
-  totalSql: string;
-  /** The condition on `models`, in the form that is faster for this number of matches. */
-  createConditionSql(total: number): string;
-  parameters: object;
-}
-
-export function createModelListSql(query: ModelQuery): ModelListSql {
+/** A search is counted first, because the faster form of its condition depends on the count. */
+export async function createModelListSql(dataSource: DataSource, query: ModelQuery) {
   const { textSql, categorySql, rangeSql, parameters } = createFilterSql(query);
   if (!textSql && !rangeSql && !query.ids) {
     return {
-      totalSql: `SELECT coalesce(sum(model_count), 0) AS total FROM model_counts
+      totalSql: `SELECT coalesce(sum(model_count), 0) FROM model_counts
         WHERE brand_id = :brandId AND scenario = :scenario`,
-      createConditionSql: () => categorySql || 'true',
+      conditionSql: categorySql || 'true',
       parameters,
     };
   }
@@ -87,10 +80,12 @@ export function createModelListSql(query: ModelQuery): ModelListSql {
   // Implied by textSql, and added only so that the GIN index can narrow the candidates.
   const gramSql = textSql && 'list_search_grams(search_text) @> :grams';
   const matchesSql = `model_search WHERE ${joinConditions([matchSql, gramSql])}`;
+  const countSql = `SELECT count(*) AS total FROM ${matchesSql}`;
+  const [{ total }] = await runNamedQuery<[{ total: number }]>(dataSource, countSql, parameters);
   return {
-    totalSql: `SELECT count(*) AS total FROM ${matchesSql}`,
+    totalSql: `SELECT ${total}`,
     // The planner cannot estimate text matches. It never turns a scalar subquery into a join.
-    createConditionSql: total =>
+    conditionSql:
       total <= MAX_SORTED_MATCHES
         ? `id IN (SELECT model_id FROM ${matchesSql})`
         : `(SELECT ${matchSql} FROM model_search WHERE model_id = id)`,

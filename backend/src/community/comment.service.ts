@@ -6,6 +6,7 @@ import { canDeleteComment } from '@hoverbook/core/community/post-access';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { runNamedQuery } from '../database/named-query';
+import { createIsoTimeSql } from '../database/sql-fragments';
 import type { Member } from '../http/request-values';
 import { createBlockedSql } from '../nearby/block-sql';
 import { Clock } from '../platform/clock';
@@ -13,24 +14,21 @@ import { CommentEntity } from './comment.entity';
 import { AUTHOR_SQL, getTimePageParameters, TIME_PAGE_SQL } from './community-sql';
 import { savePostCounts } from './hot-scores';
 import { lockPost, lockPostForReaction } from './lock-post';
-import { PostService } from './post.service';
-
-type CommentRow = Omit<Comment, 'createdAt'> & { createdAt: Date };
+import { assertPostReadable } from './read-posts';
 
 @Injectable()
 export class CommentService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
-    private readonly posts: PostService,
   ) {}
 
   async listComments(query: CommentQuery, viewer?: Member): Promise<CursorPage<Comment>> {
-    const post = await this.posts.getPost(query.postId, viewer);
+    await assertPostReadable(this.dataSource, query.postId, viewer);
     const blockedSql = createBlockedSql(':viewerId', 'comments.user_id');
     const comments = await this.readComments(
       `post_id = :postId AND NOT ${blockedSql} AND ${TIME_PAGE_SQL}`,
-      { postId: post.id, viewerId: viewer?.id, ...getTimePageParameters(query) },
+      { postId: query.postId, viewerId: viewer?.id, ...getTimePageParameters(query) },
     );
     return createCursorPage(comments, query.pageSize, formatTimeCursor);
   }
@@ -68,14 +66,13 @@ export class CommentService {
     return comment;
   }
 
-  private async readComments(clauseSql: string, parameters: object): Promise<Comment[]> {
-    const rows = await runNamedQuery<CommentRow[]>(
+  private readComments(clauseSql: string, parameters: object): Promise<Comment[]> {
+    return runNamedQuery(
       this.dataSource,
       `SELECT id, post_id AS "postId", user_id AS "userId", ${AUTHOR_SQL} AS author, text,
-         created_at AS "createdAt"
+         ${createIsoTimeSql('created_at')} AS "createdAt"
        FROM comments WHERE ${clauseSql}`,
       parameters,
     );
-    return rows.map(row => ({ ...row, createdAt: row.createdAt.toISOString() }));
   }
 }

@@ -14,8 +14,8 @@ import { DataSource } from 'typeorm';
 import { createBlockedSql } from '../nearby/block-sql';
 import { Clock } from '../platform/clock';
 import { getTimePageParameters, TIME_PAGE_SQL } from './community-sql';
-import { deleteReplacedScores, getHotScoreVersion, listHotEntries } from './hot-scores';
-import { readPosts } from './read-posts';
+import { deleteReplacedScores, getHotScoreVersion, selectHotPosts } from './hot-scores';
+import { buildPost, readPosts } from './read-posts';
 
 const CLOCK_SKEW_MARGIN_MS = HOUR_MS;
 
@@ -36,28 +36,22 @@ export class FeedService {
   }
 
   async listHotPosts(query: CursorQuery, viewerId?: string): Promise<CursorPage<Post>> {
-    const { manager } = this.dataSource;
     const nowMs = this.clock.getTimeMs();
     const after = query.cursor ? parseHotCursor(query.cursor, nowMs) : undefined;
     const snapshot = after?.snapshot ?? {
-      version: await getHotScoreVersion(manager),
+      version: await getHotScoreVersion(this.dataSource.manager),
       takenAtMs: nowMs,
     };
-    const entries = await listHotEntries(manager, {
+    const rows = await selectHotPosts(this.dataSource, {
       viewerId,
       version: snapshot.version,
       after,
       limit: query.pageSize + 1,
     });
-    const page = createCursorPage(entries, query.pageSize, entry =>
-      formatHotCursor({ ...entry, snapshot }),
+    const page = createCursorPage(rows, query.pageSize, ({ id, score }) =>
+      formatHotCursor({ id, score, snapshot }),
     );
-    const items = await readPosts(
-      this.dataSource,
-      `id = ANY(:ids) AND status = 'visible' ORDER BY array_position(:ids, id)`,
-      { viewerId, ids: page.items.map(entry => entry.id) },
-    );
-    return { items, nextCursor: page.nextCursor };
+    return { ...page, items: page.items.map(({ score, ...row }) => buildPost(row)) };
   }
 
   /** Deletes the scores that no valid cursor can read any longer. */

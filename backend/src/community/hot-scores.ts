@@ -1,9 +1,11 @@
 import { getHotScore } from '@hoverbook/core/community/feed';
 import type { HotCursor } from '@hoverbook/core/community/feed-cursor';
-import type { EntityManager } from 'typeorm';
+import type { DataSource, EntityManager } from 'typeorm';
+import { runNamedQuery } from '../database/named-query';
 import { MAX as MAX_UUID } from 'uuid';
 import { createBlockedSql } from '../nearby/block-sql';
 import { PostEntity } from './post.entity';
+import { POST_COLUMNS, type PostRow } from './read-posts';
 
 type ScoredPost = Pick<PostEntity, 'id' | 'likeCount' | 'commentCount' | 'createdAt'>;
 type HotEntry = Pick<HotCursor, 'id' | 'score'>;
@@ -52,7 +54,7 @@ export async function getHotScoreVersion(manager: EntityManager): Promise<number
   return version;
 }
 
-interface HotEntryQuery {
+interface HotPostQuery {
   viewerId: string | undefined;
   version: number;
   after: HotEntry | undefined;
@@ -63,18 +65,25 @@ interface HotEntryQuery {
  * Lists posts by their scores as of `version`. The two kinds of score are read through separate
  * indexes, so scores that were replaced before `version` cost nothing.
  */
-export function listHotEntries(manager: EntityManager, query: HotEntryQuery): Promise<HotEntry[]> {
-  const { viewerId, version, after = FIRST_PAGE_BOUND, limit } = query;
+export function selectHotPosts(
+  dataSource: DataSource,
+  { after = FIRST_PAGE_BOUND, ...parameters }: HotPostQuery,
+): Promise<(PostRow & HotEntry)[]> {
   const createEntrySql = (replacementConditionSql: string) =>
-    `SELECT post_id AS id, score FROM hot_scores JOIN posts ON posts.id = post_id
-     WHERE ${replacementConditionSql} AND version <= $2 AND (score, post_id) < ($3, $4)
-       AND status = 'visible' AND NOT ${createBlockedSql('$1', 'posts.user_id')}
-     ORDER BY score DESC, post_id DESC LIMIT $5`;
-  return manager.query(
-    `(${createEntrySql('replaced_in_version IS NULL')})
-     UNION ALL (${createEntrySql('replaced_in_version > $2')})
-     ORDER BY score DESC, id DESC LIMIT $5`,
-    [viewerId, version, after.score, after.id, limit],
+    `SELECT posts.*, score FROM hot_scores JOIN posts ON posts.id = post_id
+     WHERE ${replacementConditionSql} AND version <= :version
+       AND (score, post_id) < (:cursorScore, :cursorId)
+       AND status = 'visible' AND NOT ${createBlockedSql(':viewerId', 'posts.user_id')}
+     ORDER BY score DESC, post_id DESC LIMIT :limit`;
+  return runNamedQuery(
+    dataSource,
+    `SELECT ${POST_COLUMNS}, score
+     FROM (
+       (${createEntrySql('replaced_in_version IS NULL')})
+       UNION ALL (${createEntrySql('replaced_in_version > :version')})
+     ) AS posts
+     ORDER BY score DESC, id DESC LIMIT :limit`,
+    { ...parameters, cursorScore: after.score, cursorId: after.id },
   );
 }
 

@@ -1,20 +1,28 @@
 import { commonRefusals } from '@hoverbook/core/common/refusal';
-import { selectModelTags } from '@hoverbook/core/community/model-tag';
 import type { Post } from '@hoverbook/core/community/post';
 import { canReadPost } from '@hoverbook/core/community/post-access';
 import type { DataSource } from 'typeorm';
 import { runNamedQuery } from '../database/named-query';
+import { createIsoTimeSql, createJsonRowsSql } from '../database/sql-fragments';
 import type { Member } from '../http/request-values';
 import { AUTHOR_SQL } from './community-sql';
-import { findModelTags } from './model-tags';
+import { createModelTagsSql } from './model-tags';
 
 // With EXISTS, the planner may read all of the viewer's likes instead of one row for each post.
 const IS_LIKED_SQL =
-  '(SELECT count(*) > 0 FROM likes WHERE post_id = posts.id AND likes.user_id = :viewerId)';
+  '(SELECT true FROM likes WHERE post_id = posts.id AND likes.user_id = :viewerId) IS TRUE';
 
-interface PostRow extends Omit<Post, 'models' | 'createdAt' | 'editedAt'> {
-  createdAt: Date;
-  editedAt: Date | null;
+/** Selects a `PostRow` as the member `:viewerId` sees it. */
+export const POST_COLUMNS = `id, user_id AS "userId", ${AUTHOR_SQL} AS author, text, images,
+  ${createJsonRowsSql(createModelTagsSql('model_ids'))} AS models,
+  like_count AS "likeCount", comment_count AS "commentCount", status,
+  ${createIsoTimeSql('created_at')} AS "createdAt", ${createIsoTimeSql('edited_at')} AS "editedAt",
+  ${IS_LIKED_SQL} AS "isLiked"`;
+
+export type PostRow = Omit<Post, 'modelIds'>;
+
+export function buildPost(row: PostRow): Post {
+  return { ...row, modelIds: row.models.map(model => model.id) };
 }
 
 /** The posts that `clauseSql` selects, as the member `parameters.viewerId` sees them. */
@@ -23,31 +31,26 @@ export async function readPosts(
   clauseSql: string,
   parameters: { viewerId: string | undefined; [name: string]: unknown },
 ): Promise<Post[]> {
-  const rows = await runNamedQuery<PostRow[]>(
-    dataSource,
-    `SELECT id, user_id AS "userId", ${AUTHOR_SQL} AS author, text, images, model_ids AS "modelIds",
-       like_count AS "likeCount", comment_count AS "commentCount", status,
-       created_at AS "createdAt", edited_at AS "editedAt",
-       ${IS_LIKED_SQL} AS "isLiked"
-     FROM posts WHERE ${clauseSql}`,
-    parameters,
-  );
-  const modelIds = rows.flatMap(row => row.modelIds);
-  const knownTags = await findModelTags(dataSource.manager, modelIds);
-  return rows.map(row => {
-    const models = selectModelTags(row.modelIds, knownTags);
-    return {
-      ...row,
-      models,
-      modelIds: models.map(model => model.id),
-      createdAt: row.createdAt.toISOString(),
-      editedAt: row.editedAt?.toISOString() ?? null,
-    };
-  });
+  const sql = `SELECT ${POST_COLUMNS} FROM posts WHERE ${clauseSql}`;
+  const rows = await runNamedQuery<PostRow[]>(dataSource, sql, parameters);
+  return rows.map(buildPost);
 }
 
 export async function readPost(dataSource: DataSource, id: string, viewer?: Member): Promise<Post> {
   const [post] = await readPosts(dataSource, 'id = :id', { id, viewerId: viewer?.id });
   if (!post || !canReadPost(post, viewer)) throw commonRefusals.notFound();
   return post;
+}
+
+/** Refuses as `readPost` does, without reading the author, tags and like. */
+export async function assertPostReadable(
+  dataSource: DataSource,
+  id: string,
+  viewer?: Member,
+): Promise<void> {
+  const [post] = await dataSource.query<Pick<Post, 'userId' | 'status'>[]>(
+    'SELECT user_id AS "userId", status FROM posts WHERE id = $1',
+    [id],
+  );
+  if (!post || !canReadPost(post, viewer)) throw commonRefusals.notFound();
 }

@@ -12,7 +12,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { appendStudyRecords } from './append-study-records';
 import { QuestionService } from './question.service';
-import { readFeed } from './read-feed';
+import { type FeedRow, readFeed } from './read-feed';
 import { StudyRecordEntity } from './study-record.entity';
 
 const FEED_PAGE_SIZE = 1000;
@@ -43,8 +43,13 @@ export class AttemptService {
   }
 
   async listChanges(userId: string, { cursor }: FeedQuery): Promise<FeedPage<StudyRecord>> {
-    const rows = this.dataSource.createQueryBuilder(StudyRecordEntity, 'record').where({ userId });
-    const page = await readFeed(rows, cursor, FEED_PAGE_SIZE);
+    const page = await readFeed(cursor, FEED_PAGE_SIZE, (minSequence, limit) =>
+      this.dataSource.query<(FeedRow & { content: StudyRecord })[]>(
+        `SELECT sequence, token, content FROM study_records
+         WHERE user_id = $1 AND sequence >= $2 ORDER BY sequence LIMIT $3`,
+        [userId, minSequence, limit],
+      ),
+    );
     return { ...page, items: page.items.map(row => row.content) };
   }
 }

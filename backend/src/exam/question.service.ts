@@ -1,6 +1,5 @@
-import { createPage, getPageOffset, type Page } from '@hoverbook/core/common/paging';
+import type { Page } from '@hoverbook/core/common/paging';
 import { commonRefusals } from '@hoverbook/core/common/refusal';
-import { collectPredictedIds } from '@hoverbook/core/exam/predicted-paper';
 import type {
   ListedQuestion,
   Question,
@@ -8,15 +7,12 @@ import type {
   QuestionReference,
 } from '@hoverbook/core/exam/question';
 import type { QuestionReportInput } from '@hoverbook/core/exam/question-report';
-import { splitSearchTerms } from '@hoverbook/core/exam/question-search';
 import { Injectable } from '@nestjs/common';
-import { Any, DataSource, Not } from 'typeorm';
+import { DataSource } from 'typeorm';
+import { runPageQuery } from '../database/page-query';
 import { Clock } from '../platform/clock';
 import { QuestionReportEntity } from './question-report.entity';
-import { QuestionEntity } from './question.entity';
-import { findCurrentRevisions } from './study-revisions';
-
-const EQUALITY_FILTERS = ['status', 'chapter', 'type', 'yearTag', 'keyPointId'] as const;
+import { createQuestionListSql } from './question-sql';
 
 @Injectable()
 export class QuestionService {
@@ -26,19 +22,17 @@ export class QuestionService {
   ) {}
 
   async listQuestions(query: QuestionQuery): Promise<Page<ListedQuestion>> {
-    const papers = await findCurrentRevisions(this.dataSource.manager, 'predicted-paper');
-    const predictedIds = collectPredictedIds(papers.flatMap(({ content }) => content ?? []));
-    const [rows, total] = await this.createFilteredQuery(query, [...predictedIds])
-      .orderBy('question.sortOrder')
-      .offset(getPageOffset(query))
-      .limit(query.pageSize)
-      .getManyAndCount();
-    const items = rows.map(({ content }) => ({
+    const page = await runPageQuery<{ content: Question; isPredicted: boolean }>(
+      this.dataSource,
+      query,
+      createQuestionListSql(query),
+    );
+    const items = page.items.map(({ content, isPredicted }) => ({
       ...content,
       category: query.category ?? content.categories[0]!,
-      isPredicted: predictedIds.has(content.id),
+      isPredicted,
     }));
-    return createPage(query, items, total);
+    return { ...page, items };
   }
 
   /** Those of the revisions that were published, whatever became of their questions since. */
@@ -67,24 +61,5 @@ export class QuestionService {
       .values({ ...report, reporterId, createdAt: this.clock.getDate() })
       .orIgnore()
       .execute();
-  }
-
-  private createFilteredQuery(query: QuestionQuery, predictedIds: string[]) {
-    const builder = this.dataSource.createQueryBuilder(QuestionEntity, 'question');
-    for (const field of EQUALITY_FILTERS) {
-      if (query[field] !== undefined) builder.andWhere({ [field]: query[field] });
-    }
-    if (query.category) {
-      builder.andWhere('question.categories ? :category', { category: query.category });
-    }
-    if (query.isPredicted !== undefined) {
-      builder.andWhere({ id: query.isPredicted ? Any(predictedIds) : Not(Any(predictedIds)) });
-    }
-    splitSearchTerms(query.q ?? '').forEach((term, index) => {
-      builder.andWhere(`strpos(question.searchText, :term${index}) > 0`, {
-        [`term${index}`]: term,
-      });
-    });
-    return builder;
   }
 }

@@ -1,40 +1,35 @@
 import type { FeedPage } from '@hoverbook/core/exam/change-feed';
-import type { SelectQueryBuilder } from 'typeorm';
 
-interface FeedRow {
+export interface FeedRow {
   sequence: number;
   token: string;
 }
 
-/** The sequence that `cursor` names, or undefined if a restore has removed or replaced its row. */
-async function findCursorSequence<Row extends FeedRow>(
-  rows: SelectQueryBuilder<Row>,
-  cursor: string,
-): Promise<string | undefined> {
-  const [sequence, token] = cursor.split('.');
-  const query = rows.clone().andWhere({ sequence, token });
-  return (await query.getExists()) ? sequence : undefined;
-}
+/** Selects the first `limit` rows, in order, whose sequence is at least `minSequence`. */
+type SelectRows<Row> = (minSequence: number, limit: number) => Promise<Row[]>;
+
+const formatCursor = ({ sequence, token }: FeedRow) => `${sequence}.${token}`;
 
 /** The page of an append-only log that follows `cursor`. */
 export async function readFeed<Row extends FeedRow>(
-  rows: SelectQueryBuilder<Row>,
   cursor: string | undefined,
   pageSize: number,
+  selectRows: SelectRows<Row>,
 ): Promise<FeedPage<Row>> {
-  const sequence = cursor && (await findCursorSequence(rows, cursor));
-  const isReset = cursor !== undefined && sequence === undefined;
-  const items = await rows
-    .andWhere(`${rows.alias}.sequence > :sequence`, { sequence: sequence ?? 0 })
-    .orderBy(`${rows.alias}.sequence`)
-    .limit(pageSize)
-    .getMany();
-  const lastRow = items.at(-1);
-  const unchangedCursor = isReset ? null : (cursor ?? null);
-  return {
-    items,
-    nextCursor: lastRow ? `${lastRow.sequence}.${lastRow.token}` : unchangedCursor,
-    hasMore: items.length === pageSize,
-    isReset,
-  };
+  function createFeedPage(items: Row[], cursorRow?: Row): FeedPage<Row> {
+    const lastRow = items.at(-1) ?? cursorRow;
+    return {
+      items,
+      nextCursor: lastRow ? formatCursor(lastRow) : null,
+      hasMore: items.length === pageSize,
+      isReset: cursor !== undefined && !cursorRow,
+    };
+  }
+
+  if (cursor) {
+    // The cursor's own row is read too, to detect that a restore has removed or replaced it.
+    const [cursorRow, ...items] = await selectRows(parseInt(cursor), pageSize + 1);
+    if (cursorRow && formatCursor(cursorRow) === cursor) return createFeedPage(items, cursorRow);
+  }
+  return createFeedPage(await selectRows(0, pageSize));
 }

@@ -10,7 +10,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { readFeed } from './read-feed';
-import { StudyRevisionEntity } from './study-revision.entity';
+import type { StudyRevisionEntity } from './study-revision.entity';
 import { findCurrentRevisions } from './study-revisions';
 
 const FEED_PAGE_SIZE = 400;
@@ -25,8 +25,14 @@ export class StudyContentService {
   constructor(private readonly dataSource: DataSource) {}
 
   async listChanges({ cursor }: FeedQuery): Promise<FeedPage<StudyChange>> {
-    const rows = this.dataSource.createQueryBuilder(StudyRevisionEntity, 'revision');
-    const page = await readFeed(rows, cursor, FEED_PAGE_SIZE);
+    const page = await readFeed(cursor, FEED_PAGE_SIZE, (minSequence, limit) =>
+      this.dataSource.query<StudyRevisionEntity[]>(
+        `SELECT sequence, token, kind, item_id AS "itemId", revision, content,
+           is_current AS "isCurrent"
+         FROM study_revisions WHERE sequence >= $1 ORDER BY sequence LIMIT $2`,
+        [minSequence, limit],
+      ),
+    );
     return { ...page, items: page.items.filter(row => row.isCurrent).map(createChange) };
   }
 

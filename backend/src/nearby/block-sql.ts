@@ -4,12 +4,12 @@ import type { EntityManager } from 'typeorm';
 /**
  * An SQL condition that is true when either member has blocked the other, and false when either id
  * is NULL. Both arguments are SQL expressions: qualified columns or placeholders, never request text.
+ * The blocks of `viewerIdSql` are read once for the statement, so it must not be a column.
  */
-export function createBlockedSql(firstIdSql: string, secondIdSql: string): string {
-  return `EXISTS (
-    SELECT FROM blocks
-    WHERE (blocks.blocker_id = ${firstIdSql} AND blocks.blocked_id = ${secondIdSql})
-       OR (blocks.blocker_id = ${secondIdSql} AND blocks.blocked_id = ${firstIdSql}))`;
+export function createBlockedSql(viewerIdSql: string, otherIdSql: string): string {
+  return `(${otherIdSql} IN (
+    SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerIdSql}
+    UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerIdSql})) IS TRUE`;
 }
 
 /** Throws a 403 when either member has blocked the other. */

@@ -7,9 +7,10 @@ import {
   type NearbyPilot,
   type NearbyQuery,
   type PilotProfile,
+  type PilotUser,
 } from '@hoverbook/core/nearby/pilot';
 import { Injectable } from '@nestjs/common';
-import { DataSource, In } from 'typeorm';
+import { DataSource } from 'typeorm';
 import { UserEntity } from '../account/user.entity';
 import { findModelTags } from '../community/model-tags';
 import { assertNotBlocked } from './block-sql';
@@ -73,7 +74,11 @@ export class PilotService {
   /** Omits a pilot whose account was deleted after the search. */
   private async addProfiles(matches: PilotMatches['matches']): Promise<NearbyPilot[]> {
     const { manager } = this.dataSource;
-    const users = await manager.findBy(UserEntity, { id: In(matches.map(match => match.userId)) });
+    const users = await manager.query<PilotUser[]>(
+      `SELECT id, nickname, avatar_url AS "avatarUrl", interests, owned_model_ids AS "ownedModelIds"
+       FROM users WHERE id = ANY($1)`,
+      [matches.map(match => match.userId)],
+    );
     const modelTags = await findModelTags(
       manager,
       users.flatMap(user => user.ownedModelIds),

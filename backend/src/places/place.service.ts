@@ -1,4 +1,4 @@
-import { createPage, getPageOffset, type Page } from '@hoverbook/core/common/paging';
+import { getPageOffset, type Page } from '@hoverbook/core/common/paging';
 import { commonRefusals } from '@hoverbook/core/common/refusal';
 import type { Coordinate } from '@hoverbook/core/geo/coordinate';
 import { getBoundingBox } from '@hoverbook/core/geo/distance';
@@ -6,6 +6,8 @@ import type { ListedPlace, Place } from '@hoverbook/core/places/place';
 import type { PlaceQuery } from '@hoverbook/core/places/place-query';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
+import { runNamedQuery } from '../database/named-query';
+import { runPageQuery } from '../database/page-query';
 import { PlaceEntity } from './place.entity';
 import { createPlaceSql, DISTANCE_SQL, PLACE_COLUMNS } from './place-sql';
 
@@ -23,18 +25,14 @@ export class PlaceService {
     return query.origin ? this.listByDistance(query, query.origin) : this.listByCity(query);
   }
 
-  private async listByCity(query: PlaceQuery): Promise<Page<ListedPlace>> {
+  private listByCity(query: PlaceQuery): Promise<Page<ListedPlace>> {
     const { conditionSql, totalSql } = createPlaceSql(query);
-    const parameters = { ...query, offset: getPageOffset(query) };
-    const [items, [{ total }]] = await Promise.all([
-      this.runQuery<ListedPlace[]>(
-        `SELECT ${PLACE_COLUMNS}, NULL AS "distanceKm" FROM places WHERE ${conditionSql}
-         ORDER BY city_code, name, address, kind LIMIT :pageSize OFFSET :offset`,
-        parameters,
-      ),
-      this.runQuery<[{ total: number }]>(`SELECT (${totalSql}) AS total`, parameters),
-    ]);
-    return createPage(query, items, total);
+    return runPageQuery(this.dataSource, query, {
+      rowsSql: `SELECT ${PLACE_COLUMNS}, NULL AS "distanceKm" FROM places WHERE ${conditionSql}
+        ORDER BY city_code, name, address, kind`,
+      totalSql,
+      parameters: query,
+    });
   }
 
   /**
@@ -44,27 +42,22 @@ export class PlaceService {
    */
   private async listByDistance(query: PlaceQuery, origin: Coordinate): Promise<Page<ListedPlace>> {
     const { conditionSql, totalSql } = createPlaceSql(query);
-    const parameters = { ...query, ...origin, offset: getPageOffset(query) };
-    const [{ radiusKm, total }] = await this.runQuery<[{ radiusKm: number; total: number }]>(
-      `SELECT coalesce(max(${DISTANCE_SQL}), 0) AS "radiusKm", (${totalSql}) AS total
+    const parameters = { ...query, ...origin };
+    const [{ radiusKm }] = await runNamedQuery<[{ radiusKm: number }]>(
+      this.dataSource,
+      `SELECT coalesce(max(${DISTANCE_SQL}), 0) AS "radiusKm"
        FROM (
          SELECT lat, lng FROM places WHERE ${conditionSql}
          ORDER BY point(lng, lat) <-> point(:lng, :lat) LIMIT :candidateCount
        ) AS candidates`,
-      { ...parameters, candidateCount: parameters.offset + query.pageSize },
+      { ...parameters, candidateCount: getPageOffset(query) + query.pageSize },
     );
-    const items = await this.runQuery<ListedPlace[]>(
-      `SELECT ${PLACE_COLUMNS}, ${DISTANCE_SQL} AS "distanceKm" FROM places
-       WHERE ${conditionSql} AND point(lng, lat) <@ box(point(:west, :south), point(:east, :north))
-       ORDER BY "distanceKm", id LIMIT :pageSize OFFSET :offset`,
-      { ...parameters, ...getBoundingBox(origin, radiusKm) },
-    );
-    return createPage(query, items, total);
-  }
-
-  /** Runs SQL with `:name` parameters. A query builder takes longer than these queries do. */
-  private runQuery<Rows>(sql: string, parameters: object): Promise<Rows> {
-    const [text, values] = this.dataSource.driver.escapeQueryWithParameters(sql, parameters);
-    return this.dataSource.query(text, values);
+    return runPageQuery(this.dataSource, query, {
+      rowsSql: `SELECT ${PLACE_COLUMNS}, ${DISTANCE_SQL} AS "distanceKm" FROM places
+        WHERE ${conditionSql} AND point(lng, lat) <@ box(point(:west, :south), point(:east, :north))
+        ORDER BY "distanceKm", id`,
+      totalSql,
+      parameters: { ...parameters, ...getBoundingBox(origin, radiusKm) },
+    });
   }
 }

@@ -1,6 +1,16 @@
 import type { LoggerService } from '@nestjs/common';
-import type { Logger } from 'pino';
+import { destination, type Logger, pino } from 'pino';
 import { getErrorCode } from '../operator-error';
+
+const LOG_BUFFER_BYTES = 4096;
+const LOG_FLUSH_INTERVAL_MS = 100;
+
+/** Writes to stdout in batches, instead of once for each request. pino flushes the rest on exit. */
+export function createLogger(): Logger {
+  return pino(
+    destination({ sync: false, minLength: LOG_BUFFER_BYTES, periodicFlush: LOG_FLUSH_INTERVAL_MS }),
+  );
+}
 
 /** Omits the message and other fields: database and SMTP errors quote users' values in them. */
 export function serializeError(error: unknown) {

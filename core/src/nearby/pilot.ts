@@ -24,9 +24,10 @@ export const pilotSchema = userSchema
     models: z.array(modelTagSchema),
   });
 export type Pilot = z.infer<typeof pilotSchema>;
+export type PilotUser = Pick<User, 'id' | 'nickname' | 'avatarUrl' | 'interests' | 'ownedModelIds'>;
 
 /** The fields of `user` that other members may see. */
-export function createPilot(user: Omit<User, 'createdAt'>, knownModels: ModelTag[]): Pilot {
+export function createPilot(user: PilotUser, knownModels: ModelTag[]): Pilot {
   const { id, nickname, avatarUrl, interests, ownedModelIds } = user;
   const models = selectModelTags(ownedModelIds, knownModels);
   return { userId: id, nickname, avatarUrl, interests, models };
