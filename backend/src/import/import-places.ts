@@ -27,10 +27,12 @@ async function createDuplicateFinder(manager: EntityManager): Promise<DuplicateF
 }
 
 async function createBatchSaver(manager: EntityManager): Promise<BatchSaver> {
+  // An editor may have deleted a brand since the preview.
+  const brandIds = new Set((await manager.find(BrandEntity)).map(brand => brand.id));
   return async (entries, defaults) => {
-    const places = entries.flatMap(({ place }) =>
-      place ? applyPlaceDefaults(place, defaults) : [],
-    );
+    const places = entries
+      .flatMap(({ place }) => (place ? applyPlaceDefaults(place, defaults) : []))
+      .map(place => ({ ...place, brandIds: place.brandIds.filter(id => brandIds.has(id)) }));
     if (places.length === 0) return 0;
     const { raw: insertedRows } = await manager
       .createQueryBuilder()

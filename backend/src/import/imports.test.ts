@@ -4,6 +4,7 @@ import { convertDatum } from '@hoverbook/core/geo/datums';
 import { MAX_FILE_BYTES } from '@hoverbook/core/import/limits';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createApiClient } from '../../test/api-client';
+import { createRecord } from '../../test/editor-records';
 import { createWorkbook, previewFile, readSample } from '../../test/import-files';
 import { startTestServer } from '../../test/test-server';
 import { BATCH_SIZE } from './batches';
@@ -199,6 +200,21 @@ describe('places', () => {
     );
     const expected = convertDatum({ lat: 22.5431, lng: 114.0579 }, 'gcj02', 'wgs84');
     expect((await findPlace('深圳')).lat).toBeCloseTo(expected.lat, 5);
+  });
+
+  test('omit a brand that was deleted after the preview', async () => {
+    const brand = await createRecord(editor, 'brands');
+    const row = ['示例维修站', '029-00000004', '西安', '示例路4号', 34.3416, 108.9398, brand.name];
+    const bytes = await createWorkbook([[...HEADER, '品牌'], row]);
+    const { body: job } = await previewFile(
+      editor,
+      'places.xlsx',
+      bytes,
+      'kind=places&placeKind=repair',
+    );
+    await editor.delete(`/brands/${brand.id}`);
+    await commitJob(job, { datum: 'wgs84' });
+    expect((await findPlace('西安')).brandIds).toEqual([]);
   });
 
   test('are not added twice', async () => {
