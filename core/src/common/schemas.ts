@@ -23,6 +23,14 @@ export function createTextSchema(minLength: number, maxLength: number) {
     .meta({ minLength, maxLength });
 }
 
+/** For a field that a transform replaces, since the server checks only parsed values for NUL. */
+export const lookupTextSchema = z
+  .string()
+  .refine(
+    text => !text.includes('\0'),
+    createIssueOptions({ zh: '文字中含有 NUL 字符', en: 'The text contains a NUL character' }),
+  );
+
 /** A `{zh, en}` pair with at least one language filled in. */
 export function createLocalizedTextSchema(maxLength: number) {
   return z

@@ -1,6 +1,11 @@
 import * as z from 'zod';
 import { pageQuerySchema } from '../common/paging';
-import { contentIdSchema, createIssueOptions, createTextSchema } from '../common/schemas';
+import {
+  contentIdSchema,
+  createIssueOptions,
+  createTextSchema,
+  lookupTextSchema,
+} from '../common/schemas';
 import { LICENCE_CATEGORIES, type LicenceCategory } from '../exam/categories';
 import { type Coordinate, coordinateSchema, roundCoordinate } from '../geo/coordinate';
 import { PLACE_KINDS, type PlaceKind } from './place';
@@ -29,7 +34,7 @@ export const placeQuerySchema = pageQuerySchema
     city: regionNameSchema.optional(),
     brandId: contentIdSchema.optional(),
     licenceCategory: z.enum(LICENCE_CATEGORIES).optional(),
-    q: createTextSchema(0, PLACE_SEARCH_MAX_LENGTH).optional(),
+    q: createTextSchema(0, PLACE_SEARCH_MAX_LENGTH).pipe(lookupTextSchema).optional(),
     lat: numericTextSchema.pipe(coordinateSchema.shape.lat).optional(),
     lng: numericTextSchema.pipe(coordinateSchema.shape.lng).optional(),
   })

@@ -1,6 +1,6 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 import type { LocalizedText } from '../common/language';
-import { createIssueOptions } from '../common/schemas';
+import { createIssueOptions, lookupTextSchema } from '../common/schemas';
 import {
   type City,
   findCityByName,
@@ -10,11 +10,7 @@ import {
 } from '../geo/regions';
 
 /** A province or city: its GB/T 2260 code, or its name in Chinese or English. */
-export const regionNameSchema = z
-  .string()
-  .trim()
-  .max(40)
-  .regex(/^[^\0]*$/);
+export const regionNameSchema = lookupTextSchema.trim().max(40);
 
 function describeCityError(cityName: string, province: Province | undefined): LocalizedText {
   if (listCitiesByName(cityName).length === 0) {
