@@ -2,11 +2,12 @@ import type { CursorPage } from '@hoverbook/core/common/paging';
 import { commonRefusals } from '@hoverbook/core/common/refusal';
 import type { Comment, CommentInput, CommentQuery } from '@hoverbook/core/community/comment';
 import { createCursorPage, formatTimeCursor } from '@hoverbook/core/community/feed-cursor';
-import { canDeleteComment } from '@hoverbook/core/community/post-access';
+import type { Post } from '@hoverbook/core/community/post';
+import { canDeleteComment, canReadPost } from '@hoverbook/core/community/post-access';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { runNamedQuery } from '../database/named-query';
-import { createIsoTimeSql } from '../database/sql-fragments';
+import { createIsoTimeSql, createJsonRowsSql } from '../database/sql-fragments';
 import type { Member } from '../http/request-values';
 import { createBlockedSql } from '../nearby/block-sql';
 import { Clock } from '../platform/clock';
@@ -14,7 +15,11 @@ import { CommentEntity } from './comment.entity';
 import { AUTHOR_SQL, getTimePageParameters, TIME_PAGE_SQL } from './community-sql';
 import { savePostCounts } from './hot-scores';
 import { lockPost, lockPostForReaction } from './lock-post';
-import { assertPostReadable } from './read-posts';
+
+const COMMENT_COLUMNS = `id, post_id AS "postId", user_id AS "userId", ${AUTHOR_SQL} AS author, text,
+  ${createIsoTimeSql('created_at')} AS "createdAt"`;
+
+type PostWithComments = Pick<Post, 'userId' | 'status'> & { comments: Comment[] };
 
 @Injectable()
 export class CommentService {
@@ -24,13 +29,16 @@ export class CommentService {
   ) {}
 
   async listComments(query: CommentQuery, viewer?: Member): Promise<CursorPage<Comment>> {
-    await assertPostReadable(this.dataSource, query.postId, viewer);
-    const blockedSql = createBlockedSql(':viewerId', 'comments.user_id');
-    const comments = await this.readComments(
-      `post_id = :postId AND NOT ${blockedSql} AND ${TIME_PAGE_SQL}`,
+    const commentsSql = `SELECT ${COMMENT_COLUMNS} FROM comments WHERE post_id = :postId
+      AND NOT ${createBlockedSql(':viewerId', 'comments.user_id')} AND ${TIME_PAGE_SQL}`;
+    const [post] = await runNamedQuery<PostWithComments[]>(
+      this.dataSource,
+      `SELECT user_id AS "userId", status, ${createJsonRowsSql(commentsSql)} AS comments
+       FROM posts WHERE id = :postId`,
       { postId: query.postId, viewerId: viewer?.id, ...getTimePageParameters(query) },
     );
-    return createCursorPage(comments, query.pageSize, formatTimeCursor);
+    if (!post || !canReadPost(post, viewer)) throw commonRefusals.notFound();
+    return createCursorPage(post.comments, query.pageSize, formatTimeCursor);
   }
 
   async createComment(id: string, userId: string, input: CommentInput): Promise<Comment> {
@@ -61,18 +69,11 @@ export class CommentService {
   }
 
   private async getComment(id: string): Promise<Comment> {
-    const [comment] = await this.readComments('id = :id', { id });
+    const [comment] = await this.dataSource.query<Comment[]>(
+      `SELECT ${COMMENT_COLUMNS} FROM comments WHERE id = $1`,
+      [id],
+    );
     if (!comment) throw commonRefusals.notFound();
     return comment;
-  }
-
-  private readComments(clauseSql: string, parameters: object): Promise<Comment[]> {
-    return runNamedQuery(
-      this.dataSource,
-      `SELECT id, post_id AS "postId", user_id AS "userId", ${AUTHOR_SQL} AS author, text,
-         ${createIsoTimeSql('created_at')} AS "createdAt"
-       FROM comments WHERE ${clauseSql}`,
-      parameters,
-    );
   }
 }

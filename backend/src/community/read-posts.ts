@@ -41,16 +41,3 @@ export async function readPost(dataSource: DataSource, id: string, viewer?: Memb
   if (!post || !canReadPost(post, viewer)) throw commonRefusals.notFound();
   return post;
 }
-
-/** Refuses as `readPost` does, without reading the author, tags and like. */
-export async function assertPostReadable(
-  dataSource: DataSource,
-  id: string,
-  viewer?: Member,
-): Promise<void> {
-  const [post] = await dataSource.query<Pick<Post, 'userId' | 'status'>[]>(
-    'SELECT user_id AS "userId", status FROM posts WHERE id = $1',
-    [id],
-  );
-  if (!post || !canReadPost(post, viewer)) throw commonRefusals.notFound();
-}

@@ -14,12 +14,11 @@ export interface ModelRecord extends ModelInput, ViewCounts {
 
 /** Adds the derived fields to a stored model. */
 export function buildModel({ recentPricesFen, ...record }: ModelRecord, today: string): Model {
-  return {
-    ...record,
-    ...summarizeRating(record.starCounts),
+  // `record` is already a copy. Spreading it again takes twice as long as the rest of this function.
+  return Object.assign(record, summarizeRating(record.starCounts), {
     specs: listSpecItems(record.specs),
     isNew: isNewRelease(record.releaseDate, today),
     purchasePriceMedianCny: getMedianPriceCny(recentPricesFen),
     purchasePriceCount: recentPricesFen.length,
-  };
+  });
 }
