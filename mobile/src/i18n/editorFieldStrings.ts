@@ -63,7 +63,7 @@ export const editorFieldStrings = defineStrings('editorField', {
   figure: { zh: '示意图', en: 'Figure' },
   changeFigure: { zh: '更换示意图', en: 'Change the figure' },
   removeFigure: { zh: '不使用示意图', en: 'Use no figure' },
-  searchFigures: { zh: '搜索图中文字', en: 'Search the figures’ labels' },
+  searchFigures: { zh: '搜索图中文字', en: 'Search by a label' },
   showAnswer: { zh: '查看答案', en: 'Show the answer' },
   answerAgain: { zh: '重新作答', en: 'Answer again' },
 
@@ -75,7 +75,7 @@ export const editorFieldStrings = defineStrings('editorField', {
   levels: { zh: '适用等级', en: 'Levels' },
   animation: { zh: '动作演示', en: 'Animation' },
   yaw: { zh: '360°自旋', en: '360° yaw' },
-  'figure-eight': { zh: '水平8字', en: 'Figure eight' },
+  'figure-eight': { zh: '水平8字', en: 'Figure-8' },
   tolerances: { zh: '评分标准', en: 'Tolerances' },
   addTolerance: { zh: '添加标准', en: 'Add a tolerance' },
   steps: { zh: '步骤', en: 'Steps' },

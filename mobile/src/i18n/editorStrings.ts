@@ -89,7 +89,7 @@ export const editorStrings = defineStrings('editor', {
   alsoAffected: { zh: '以下内容会随之移除或变化', en: 'These go or change with it' },
   andMore: { zh: '另有 {{count}} 项', en: 'and {{count}} more' },
 
-  feedback: { zh: '考生作答与反馈', en: 'Candidates’ answers' },
+  feedback: { zh: '考生作答与反馈', en: 'Answers and reports' },
   candidateCount: {
     zh: '{{count}} 位考生的首次作答',
     en: 'First answers of {{count}} candidates',

@@ -68,7 +68,7 @@ function GuideEntries({ control }: GuideControlProps) {
         addLabel={t('addTolerance')}
         createEntry={() => expandScope({ label: BLANK_TEXT, value: BLANK_TEXT })}
         describeEntry={({ label, value }) =>
-          `${pickText(label, language)} ${pickText(value, language)}`.trim()
+          [pickText(label, language), pickText(value, language)].filter(Boolean).join(' · ')
         }
       >
         {index => (
