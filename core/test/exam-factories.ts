@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { applyEvent } from '../src/exam/apply-event';
 import { LICENCE_CATEGORIES } from '../src/exam/categories';
 import { CHAPTERS } from '../src/exam/chapters';
-import {
-  applyEvent,
-  EMPTY_PROGRESS,
-  getProgressId,
-  type QuestionProgress,
-} from '../src/exam/progress';
+import { EMPTY_PROGRESS, getProgressId, type QuestionProgress } from '../src/exam/progress';
 import { type Question, type QuestionInput, questionInputSchema } from '../src/exam/question';
 import { isCorrectSelection } from '../src/exam/scoring';
 import type { StudyEvent } from '../src/exam/study-event';

@@ -1,3 +1,4 @@
+import { applyEvent } from '@hoverbook/core/exam/apply-event';
 import { randomUUID } from 'node:crypto';
 import { createRandom, pickInteger } from '@hoverbook/core/common/random';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@hoverbook/core/common/time';
@@ -9,7 +10,6 @@ import { finishAttempt, startAttempt } from '@hoverbook/core/exam/live-attempt';
 import { drawPaper, listCandidates } from '@hoverbook/core/exam/paper-drawing';
 import { getDefaultPaperRule } from '@hoverbook/core/exam/paper-rule';
 import {
-  applyEvent,
   EMPTY_PROGRESS,
   getProgressId,
   type QuestionProgress,

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createProgressTracker, createQuestions, START_MS } from '../../test/exam-factories';
-import { applyEvent } from './progress';
+import { applyEvent } from './apply-event';
 import { isInWrongAnswerBook, listWrongAnswers } from './wrong-answer-book';
 
 const [first, second] = createQuestions(2);

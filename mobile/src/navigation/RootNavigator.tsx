@@ -6,6 +6,8 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { CrashBoundary } from '../components/CrashBoundary';
+import { environmentChanged } from '../store/environmentSlice';
+import { useAppDispatch } from '../store/hooks';
 import { useTheme } from '../theme/ThemeContext';
 import type { Theme } from '../theme/themes';
 import { createLazyScreen } from './createLazyScreen';
@@ -43,6 +45,7 @@ function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
 
 /** One stack above the tabs, so every detail screen covers the tab bar. */
 export function RootNavigator() {
+  const dispatch = useAppDispatch();
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   return (
@@ -50,6 +53,7 @@ export function RootNavigator() {
       linking={linking}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
+      onReady={() => dispatch(environmentChanged({ isNavigationReady: true }))}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}

@@ -4,10 +4,12 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Radar from 'lucide-react-native/icons/radar';
 import UserRound from 'lucide-react-native/icons/user-round';
+import type { ComponentType } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { commonStrings } from '../i18n/commonStrings';
 import { useStrings } from '../i18n/strings';
+import CatalogHomeScreen from '../screens/catalog/CatalogHomeScreen';
 import { usePendingInvitationCount } from '../store/nearby/usePendingInvitationCount';
 import { useTheme } from '../theme/ThemeContext';
 import { iconSize, typography } from '../theme/tokens';
@@ -26,7 +28,14 @@ const TAB_ICONS = [
   { name: 'Me', TabIcon: UserRound },
 ] as const;
 
-const TABS = TAB_ICONS.map(tab => ({ ...tab, component: createLazyScreen(TAB_ROUTES[tab.name]) }));
+// The initial tab is not lazy, which saves an empty frame at launch.
+const TABS = TAB_ICONS.map(tab => ({
+  ...tab,
+  component:
+    tab.name === 'Catalog'
+      ? (CatalogHomeScreen as ComponentType)
+      : createLazyScreen(TAB_ROUTES[tab.name]),
+}));
 
 export function TabNavigator() {
   const t = useStrings(commonStrings);

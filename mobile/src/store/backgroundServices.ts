@@ -7,7 +7,7 @@ import type { AppStore } from './createAppStore';
 import { startDiagnosticsService } from './diagnosticsService';
 import { startEnvironmentService } from './environmentService';
 import { startChecklistService } from './guides/checklistService';
-import { startExamService } from './exam/examService';
+import { startDeferredExamService } from './exam/deferredExamService';
 import { startProfileService } from './profileService';
 import { startRealtimeService } from './realtimeService';
 import { combineSubscriptions } from './subscriptions';
@@ -21,7 +21,7 @@ const BACKGROUND_SERVICES: BackgroundService[] = [
   startChecklistService,
   startCompareTrayService,
   startEnvironmentService,
-  startExamService,
+  startDeferredExamService,
   startHiddenPostService,
   startProfileService,
   startRealtimeService,

@@ -6,7 +6,6 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Device } from '../device/Device';
-import { createExamServices } from '../services/exam/ExamServices';
 import { createHttpClient } from '../services/httpClient';
 import { JsonStorage } from '../services/JsonStorage';
 import { ResponseCache } from '../services/ResponseCache';
@@ -39,7 +38,6 @@ export function createAppStore(device: Device): AppStore {
     http,
     storage,
     responseCache: new ResponseCache(storage),
-    exam: createExamServices(storage, http),
   };
 
   const store: AppStore = configureStore({

@@ -5,6 +5,8 @@ interface EnvironmentState {
   isConnected: boolean;
   isServerReachable: boolean;
   isForeground: boolean;
+  /** The first screen has mounted. */
+  isNavigationReady: boolean;
   systemLanguage: Language;
 }
 
@@ -12,6 +14,7 @@ const initialState: EnvironmentState = {
   isConnected: true,
   isServerReachable: true,
   isForeground: true,
+  isNavigationReady: false,
   systemLanguage: 'zh',
 };
 

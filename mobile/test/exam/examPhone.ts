@@ -2,7 +2,7 @@ import { getRemainingMs } from '@hoverbook/core/exam/attempt-clock';
 import { listWrongAnswers } from '@hoverbook/core/exam/wrong-answer-book';
 import { createQuestions, START_MS } from '../../../core/test/exam-factories';
 import { createAppStore } from '../../src/store/createAppStore';
-import { updateBank } from '../../src/store/exam/bankSlice';
+import { updateBank } from '../../src/store/exam/bankThunks';
 import { restoreExamData, switchStudyOwner } from '../../src/store/exam/examService';
 import { selectVisibleMock } from '../../src/store/exam/mockSlice';
 import {

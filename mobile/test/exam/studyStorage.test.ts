@@ -1,4 +1,5 @@
 import { createAnswerEvent, START_MS } from '../../../core/test/exam-factories';
+import { getExamServices } from '../../src/services/exam/ExamServices';
 import { getCacheKey } from '../../src/services/storageKeys';
 import { CORRECT_OPTION, createPhone, startExamServer, WRONG_OPTION } from './examPhone';
 
@@ -15,7 +16,8 @@ afterEach(() => server.close());
 
 const countBytes = values =>
   [...values].reduce((total, value) => total + Buffer.byteLength(value), 0);
-const getExamServices = () => phone.dispatch((_dispatch, _getState, { exam }) => exam);
+const getPhoneServices = () =>
+  phone.dispatch((_dispatch, _getState, services) => getExamServices(services));
 const listRevisions = () => [
   ...new Set(phone.getBank().questions.map(question => question.revision)),
 ];
@@ -38,7 +40,7 @@ async function storeLongLog() {
       START_MS - 10_000 + index,
     ),
   );
-  await getExamServices().studyLog.addDownloadedRecords('visitor', events, null);
+  await getPhoneServices().studyLog.addDownloadedRecords('visitor', events, null);
 }
 
 test('5,000 questions read back offline from rows of at most 500 kB (scenario 20)', async () => {
@@ -109,7 +111,7 @@ test('a superseded revision stays readable offline (scenario 15)', async () => {
   await phone.restartApp();
 
   expect(
-    await getExamServices().bankRepository.loadRevisions([{ id: 'q-7', revision: 1 }]),
+    await getPhoneServices().bankRepository.loadRevisions([{ id: 'q-7', revision: 1 }]),
   ).toEqual([server.questions[7]]);
 });
 

@@ -1,7 +1,8 @@
+import { applyEvent } from '@hoverbook/core/exam/apply-event';
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@hoverbook/core/common/time';
 import { listAttemptAnswers } from '@hoverbook/core/exam/attempt';
-import { applyEvent, EMPTY_PROGRESS } from '@hoverbook/core/exam/progress';
+import { EMPTY_PROGRESS } from '@hoverbook/core/exam/progress';
 import { compareEvents } from '@hoverbook/core/exam/study-event';
 import fc from 'fast-check';
 import { recordEvent } from '../../src/store/exam/studyThunks';

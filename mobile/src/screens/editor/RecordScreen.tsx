@@ -9,7 +9,7 @@ import { editorStrings } from '../../i18n/editorStrings';
 import { useStrings } from '../../i18n/strings';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGetRecordQuery, useLazyGetRecordQuery } from '../../store/editor/editorApi';
-import { updateBank } from '../../store/exam/bankSlice';
+import { updateBank } from '../../store/exam/bankThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { EditorGate } from './EditorGate';
 import type { ResourceFormProps } from './editSession';
@@ -74,7 +74,7 @@ function RecordEditor<Name extends Resource>({ resource, id, ...preset }: Record
   }
 
   if (id && !record) return <LoadingForm resource={resource} query={query} />;
-  if (RESOURCE_DEFINITIONS[resource].group === 'examBank' && !bank.isLoaded) {
+  if (RESOURCE_DEFINITIONS[resource].group === 'examBank' && !bank.bank) {
     const bankQuery = {
       error: bank.updateError,
       isFetching: false,

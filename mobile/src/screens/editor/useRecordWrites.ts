@@ -10,7 +10,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { isApiError } from '../../services/apiError';
 import { useCreateRecordMutation, useUpdateRecordMutation } from '../../store/editor/editorApi';
-import { updateBank } from '../../store/exam/bankSlice';
+import { updateBank } from '../../store/exam/bankThunks';
 import { useAppDispatch } from '../../store/hooks';
 import type { EditSession } from './editSession';
 import { RESOURCE_DEFINITIONS } from './resourceDefinitions';

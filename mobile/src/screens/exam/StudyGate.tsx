@@ -3,7 +3,8 @@ import { ErrorState } from '../../components/ErrorState';
 import { Screen, ScrollContent } from '../../components/Screen';
 import type { ScreenHeaderProps } from '../../components/ScreenHeader';
 import { Skeleton } from '../../components/Skeleton';
-import { updateBank } from '../../store/exam/bankSlice';
+import { selectIsBankLoaded } from '../../store/exam/bankSelectors';
+import { updateBank } from '../../store/exam/bankThunks';
 import { selectIsStudyReady } from '../../store/exam/examHooks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
@@ -21,7 +22,9 @@ export function LoadingScreen(headerProps: ScreenHeaderProps) {
 export function StudyGate({ children, ...headerProps }: PropsWithChildren<ScreenHeaderProps>) {
   const dispatch = useAppDispatch();
   const isReady = useAppSelector(selectIsStudyReady);
-  const downloadError = useAppSelector(({ bank }) => (bank.isLoaded ? null : bank.updateError));
+  const downloadError = useAppSelector(state =>
+    selectIsBankLoaded(state) ? null : state.bank.updateError,
+  );
   if (isReady) return children;
   if (!downloadError) return <LoadingScreen {...headerProps} />;
   return (

@@ -2,7 +2,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { EmptyState } from '../../components/EmptyState';
 import { useStrings } from '../../i18n/strings';
 import { studyStrings } from '../../i18n/studyStrings';
-import { updateBank } from '../../store/exam/bankSlice';
+import { updateBank } from '../../store/exam/bankThunks';
 import { useAppDispatch } from '../../store/hooks';
 
 export function NoContent() {

@@ -1,11 +1,12 @@
-import type { AxiosInstance } from 'axios';
-import type { JsonStorage } from '../JsonStorage';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { Services } from '../Services';
 import { BankRepository } from './BankRepository';
 import { ReportOutbox } from './ReportOutbox';
 import { StudyLog } from './StudyLog';
 import { StudySync } from './StudySync';
 
-export function createExamServices(storage: JsonStorage, http: AxiosInstance) {
+/** One set for each store, created on first use so that the first screen loads no exam code. */
+export const getExamServices = weakMapMemoize(({ storage, http }: Services) => {
   const studyLog = new StudyLog(storage);
   return {
     bankRepository: new BankRepository(storage, http),
@@ -13,5 +14,4 @@ export function createExamServices(storage: JsonStorage, http: AxiosInstance) {
     studyLog,
     studySync: new StudySync(studyLog, http),
   };
-}
-export type ExamServices = ReturnType<typeof createExamServices>;
+});

@@ -1,5 +1,5 @@
+import { applyEvent } from '@hoverbook/core/exam/apply-event';
 import {
-  applyEvent,
   EMPTY_PROGRESS,
   getProgressId,
   type QuestionProgress,

@@ -1,5 +1,6 @@
 import { isAxiosError } from 'axios';
 import { convertToApiError } from '../../services/apiError';
+import { getExamServices } from '../../services/exam/ExamServices';
 import { getOwnerKey } from '../../services/storageKeys';
 import type { AppThunk } from '../createAppStore';
 import { discardOwnedMock } from '../exam/mockThunks';
@@ -27,13 +28,15 @@ function requestDeletion(): AppThunk<Promise<void>> {
 
 /** Deletes the account on the server, then everything that this device holds for it. */
 export function deleteAccount(userId: string): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { exam, storage }) => {
+  return async (dispatch, _getState, services) => {
+    const { storage } = services;
+    const { studyLog } = getExamServices(services);
     dispatch(accountDeletionChanged(true));
     try {
       await dispatch(requestDeletion());
       await dispatch(clearSession());
       await dispatch(discardOwnedMock(userId));
-      await exam.studyLog.eraseLog(userId);
+      await studyLog.eraseLog(userId);
       await storage.removeByPrefix(getOwnerKey(userId, ''));
     } finally {
       dispatch(accountDeletionChanged(false));

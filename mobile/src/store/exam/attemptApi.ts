@@ -2,6 +2,7 @@ import { commonRefusals } from '@hoverbook/core/common/refusal';
 import { type Attempt, listAttemptReferences } from '@hoverbook/core/exam/attempt';
 import type { Question, QuestionReference } from '@hoverbook/core/exam/question';
 import { convertToApiError } from '../../services/apiError';
+import { getExamServices } from '../../services/exam/ExamServices';
 import type { Services } from '../../services/Services';
 import { api } from '../api';
 import { selectLanguage } from '../preferencesSlice';
@@ -41,7 +42,7 @@ const attemptApi = api.injectEndpoints({
     getAttemptReview: build.query<AttemptReview, string>({
       async queryFn(id, { getState, extra }) {
         const state = getState() as RootState;
-        const { studyLog, bankRepository } = (extra as Services).exam;
+        const { studyLog, bankRepository } = getExamServices(extra as Services);
         const { lastFinished } = state.mock;
         const attempt =
           lastFinished?.id === id
@@ -59,10 +60,12 @@ const attemptApi = api.injectEndpoints({
     }),
     getRevisions: build.query<Question[], QuestionReference[]>({
       queryFn: (references, { extra }) =>
-        (extra as Services).exam.bankRepository.loadRevisions(references).then(
-          data => ({ data }),
-          error => ({ error: convertToApiError(error) }),
-        ),
+        getExamServices(extra as Services)
+          .bankRepository.loadRevisions(references)
+          .then(
+            data => ({ data }),
+            error => ({ error: convertToApiError(error) }),
+          ),
     }),
   }),
 });

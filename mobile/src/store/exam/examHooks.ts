@@ -8,7 +8,7 @@ import { useMemo } from 'react';
 import { useAppSelector } from '../hooks';
 import { selectLanguage } from '../preferencesSlice';
 import type { RootState } from '../rootReducer';
-import { selectBank } from './bankSlice';
+import { selectBank, selectIsBankLoaded } from './bankSelectors';
 import { selectCategory } from './studyPreferencesSlice';
 import { selectGetProgress } from './studySlice';
 
@@ -17,8 +17,8 @@ export const selectCategoryQuestions = createSelector(
   (bank, category) => bank.questions.filter(question => question.categories.includes(category)),
 );
 
-export const selectIsStudyReady = ({ bank, mock, study }: RootState) =>
-  bank.isLoaded && mock.isRestored && study.ownerId !== null;
+export const selectIsStudyReady = (state: RootState) =>
+  selectIsBankLoaded(state) && state.mock.isRestored && state.study.ownerId !== null;
 
 /** All downloaded study content. Empty until it has loaded, which `StudyGate` waits for. */
 export const useBank = () => useAppSelector(selectBank);

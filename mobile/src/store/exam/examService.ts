@@ -5,7 +5,7 @@ import { selectIsForeground, selectIsOnline } from '../environmentSlice';
 import type { RootState } from '../rootReducer';
 import { selectOwnerId } from '../sessionSlice';
 import { combineSubscriptions, observeStore } from '../subscriptions';
-import { restoreBank } from './bankSlice';
+import { restoreBank } from './bankThunks';
 import { restoreMock, saveMockAccess, tickMock } from './mockThunks';
 import { precomputeStudyOverview } from './studyOverview';
 import { restoreStudyPreferences } from './studyPreferencesSlice';

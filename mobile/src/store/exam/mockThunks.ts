@@ -15,11 +15,12 @@ import type { PaperFormat } from '@hoverbook/core/exam/paper-rule';
 import { advanceLogicalTime } from '@hoverbook/core/exam/study-event';
 import { v4 as createUuid } from 'uuid';
 import { createSeed } from '../../services/exam/createSeed';
+import { getExamServices } from '../../services/exam/ExamServices';
 import { getDeviceKey } from '../../services/storageKeys';
 import type { AppThunk } from '../createAppStore';
 import { saveValues, showSaveFailure } from '../saveValues';
 import { selectOwnerId } from '../sessionSlice';
-import { selectBank } from './bankSlice';
+import { selectBank } from './bankSelectors';
 import {
   finishingChanged,
   type MockAccess,
@@ -110,7 +111,8 @@ function readClock({
 
 /** Scores the running mock into its owner's log. If that cannot be saved, the mock stays live. */
 export function finishMock(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { exam }) => {
+  return async (dispatch, getState, services) => {
+    const { studyLog } = getExamServices(services);
     const { running, isFinishing } = getState().mock;
     if (!running || isFinishing) return;
     dispatch(finishingChanged(true));
@@ -119,7 +121,7 @@ export function finishMock(): AppThunk<Promise<void>> {
     const attempt = finishAttempt(running, clock, logicalTime);
     try {
       dispatch(
-        logUpdated(await exam.studyLog.addAttempt(running.access.ownerId, attempt, CLEARED_VALUES)),
+        logUpdated(await studyLog.addAttempt(running.access.ownerId, attempt, CLEARED_VALUES)),
       );
       dispatch(mockFinished(selectVisibleMock(getState()) ? attempt : null));
     } catch {

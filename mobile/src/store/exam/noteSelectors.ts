@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { selectBank } from './bankSlice';
+import { selectBank } from './bankSelectors';
 import { selectCategory } from './studyPreferencesSlice';
 
 export const selectCategoryKeyPoints = createSelector(

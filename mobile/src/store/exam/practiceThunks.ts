@@ -17,7 +17,7 @@ import type { AppThunk } from '../createAppStore';
 import type { RootState } from '../rootReducer';
 import { showSaveFailure } from '../saveValues';
 import { selectOwnerId } from '../sessionSlice';
-import { selectBank } from './bankSlice';
+import { selectBank } from './bankSelectors';
 import { selectCategoryQuestions } from './examHooks';
 import { selectGetProgress } from './studySlice';
 

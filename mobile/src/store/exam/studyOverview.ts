@@ -11,7 +11,7 @@ import type { AppThunk } from '../createAppStore';
 import { selectIsForeground } from '../environmentSlice';
 import { useAppSelector } from '../hooks';
 import type { RootState } from '../rootReducer';
-import { selectBank } from './bankSlice';
+import { selectBank } from './bankSelectors';
 import { selectCategoryQuestions, useGetProgress } from './examHooks';
 import { selectCategory } from './studyPreferencesSlice';
 import { selectGetProgress } from './studySlice';

@@ -1,5 +1,3 @@
-import { applyEvent, getProgressId } from '@hoverbook/core/exam/progress';
-import type { StudyEvent } from '@hoverbook/core/exam/study-event';
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { AttemptSummary } from '../../services/exam/attemptSummary';
 import { ProgressIndex } from '../../services/exam/ProgressIndex';
@@ -44,11 +42,9 @@ export const studySlice = createSlice({
       state.logicalTime = Math.max(state.logicalTime, payload.logicalTime);
     },
     /** Applies an event before it is saved, so the screen never waits for storage. */
-    eventRecorded(state, { payload: event }: PayloadAction<StudyEvent>) {
-      const id = getProgressId(event);
-      const progress = applyEvent(state.progress.getProgress(id), event);
-      state.progress = state.progress.mergeEntries([[id, progress]]);
-      state.logicalTime = event.logicalTime;
+    eventRecorded(state, { payload }: PayloadAction<Pick<LogUpdate, 'progress' | 'logicalTime'>>) {
+      state.progress = state.progress.mergeEntries(payload.progress);
+      state.logicalTime = payload.logicalTime;
     },
   },
   extraReducers: builder =>

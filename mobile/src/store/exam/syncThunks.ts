@@ -1,10 +1,11 @@
 import type { QuestionReportInput } from '@hoverbook/core/exam/question-report';
 import { isAxiosError } from 'axios';
+import { getExamServices } from '../../services/exam/ExamServices';
 import { VISITOR_ID } from '../../services/storageKeys';
 import type { AppThunk } from '../createAppStore';
 import { showSaveFailure } from '../saveValues';
 import { selectOwnerId, selectUser } from '../sessionSlice';
-import { updateBank } from './bankSlice';
+import { updateBank } from './bankThunks';
 import { logUpdated } from './studySlice';
 
 /** A failed request is silent because the next sync repeats it. Any other failure is storage's. */
@@ -16,11 +17,12 @@ function handleSyncError(error: unknown): AppThunk {
 
 /** Resolves to whether the sync completed. A visitor has nothing to sync. */
 export function syncStudyLog(): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { exam }) => {
+  return async (dispatch, getState, services) => {
+    const { studySync } = getExamServices(services);
     const user = selectUser(getState());
     if (!user) return true;
     try {
-      await exam.studySync.syncLog({
+      await studySync.syncLog({
         userId: user.id,
         isSignedIn: () => selectOwnerId(getState()) === user.id,
         onUpdate: update => dispatch(logUpdated(update)),
@@ -34,10 +36,11 @@ export function syncStudyLog(): AppThunk<Promise<boolean>> {
 }
 
 function sendQuestionReports(): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { exam }) => {
+  return async (dispatch, getState, services) => {
+    const { reportOutbox } = getExamServices(services);
     const ownerIds = new Set([VISITOR_ID, selectOwnerId(getState())]);
     try {
-      await Promise.all([...ownerIds].map(ownerId => exam.reportOutbox.sendReports(ownerId)));
+      await Promise.all([...ownerIds].map(ownerId => reportOutbox.sendReports(ownerId)));
       return true;
     } catch (error) {
       dispatch(handleSyncError(error));
@@ -48,9 +51,10 @@ function sendQuestionReports(): AppThunk<Promise<boolean>> {
 
 /** Resolves to whether the report is stored. It is sent now or at a later sync. */
 export function reportQuestion(report: QuestionReportInput): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { exam }) => {
+  return async (dispatch, getState, services) => {
+    const { reportOutbox } = getExamServices(services);
     try {
-      await exam.reportOutbox.addReport(selectOwnerId(getState()), report);
+      await reportOutbox.addReport(selectOwnerId(getState()), report);
     } catch {
       dispatch(showSaveFailure());
       return false;

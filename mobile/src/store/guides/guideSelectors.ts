@@ -1,6 +1,6 @@
 import { getCategoryGuides } from '@hoverbook/core/exam/guide';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectBank } from '../exam/bankSlice';
+import { selectBank } from '../exam/bankSelectors';
 import { selectCategory } from '../exam/studyPreferencesSlice';
 import { getChecklistItemKey, selectCheckedKeys } from './checklistSlice';
 
