@@ -84,6 +84,11 @@ describe('delimited text', () => {
     expect(entries.map(entry => entry.line)).toEqual([2, 5]);
   });
 
+  test('line breaks inside cells do not count toward the row limit', async () => {
+    const row = `"${'行\n'.repeat(200)}",甲,乙,A\n`;
+    expect(await parseFile('bank.csv', `${HEADER}\n${row.repeat(300)}`)).toHaveLength(300);
+  });
+
   test('a row shifted by an unquoted comma is refused', async () => {
     expect(
       listMessages(await parseFile('bank.csv', `${HEADER}\n起飞前,先看哪个等级,B,A,B`)),

@@ -5,7 +5,7 @@ import type { SourceDocument } from '@hoverbook/core/import/source';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import { readArchive } from './read-archive';
-import { readText } from './read-text';
+import { assertCsvRowCount, readText } from './read-text';
 import { readWordDocument, WORD_DOCUMENT_PATH } from './read-word';
 
 export type ImportSource = { fileName: string; bytes: Buffer } | { text: string };
@@ -26,6 +26,7 @@ export async function readSource(
   if ('text' in source) return describeText(readText(source.text, '', kind));
   const { fileName, bytes } = source;
   const extension = path.extname(fileName).slice(1).toLowerCase();
+  if (extension === 'csv') assertCsvRowCount(bytes);
 
   if (ARCHIVE_EXTENSIONS.includes(extension) || bytes.indexOf(ZIP_SIGNATURE) === 0) {
     const archive = await readArchive(bytes);

@@ -11,6 +11,7 @@ import { getErrorCode } from '../../operator-error';
 
 const DELIMITERS = [',', '\t', ';', '|', '，', '；'];
 const MAX_LINES_ABOVE_HEADER = 100;
+const QUOTED_CELL_PATTERN = /(?<=^|[\s,;])"[^"]*(?:""[^"]*)*"/g;
 // Text copied from a chat or a Markdown page comes inside a fence.
 const CODE_FENCE_PATTERN = /^```\w*(?=\n)|\n```\n?$/g;
 
@@ -43,6 +44,17 @@ function readDelimitedRows(text: string, delimiter: string): SourceRow[] {
       : error;
   }
   return rows;
+}
+
+/** Refuses an overlong CSV file before the slow work of decoding and parsing it. */
+export function assertCsvRowCount(bytes: Buffer): void {
+  // With NUL bytes, a byte 0x0A need not be a line end. The parser counts those files' rows.
+  if (bytes.includes(0)) return;
+  const filledRows = bytes
+    .toString('latin1')
+    .replace(QUOTED_CELL_PATTERN, cell => (cell === '""' ? '' : '_'))
+    .match(/[^\s,;].*/g);
+  if (filledRows && filledRows.length > MAX_RAW_ROW_COUNT) throw importRefusals.tooManyRows();
 }
 
 function parseJsonFile(text: string): unknown {
