@@ -15,8 +15,8 @@ const formatSchema = z.enum(TABLE_FORMATS).default('xlsx');
 
 export const exportQuerySchema = z.object({
   format: formatSchema,
-  category: categorySchema.optional(),
-  chapter: z.enum(CHAPTERS).optional(),
+  category: categorySchema.nullish(),
+  chapter: z.enum(CHAPTERS).nullish(),
 });
 export type ExportQuery = z.infer<typeof exportQuerySchema>;
 

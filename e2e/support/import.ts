@@ -1,0 +1,34 @@
+import type { Page } from '@playwright/test';
+import { getSamplePath } from '../../backend/test/import-files';
+import { findButton, signIn } from './app';
+import { createMember } from './stack';
+
+export async function openAsEditor(page: Page, path: string) {
+  await signIn(page, await createMember({ role: 'editor' }));
+  await page.goto(path);
+}
+
+export async function chooseSample(page: Page, fileName: string) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await findButton(page, 'Choose a file').click();
+  await (await fileChooser).setFiles(getSamplePath(fileName));
+}
+
+export async function pasteText(page: Page, text: string) {
+  await page.getByRole('radio', { name: 'Paste text' }).click();
+  await page.getByRole('textbox').fill(text);
+  await findButton(page, 'Preview').click();
+}
+
+export async function chooseOption(page: Page, label: string, optionName: string) {
+  await findButton(page, new RegExp(`^${label}:`)).click();
+  await page.getByRole('radio', { name: optionName }).click();
+}
+
+/** No other test studies this category, so the imported questions do not disturb them. */
+export async function chooseQuestionScope(page: Page) {
+  await findButton(page, /^Licence categories:/).click();
+  await page.getByRole('checkbox', { name: 'Helicopter · Instructor' }).click();
+  await findButton(page, 'Done').click();
+  await chooseOption(page, 'Chapter', 'Drone systems');
+}
