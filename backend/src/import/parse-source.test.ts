@@ -49,9 +49,9 @@ test.each([
 
 test('faulty rows are refused by line with the cause (scenario 16)', async () => {
   expect(listMessages(await parseFile('faulty.csv'))).toEqual([
-    [3, 'refused', 'The answer “D” is not among the options'],
+    [3, 'refused', 'The answer "D" is not among the options'],
     [4, 'refused', 'There is no answer'],
-    [5, 'refused', expect.stringContaining('The type “简答题” is not supported')],
+    [5, 'refused', expect.stringContaining('The type "简答题" is not supported')],
     [6, 'duplicate', 'A duplicate of line 2'],
     [7, 'refused', expect.stringContaining('more than one answer')],
     [8, 'outdated', expect.stringContaining('Today: micro is under 0.25 kg')],

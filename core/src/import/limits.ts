@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../common/time';
 
-export const MAX_PARSE_TIME_MS = 2 * MINUTE_MS;
+export const MAX_PARSE_TIME_MS = 4 * MINUTE_MS;
 
 export const MAX_FILE_MEGABYTES = 20;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;

@@ -4,19 +4,20 @@ import { truncateText } from './text';
 
 const MAX_QUOTED_LENGTH = 30;
 
-const quoteValue = (value: string) => `“${truncateText(value, MAX_QUOTED_LENGTH)}”`;
+const quoteChinese = (value: string) => `“${truncateText(value, MAX_QUOTED_LENGTH)}”`;
+const quoteEnglish = (value: string) => `"${truncateText(value, MAX_QUOTED_LENGTH)}"`;
 
 function formatLocation({ line, sheet }: SourceLocation): LocalizedText {
   return sheet
-    ? { zh: `${quoteValue(sheet)}第 ${line} 行`, en: `line ${line} of ${quoteValue(sheet)}` }
+    ? { zh: `${quoteChinese(sheet)}第 ${line} 行`, en: `line ${line} of ${quoteEnglish(sheet)}` }
     : { zh: `第 ${line} 行`, en: `line ${line}` };
 }
 
 /** Why one record is skipped or refused, or what a note reports. */
 export const entryMessages = {
   unsupportedType: (type: string) => ({
-    zh: `不支持题型${quoteValue(type)}，只能导入单选、多选和判断题`,
-    en: `The type ${quoteValue(type)} is not supported. Use single choice, multiple choice or true/false`,
+    zh: `不支持题型${quoteChinese(type)}，只能导入单选、多选和判断题`,
+    en: `The type ${quoteEnglish(type)} is not supported. Use single choice, multiple choice or true/false`,
   }),
   noHeader: {
     zh: '表格缺少“题干”和“答案”表头',
@@ -31,16 +32,16 @@ export const entryMessages = {
   },
   noAnswer: { zh: '没有答案', en: 'There is no answer' },
   answerNotAnOption: (answer: string) => ({
-    zh: `答案${quoteValue(answer)}不在选项之中`,
-    en: `The answer ${quoteValue(answer)} is not among the options`,
+    zh: `答案${quoteChinese(answer)}不在选项之中`,
+    en: `The answer ${quoteEnglish(answer)} is not among the options`,
   }),
   ambiguousNumber: (answer: string) => ({
-    zh: `无法确定数字答案${quoteValue(answer)}指哪一项，请改用字母或“对”“错”`,
-    en: `The answer ${quoteValue(answer)} could count from 0 or from 1. Use letters, or True and False`,
+    zh: `无法确定数字答案${quoteChinese(answer)}指哪一项，请改用字母或“对”“错”`,
+    en: `The answer ${quoteEnglish(answer)} could count from 0 or from 1. Use letters, or True and False`,
   }),
   conflictingAnswers: (answers: string[]) => ({
-    zh: `给出了不一致的答案：${answers.map(quoteValue).join('、')}`,
-    en: `The answers disagree: ${answers.map(quoteValue).join(', ')}`,
+    zh: `给出了不一致的答案：${answers.map(quoteChinese).join('、')}`,
+    en: `The answers disagree: ${answers.map(quoteEnglish).join(', ')}`,
   }),
   severalAnswers: {
     zh: '单选题或判断题却有多个答案',
@@ -93,12 +94,12 @@ export const entryMessages = {
     en: 'The row has no kind. Add a Kind column, or choose a kind for the import',
   },
   unknownValue: (column: LocalizedText, value: string) => ({
-    zh: `${column.zh}：无法识别${quoteValue(value)}`,
-    en: `${column.en}: ${quoteValue(value)} is not recognised`,
+    zh: `${column.zh}：无法识别${quoteChinese(value)}`,
+    en: `${column.en}: ${quoteEnglish(value)} is not recognised`,
   }),
   damagedPhone: (phone: string) => ({
-    zh: `电话${quoteValue(phone)}像是被表格当作数字而丢了位数，请把该列设为文本后重填`,
-    en: `The phone ${quoteValue(phone)} seems to have lost digits as a spreadsheet number. Format the column as text and type it again`,
+    zh: `电话${quoteChinese(phone)}像是被表格当作数字而丢了位数，请把该列设为文本后重填`,
+    en: `The phone ${quoteEnglish(phone)} seems to have lost digits as a spreadsheet number. Format the column as text and type it again`,
   }),
 
   ignoredText: { zh: '这段文字未导入', en: 'This text is not imported' },
@@ -108,8 +109,8 @@ export const entryMessages = {
     en: 'A picture or an equation in the explanation is not imported',
   },
   ignoredBrand: (name: string) => ({
-    zh: `品牌${quoteValue(name)}不在机型库中，未关联`,
-    en: `The brand ${quoteValue(name)} is not in the catalog and is left out`,
+    zh: `品牌${quoteChinese(name)}不在机型库中，未关联`,
+    en: `The brand ${quoteEnglish(name)} is not in the catalog and is left out`,
   }),
   unknownChapter: {
     zh: '无法对应到章节，相关题目将归入所选章节',
@@ -124,7 +125,7 @@ export const entryMessages = {
     en: 'This true/false question has no options. A is read as true and B as false',
   },
   letterInStem: (letters: string) => ({
-    zh: `题干括号中的${quoteValue(letters)}与答案不同，已按原文保留，请核对`,
-    en: `The bracketed ${quoteValue(letters)} in the question differs from the answer and is kept as text. Check it`,
+    zh: `题干括号中的${quoteChinese(letters)}与答案不同，已按原文保留，请核对`,
+    en: `The bracketed ${quoteEnglish(letters)} in the question differs from the answer and is kept as text. Check it`,
   }),
 };

@@ -36,7 +36,7 @@ test.each([
   ['a phone in scientific notation', { 电话: '1.38E+10' }, 'lost digits'],
   ['swapped coordinates', { 纬度: '114.0579', 经度: '22.5431' }, 'swapped'],
   ['an unknown city', { 城市: '南山区' }, 'City: Unknown city'],
-  ['an unknown kind', { 类型: '咖啡馆' }, 'Kind: “咖啡馆” is not recognised'],
+  ['an unknown kind', { 类型: '咖啡馆' }, 'Kind: "咖啡馆" is not recognised'],
   ['no kind', { 类型: '' }, 'The row has no kind'],
 ])('refuses a row with %s', (_, overrides, expectedMessage) => {
   expect(listMessages(parseRow(overrides))).toEqual([

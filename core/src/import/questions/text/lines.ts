@@ -123,6 +123,16 @@ function isDeferredMetadata(line: TextLine, previous: TextLine | undefined): boo
   return isValue && previous?.kind === 'metadata' && previous.value === '';
 }
 
+function applyContext(line: TextLine, index: number, lines: TextLine[]): TextLine {
+  if (isDeferredMetadata(line, lines[index - 1])) return { ...line, kind: 'metadata' };
+  // A stem's final （B） that was wrapped onto a line of its own, above option A.
+  const isWrappedAnswer =
+    /^[(（][A-H][)）]。?$/.test(line.text) && lines[index + 1]?.optionIndex === 0;
+  return isWrappedAnswer
+    ? { ...line, kind: 'answer', value: line.text, optionIndex: undefined }
+    : line;
+}
+
 export function classifyLines(rows: SourceRow[]): TextLine[] {
   const answerColumn = findAnswerColumn(rows) ?? -1;
   const classifiedLines = rows.flatMap(({ cells, ...location }) => {
@@ -135,7 +145,5 @@ export function classifyLines(rows: SourceRow[]): TextLine[] {
     if (answer) lines.push({ kind: 'answer', text: answer, value: answer });
     return lines.map(line => ({ ...location, ...line }));
   });
-  return classifiedLines.map((line, index) =>
-    isDeferredMetadata(line, classifiedLines[index - 1]) ? { ...line, kind: 'metadata' } : line,
-  );
+  return classifiedLines.map(applyContext);
 }

@@ -1,4 +1,4 @@
-import { removeStemTags } from '../stem';
+import { findInlineAnswers, removeStemTags } from '../stem';
 import { parseTruth } from '../vocabulary';
 import type { QuestionBlock } from './blocks';
 import type { TextLine } from './lines';
@@ -67,12 +67,24 @@ function isFirstStemLine({ laterStemLines }: Candidate, context: Context): boole
   return previousLine?.kind === 'blank' || block.part === 'answer';
 }
 
+/** A wrapped stem goes on after an answer that is written inside it. */
+function continuesStem(line: TextLine, block: QuestionBlock): boolean {
+  const { firstLine } = block;
+  if (hasNextNumber(line, block) || findInlineAnswers(line.text).length > 0) return false;
+  const isFinishedStatement = findInlineAnswers(firstLine.text).some(
+    ({ text }) => parseTruth(text) !== undefined,
+  );
+  return firstLine.marker !== undefined || !isFinishedStatement;
+}
+
 function isImplicitStart(lines: TextLine[], index: number, context: Context): boolean {
   const { line, previousLine, block } = context;
   const isAfterBlank = previousLine?.kind === 'blank';
   const isAnswered =
     !block || block.part !== 'body' || block.hasInlineAnswer || block.answers.length > 0;
-  if (block && !isAnswered && !block.bodyLines.some(({ kind }) => kind === 'option')) {
+  const isInStem = block?.part === 'body' && !block.bodyLines.some(({ kind }) => kind === 'option');
+  if (isInStem && continuesStem(line, block)) return false;
+  if (isInStem && !isAnswered) {
     // A stem without an answer ends only where the file's own numbering continues.
     const isSameStyle =
       line.marker?.style === block.firstLine.marker?.style || line.marker?.style === 'decimal';
@@ -85,6 +97,9 @@ function isImplicitStart(lines: TextLine[], index: number, context: Context): bo
 
   const isUnnumberedFile = !block?.firstLine.marker;
   if (isAnswered && isUnnumberedFile && isSelfContained(line.text)) return true;
+  // Without numbers, a blank line is all that keeps an unanswered statement out of an explanation.
+  const hasExplanation = block?.explanationLines.some(({ value, text }) => value ?? text);
+  if (isUnnumberedFile && isAfterBlank && hasExplanation) return true;
   const candidate = scanCandidate(lines, index);
   if (!isAnswered && !candidate.hasOptions) return false;
   const isSeparated = isUnnumberedFile ? isAfterBlank : hasNextNumber(line, block);
@@ -122,7 +137,10 @@ export function isQuestionStart(
   if (line?.kind !== 'text' || block?.stemItems.includes(line)) return false;
   if (block && isAwaitingStem(block) && !hasNextNumber(line, block)) return false;
   const context = { line, previousLine: lines[index - 1], block };
-  if (!hasExplicitMarker(line)) return isImplicitStart(lines, index, context);
+  // Such as "20、25米", the rest of a wrapped enumeration.
+  const isEnumeration =
+    block?.part === 'body' && /^\d+、\d/.test(line.text) && !hasNextNumber(line, block);
+  if (!hasExplicitMarker(line) || isEnumeration) return isImplicitStart(lines, index, context);
   return (
     block?.part !== 'explanation' || isNumberedStart(scanCandidate(lines, index), context, block)
   );

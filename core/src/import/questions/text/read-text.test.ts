@@ -83,6 +83,18 @@ describe('text that only looks like structure', () => {
     ]);
   });
 
+  test('a wrapped line that ends in 对 is not an answered statement', () => {
+    expect(
+      readQuestions('1.气块正在上升。对\n它而言气温怎样变？\nA.升高\nB.降低\n答案：B'),
+    ).toMatchObject([{ stem: '气块正在上升。对它而言气温怎样变？', answer: [1] }]);
+  });
+
+  test('a stem wraps after its inline answer', () => {
+    expect(readQuestions('1.气温会（B），如果\n气块上升。\nA.升高\nB.降低')).toMatchObject([
+      { stem: '气温会（ ），如果气块上升。', answer: [1] },
+    ]);
+  });
+
   test('a stem may start with a number', () => {
     const text = `${PRESSURE_TEXT}\n答案：A\n2.5.8GHz常用于图传。\n答案：对`;
     expect(readQuestions(text)[1].stem).toBe('5.8GHz常用于图传。');
@@ -118,7 +130,7 @@ describe('text that only looks like structure', () => {
 describe('a malformed question', () => {
   test.each([
     ['no answer', PRESSURE_TEXT, 'There is no answer'],
-    ['two answers', `${PRESSURE_TEXT}\n答案：A\n答案：B`, 'The answers disagree: “A”, “B”'],
+    ['two answers', `${PRESSURE_TEXT}\n答案：A\n答案：B`, 'The answers disagree: "A", "B"'],
     [
       'another answer in its stem',
       '1.单位是（B）\nA.百帕\nB.毫安\n答案：A',
@@ -142,6 +154,15 @@ describe('a malformed question', () => {
     expect(listOutcomes('1并联使电压加倍。\n2串联使电压加倍。\n答案：对')).toEqual([
       [1, 'refused'],
       [2, 'added'],
+    ]);
+  });
+
+  test('without a number does not vanish into the explanation above', () => {
+    expect(
+      listOutcomes('串联使电压加倍。\n答案：对\n解析：电压相加。\n\n并联使电压加倍。'),
+    ).toEqual([
+      [1, 'added'],
+      [5, 'refused'],
     ]);
   });
 
