@@ -35,7 +35,7 @@ test('the preview opens on what is refused, with line and cause', async ({ page 
   await openAsEditor(page, '/import/questions');
   await chooseSample(page, 'faulty.csv');
   const entry = page.getByTestId('import-entry').filter({ hasText: 'Line 3' });
-  await expect(entry).toContainText('The answer “D” is not among the options');
+  await expect(entry).toContainText('The answer "D" is not among the options');
 });
 
 test('pasted text is still there after its preview', async ({ page }) => {

@@ -11,7 +11,7 @@ test('importing questions', async ({ page }) => {
   await chooseSample(page, 'faulty.csv');
   await findText(page, 'Line 3').waitFor();
   await captureScreen(page, 'import-refused');
-  await page.getByRole('tab', { name: 'Held as drafts' }).click();
+  await page.getByRole('tab', { name: 'Drafts' }).click();
   await findText(page, 'Line 8').waitFor();
   await captureScreen(page, 'import-outdated');
 

@@ -14,9 +14,9 @@ import { Screen, ScrollContent } from '../../components/Screen';
 import { importKindStrings, importStrings } from '../../i18n/importStrings';
 import { useLanguage, useStrings } from '../../i18n/strings';
 import { useIsOnline } from '../../store/hooks';
+import { CategoriesField } from '../editor/fields/CategoriesField';
 import { FormSection } from '../editor/fields/FormSection';
-import { MultiSelectField } from '../editor/fields/MultiSelectField';
-import { createCategoryOptions, createOptions } from '../editor/fields/options';
+import { createOptions } from '../editor/fields/options';
 import { SelectField } from '../editor/fields/SelectField';
 
 interface DefaultsStepProps {
@@ -60,12 +60,7 @@ export function DefaultsStep({ job, initialValues, onBack, onSubmit }: DefaultsS
     >
       <ScrollContent>
         <FormSection title={t('defaultsHeading')}>
-          {missingCounts.categories > 0 && (
-            <MultiSelectField
-              {...getFieldProps('categories')}
-              options={createCategoryOptions(language)}
-            />
-          )}
+          {missingCounts.categories > 0 && <CategoriesField {...getFieldProps('categories')} />}
           {missingCounts.chapter > 0 && (
             <SelectField
               {...getFieldProps('chapter')}

@@ -1,3 +1,4 @@
+import { getCategoryName, LICENCE_CATEGORIES } from '@hoverbook/core/exam/categories';
 import { CHAPTER_NAMES, CHAPTERS } from '@hoverbook/core/exam/chapters';
 import { type ExportQuery, exportQuerySchema, TABLE_FORMATS } from '@hoverbook/core/import/export';
 import FileDown from 'lucide-react-native/icons/file-down';
@@ -12,7 +13,7 @@ import { useLanguage, useStrings } from '../../i18n/strings';
 import { useAppDispatch, useIsOnline } from '../../store/hooks';
 import { shareQuestionExport } from '../../store/import/importThunks';
 import { EditorGate } from '../editor/EditorGate';
-import { createCategoryOptions, createOptions } from '../editor/fields/options';
+import { createOptions } from '../editor/fields/options';
 import { SelectField } from '../editor/fields/SelectField';
 import { IntroCard } from './IntroCard';
 
@@ -28,6 +29,10 @@ function ExportForm() {
     category: null,
     chapter: null,
   });
+  const categoryOptions = LICENCE_CATEGORIES.map(value => ({
+    value,
+    label: getCategoryName(value)[language],
+  }));
   const allOption = { value: null, label: tCommon('all') };
   const exportQuestions = (query: ExportQuery) =>
     dispatch(shareQuestionExport(query)).catch(toast.showError);
@@ -57,7 +62,7 @@ function ExportForm() {
             control={control}
             name="category"
             label={t('category')}
-            options={[allOption, ...createCategoryOptions(language)]}
+            options={[allOption, ...categoryOptions]}
           />
           <SelectField
             control={control}

@@ -1,4 +1,8 @@
-import { type ImportKind, pastedImportSchema } from '@hoverbook/core/import/import-job';
+import {
+  countRecordsToSave,
+  type ImportKind,
+  pastedImportSchema,
+} from '@hoverbook/core/import/import-job';
 import { useState } from 'react';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import type { ScreenProps } from '../../navigation/routes';
@@ -12,7 +16,10 @@ function ImportFlow({ kind }: { kind: ImportKind }) {
   // The form lives here so that pasted text is still there after a look at its preview.
   const form = useSchemaForm(pastedImportSchema, { kind, text: '' });
   const [preview, setPreview] = useState<ImportPreview>();
-  useDiscardGuard(form.formState.dirtyFields.text === true);
+  const [savedPreview, setSavedPreview] = useState<ImportPreview>();
+  const hasUnsavedRecords =
+    preview !== undefined && preview !== savedPreview && countRecordsToSave(preview.job) > 0;
+  useDiscardGuard(form.formState.dirtyFields.text === true || hasUnsavedRecords);
 
   if (!preview) return <SourceStep kind={kind} form={form} onPreview={setPreview} />;
   return (
@@ -20,8 +27,9 @@ function ImportFlow({ kind }: { kind: ImportKind }) {
       preview={preview}
       onRestart={() => setPreview(undefined)}
       onSaved={() => {
-        const isTextUsedUp = preview.fileName === null && preview.job.counts.refused === 0;
-        if (isTextUsedUp) form.reset();
+        setSavedPreview(preview);
+        const isAllTextImported = preview.fileName === null && preview.job.counts.refused === 0;
+        if (isAllTextImported) form.reset();
       }}
     />
   );

@@ -25,7 +25,7 @@ export function OutcomeTabs({ counts, value, onChange }: OutcomeTabsProps) {
     outcome => counts[outcome] > 0 || PERMANENT_OUTCOMES.includes(outcome),
   );
   return (
-    <Row role="tablist" gap="sm" align="stretch" wrap>
+    <Row role="tablist" gap="xs" align="stretch" wrap>
       {outcomes.map(outcome => {
         const { tone } = OUTCOME_STYLES[outcome];
         const isSelected = outcome === value;
@@ -40,10 +40,10 @@ export function OutcomeTabs({ counts, value, onChange }: OutcomeTabsProps) {
               isSelected && { backgroundColor: tones[tone].fill, borderColor: tones[tone].text },
             ]}
           >
-            <Text variant="title" tone={counts[outcome] > 0 ? tone : 'grey'} align="center">
+            <Text variant="heading" tone={counts[outcome] > 0 ? tone : 'grey'} align="center">
               {counts[outcome]}
             </Text>
-            <Text variant="caption" color="secondary" align="center" bold={isSelected}>
+            <Text variant="caption" color="secondary" align="center">
               {t(outcome)}
             </Text>
           </Touchable>
@@ -56,8 +56,9 @@ export function OutcomeTabs({ counts, value, onChange }: OutcomeTabsProps) {
 const useStyles = createStyles(({ colors }) => ({
   tab: {
     flexGrow: 1,
-    minWidth: '30%',
-    padding: space.sm,
+    minWidth: size.button,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.xxs,
     borderRadius: radius.lg,
     borderWidth: size.border,
     borderColor: colors.border,
