@@ -57,7 +57,8 @@ function rankLabel(label: Label, previous: Label | undefined): number | undefine
     return label.position === 'lineStart' && label.start >= previous.end ? 2 : undefined;
   }
   const isConsistent = !previous || previous.delimiter === label.delimiter;
-  if (label.position === 'lineStart') return label.delimiter ? 0 : 2;
+  // A letter before a comma or 。 may be a unit that a wrapped stem put first on its line.
+  if (label.position === 'lineStart') return /[^,。]/.test(label.delimiter) ? 0 : 2;
   if (label.position === 'afterSpace' && label.delimiter) return 1;
   if (!isConsistent) return undefined;
   if (label.delimiter) return 3;
