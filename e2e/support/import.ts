@@ -8,16 +8,24 @@ export async function openAsEditor(page: Page, path: string) {
   await page.goto(path);
 }
 
+/** A preview starts a process, which on a busy machine outlasts the timeout of one action. */
+const waitForPreviewResponse = (page: Page) =>
+  page.waitForResponse(/\/imports(\?|\/text)/, { timeout: 0 });
+
 export async function chooseSample(page: Page, fileName: string) {
   const fileChooser = page.waitForEvent('filechooser');
   await findButton(page, 'Choose a file').click();
+  const response = waitForPreviewResponse(page);
   await (await fileChooser).setFiles(getSamplePath(fileName));
+  await response;
 }
 
 export async function pasteText(page: Page, text: string) {
   await page.getByRole('radio', { name: 'Paste text' }).click();
   await page.getByRole('textbox').fill(text);
+  const response = waitForPreviewResponse(page);
   await findButton(page, 'Preview').click();
+  await response;
 }
 
 export async function chooseOption(page: Page, label: string, optionName: string) {

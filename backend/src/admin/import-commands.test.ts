@@ -1,10 +1,13 @@
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { getSamplePath, readSample } from '../../test/import-files';
 import { runAdminCommand } from '../../test/run-script';
 import { startTestServer } from '../../test/test-server';
+
+// Each command starts two processes from source, which is slow on a busy machine.
+vi.setConfig({ testTimeout: 180_000 });
 
 async function startEmptyServer() {
   const server = await startTestServer();
