@@ -1,5 +1,5 @@
 import type { ImportDefaults } from '@hoverbook/core/import/import-job';
-import { updateBank } from '../exam/bankSlice';
+import { updateBank } from '../exam/bankThunks';
 import { useAppDispatch } from '../hooks';
 import { useCommitImportMutation, useGetImportJobQuery } from './importApi';
 
