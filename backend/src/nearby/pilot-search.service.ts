@@ -40,16 +40,21 @@ export class PilotSearchService {
     // The index orders by planar degrees, which is not the haversine order. But if any N pilots lie
     // within a distance, the nearest N do too, so only that distance's box is sorted exactly.
     // This query has no box condition: with one, the planner reads and sorts the whole box.
-    const [{ farthestKm }] = await runNamedQuery<[{ farthestKm: number }]>(
+    const [{ isListFull, pageRadiusKm }] = await runNamedQuery<
+      [{ isListFull: boolean; pageRadiusKm: number }]
+    >(
       this.dataSource,
-      `SELECT coalesce(max(${DISTANCE_SQL}), 0) AS "farthestKm"
+      `SELECT count(*) FILTER (WHERE distance_km <= :radiusKm) = ${MAX_LISTED_PILOTS} AS "isListFull",
+         (array_agg(distance_km ORDER BY distance_km))[least(:pageEnd, ${MAX_LISTED_PILOTS})]
+           AS "pageRadiusKm"
        FROM (
-         SELECT lat, lng FROM pilot_locations WHERE ${IS_LISTED_SQL}
+         SELECT ${DISTANCE_SQL} AS distance_km FROM pilot_locations WHERE ${IS_LISTED_SQL}
          ORDER BY point(lng, lat) <-> point(:lng, :lat) LIMIT ${MAX_LISTED_PILOTS}
        ) AS candidates`,
-      parameters,
+      { ...parameters, radiusKm, pageEnd: getPageOffset(query) + query.pageSize },
     );
-    const searchRadiusKm = Math.min(radiusKm, farthestKm);
+    // The total of a full list is known, so the pilots beyond this page need not be read.
+    const searchRadiusKm = isListFull ? pageRadiusKm : radiusKm;
 
     const { rows, total } = await this.selectPage<{
       userId: string;
@@ -68,7 +73,7 @@ export class PilotSearchService {
       distanceKm: roundDistanceKm(distanceKm),
       pin: getCellCenter(geohash6),
     }));
-    return { matches, total };
+    return { matches, total: isListFull ? MAX_LISTED_PILOTS : total };
   }
 
   /** Ordered by id, because an order by last update would reveal when each pilot moved. */

@@ -1,5 +1,6 @@
 import { createPage } from '@hoverbook/core/common/paging';
 import { commonRefusals } from '@hoverbook/core/common/refusal';
+import type { ModelTag } from '@hoverbook/core/community/model-tag';
 import {
   AUTO_CITY,
   createPilot,
@@ -12,7 +13,8 @@ import {
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { UserEntity } from '../account/user.entity';
-import { findModelTags } from '../community/model-tags';
+import { createModelTagsSql, findModelTags } from '../community/model-tags';
+import { createJsonRowsSql } from '../database/sql-fragments';
 import { assertNotBlocked } from './block-sql';
 import { IpLocator } from './ip-locator';
 import { LocationService } from './location.service';
@@ -73,19 +75,15 @@ export class PilotService {
 
   /** Omits a pilot whose account was deleted after the search. */
   private async addProfiles(matches: PilotMatches['matches']): Promise<NearbyPilot[]> {
-    const { manager } = this.dataSource;
-    const users = await manager.query<PilotUser[]>(
-      `SELECT id, nickname, avatar_url AS "avatarUrl", interests, owned_model_ids AS "ownedModelIds"
+    const users = await this.dataSource.query<(PilotUser & { modelTags: ModelTag[] })[]>(
+      `SELECT id, nickname, avatar_url AS "avatarUrl", interests, owned_model_ids AS "ownedModelIds",
+         ${createJsonRowsSql(createModelTagsSql('owned_model_ids'))} AS "modelTags"
        FROM users WHERE id = ANY($1)`,
       [matches.map(match => match.userId)],
     );
-    const modelTags = await findModelTags(
-      manager,
-      users.flatMap(user => user.ownedModelIds),
-    );
     return matches.flatMap(match => {
       const user = users.find(({ id }) => id === match.userId);
-      return user ? [{ ...createPilot(user, modelTags), ...match }] : [];
+      return user ? [{ ...createPilot(user, user.modelTags), ...match }] : [];
     });
   }
 }
