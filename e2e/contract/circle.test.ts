@@ -155,6 +155,11 @@ function defineTests({ createVisitor, signInMember }) {
     expect(responses.map(response => response.status)).toEqual([403, 403, 403]);
   });
 
+  test("a blocked member cannot list the post's comments", async () => {
+    await author.put(`/blocks/${reader.id}`);
+    expect((await reader.get(`/comments?postId=${post.id}`)).status).toBe(403);
+  });
+
   test("a blocked member's earlier comments are hidden", async () => {
     await addComment(reader);
     await author.put(`/blocks/${reader.id}`);
