@@ -9,7 +9,7 @@ import { DataSource } from 'typeorm';
 import { runNamedQuery } from '../database/named-query';
 import { createIsoTimeSql, createJsonRowsSql } from '../database/sql-fragments';
 import type { Member } from '../http/request-values';
-import { createBlockedSql } from '../nearby/block-sql';
+import { assertNotBlocked, createBlockedSql } from '../nearby/block-sql';
 import { Clock } from '../platform/clock';
 import { CommentEntity } from './comment.entity';
 import { AUTHOR_SQL, getTimePageParameters, TIME_PAGE_SQL } from './community-sql';
@@ -38,6 +38,9 @@ export class CommentService {
       { postId: query.postId, viewerId: viewer?.id, ...getTimePageParameters(query) },
     );
     if (!post || !canReadPost(post, viewer)) throw commonRefusals.notFound();
+    if (viewer && post.userId) {
+      await assertNotBlocked(this.dataSource.manager, viewer.id, post.userId);
+    }
     return createCursorPage(post.comments, query.pageSize, formatTimeCursor);
   }
 
