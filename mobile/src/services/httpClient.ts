@@ -29,17 +29,12 @@ export function createHttpClient(apiUrl: string, hooks: HttpClientHooks): AxiosI
     timeout: REQUEST_TIMEOUT_MS,
   });
 
-  // Synchronous, so a request carries the token of the member who was signed in when it was made.
-  client.interceptors.request.use(
-    config => {
-      const { token, deviceId, language } = hooks.getRequestContext();
-      config.headers.set({ 'Accept-Language': language, 'X-Device-Id': deviceId });
-      if (token) config.headers.set('Authorization', `Bearer ${token}`, false);
-      return config;
-    },
-    null,
-    { synchronous: true },
-  );
+  client.interceptors.request.use(config => {
+    const { token, deviceId, language } = hooks.getRequestContext();
+    config.headers.set({ 'Accept-Language': language, 'X-Device-Id': deviceId });
+    if (token) config.headers.set('Authorization', `Bearer ${token}`, false);
+    return config;
+  });
 
   axiosRetry(client, {
     retries: 1,

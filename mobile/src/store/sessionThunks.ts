@@ -54,9 +54,11 @@ export function clearSession({ needsSignInPrompt = false } = {}): AppThunk<Promi
 }
 
 export function signOut(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { http }) => {
+  return (dispatch, getState, { http }) => {
+    // The client reads the token asynchronously, by which time the session has been cleared.
+    const headers = { Authorization: `Bearer ${getState().session.token}` };
     // Signing out must also work offline; the only copy of the token is erased either way.
-    http.post('/auth/logout', {}).catch(() => null);
+    http.post('/auth/logout', {}, { headers }).catch(() => null);
     return dispatch(clearSession());
   };
 }
