@@ -10,6 +10,8 @@ export type GroupValues = [number, number, number];
 
 // Guesses and slips make a miss possible even at a retrievability of 1.
 const BASE_RISK = 0.25;
+// The power law of practice: each test, even a missed one, makes the next miss less likely.
+const PRACTICE_EXPONENT = 0.5;
 
 /** What the tests of one question show. A test is an answer given without a recent look. */
 export interface Memory {
@@ -32,9 +34,11 @@ function getElapsedDays(memory: Memory, timeMs: number): number {
 
 /** Proportional to the chance of a miss; readiness estimates the factor for each candidate. */
 export function getMissRisk(memory: Memory, timeMs: number): number {
-  return (
-    BASE_RISK + 1 - scheduler.forgetting_curve(getElapsedDays(memory, timeMs), memory.stability)
+  const retrievability = scheduler.forgetting_curve(
+    getElapsedDays(memory, timeMs),
+    memory.stability,
   );
+  return (BASE_RISK + 1 - retrievability) / Math.max(1, memory.testCount) ** PRACTICE_EXPONENT;
 }
 
 function scheduleReview(memory: Memory | null, grade: Grade, timeMs: number) {
