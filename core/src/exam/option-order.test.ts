@@ -53,6 +53,20 @@ test.each([
   expect(listOrders({ explanation })).toHaveLength(6);
 });
 
+test.each([
+  ['位置③', '位置①', '位置②'],
+  ['R点', 'P点', 'Q点'],
+  ['②和③', '①和③', '①和④'],
+])('the figure labels %s, %s and %s are shown in ascending order', (...options) => {
+  expect(listOrders({ options })).toEqual(['120']);
+});
+
+test('sentences that mention figure labels are shuffled', () => {
+  expect(listOrders({ options: ['①不变，②变短', '①变长，②不变', '①变长，②也变长'] })).toHaveLength(
+    6,
+  );
+});
+
 test('true stays before false', () => {
   expect(listOrders({ type: 'judge', options: ['正确', '错误'] })).toEqual(['01']);
 });

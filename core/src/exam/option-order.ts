@@ -18,6 +18,13 @@ const LETTER_RUN_PATTERN = /\b[A-H]+\b/g;
 const TERM_PATTERN =
   /[A-H](类|级|型|区|点|波段)|[\d°] ?[A-H]\b|\b([Cc]lass|[Cc]ategory) [A-H]\b|\bA (?!(and|or|is)\b)[a-z\d]/g;
 
+const FIGURE_LABEL_PATTERN = /[①-⑳]|\b[P-S]\b/g;
+
+/** Whether the options differ only in the labels of a figure, as 位置① and 位置② do. */
+function areFigureLabels(options: string[]): boolean {
+  return new Set(options.map(option => option.replace(FIGURE_LABEL_PATTERN, ''))).size === 1;
+}
+
 /** Whether `text` names an option by letter or position, as 故选B and A和B do. */
 function hasOptionReference(text: string, optionCount: number): boolean {
   const optionLetters = OPTION_LETTERS.slice(0, optionCount);
@@ -33,21 +40,27 @@ function hasOptionReference(text: string, optionCount: number): boolean {
 
 /**
  * The stored option indexes in display order. A question that names its options anywhere keeps the
- * stored order, so its text never needs rewriting. Trailing summary options stay last.
+ * stored order, so its text never needs rewriting. Figure labels are sorted instead of shuffled.
+ * Trailing summary options stay last.
  */
 export function createOptionOrder(question: ShuffledQuestion, random: Random): number[] {
   const indexes = [...question.options.keys()];
   const versions = question.en ? [question, question.en] : [question];
-  const texts = versions.flatMap(({ stem, options, explanation }) => [
-    stem,
-    explanation,
-    ...options,
+  const texts = versions.flatMap(version => [
+    version.stem,
+    version.explanation,
+    ...version.options,
   ]);
   if (question.type === 'judge' || texts.some(text => hasOptionReference(text, indexes.length)))
     return indexes;
 
   const isSummary = (index: number) =>
-    versions.some(({ options }) => SUMMARY_OPTION_PATTERN.test(options[index] ?? ''));
+    versions.some(version => SUMMARY_OPTION_PATTERN.test(version.options[index] ?? ''));
   const movableCount = indexes.find(isSummary) ?? indexes.length;
-  return [...shuffleItems(random, indexes.slice(0, movableCount)), ...indexes.slice(movableCount)];
+  const { options } = question;
+  const movableIndexes = indexes.slice(0, movableCount);
+  const leadingIndexes = areFigureLabels(options.slice(0, movableCount))
+    ? movableIndexes.sort((left, right) => (options[left]! < options[right]! ? -1 : 1))
+    : shuffleItems(random, movableIndexes);
+  return [...leadingIndexes, ...indexes.slice(movableCount)];
 }
