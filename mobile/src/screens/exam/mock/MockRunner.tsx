@@ -9,6 +9,7 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { Screen, ScrollContent } from '../../../components/Screen';
+import { useTapCooldown } from '../../../components/useTapCooldown';
 import { useDevice } from '../../../device/DeviceContext';
 import { mockStrings } from '../../../i18n/mockStrings';
 import { questionStrings } from '../../../i18n/questionStrings';
@@ -45,8 +46,9 @@ function SubmitSheet({
   answers,
   flagged,
   questionIndex,
+  isSubmitDisabled,
   onClose,
-}: MockRunnerProps & { onClose(): void }) {
+}: MockRunnerProps & { isSubmitDisabled: boolean; onClose(): void }) {
   const t = useStrings(mockStrings);
   const dispatch = useAppDispatch();
   const isFinishing = useAppSelector(state => state.mock.isFinishing);
@@ -67,6 +69,7 @@ function SubmitSheet({
           <Button
             label={t('submitNow')}
             flex={1}
+            disabled={isSubmitDisabled}
             loading={isFinishing}
             onPress={() => dispatch(finishMock())}
           />
@@ -87,6 +90,7 @@ export function MockRunner(props: MockRunnerProps) {
   const device = useDevice();
   const dispatch = useAppDispatch();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { isCoolingDown, startCooldown } = useTapCooldown();
   const isFlagged = flagged.includes(questionIndex);
   const isLast = questionIndex === paper.questions.length - 1;
   const openSheet = () => setIsSheetOpen(true);
@@ -99,6 +103,12 @@ export function MockRunner(props: MockRunnerProps) {
     },
     [device, dispatch],
   );
+
+  // The sheet's submit button appears at the position of the finish button.
+  function finishPaper() {
+    startCooldown();
+    openSheet();
+  }
 
   function toggleFlag() {
     device.triggerHaptic('selection');
@@ -147,10 +157,16 @@ export function MockRunner(props: MockRunnerProps) {
           label={tQuestion(isLast ? 'finish' : 'next')}
           variant={answers[questionIndex]?.length ? 'primary' : 'tinted'}
           flex={1}
-          onPress={isLast ? openSheet : () => changeIndex(questionIndex + 1)}
+          onPress={isLast ? finishPaper : () => changeIndex(questionIndex + 1)}
         />
       </QuestionToolbar>
-      {isSheetOpen && <SubmitSheet {...props} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <SubmitSheet
+          {...props}
+          isSubmitDisabled={isCoolingDown}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

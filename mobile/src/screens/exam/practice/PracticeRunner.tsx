@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { Button, type ButtonProps } from '../../../components/Button';
 import { useConfirm } from '../../../components/OverlayHost';
+import { useTapCooldown } from '../../../components/useTapCooldown';
 import { practiceStrings } from '../../../i18n/practiceStrings';
 import { questionStrings } from '../../../i18n/questionStrings';
 import { useStrings } from '../../../i18n/strings';
@@ -34,6 +35,7 @@ export function PracticeRunner({ practice, isReadThrough, onRestart }: PracticeR
     usePracticeControls(practice);
   const [view, setView] = useState<'question' | 'sheet' | 'summary'>('question');
   const openSheet = useCallback(() => setView('sheet'), []);
+  const { isCoolingDown, startCooldown } = useTapCooldown();
   const currentEntry = entries[index]!;
   const { id: questionId, revision } = currentEntry.question;
 
@@ -61,9 +63,14 @@ export function PracticeRunner({ practice, isReadThrough, onRestart }: PracticeR
     navigation.goBack();
   }
 
+  // The same button then moves to the next question, so a double tap would skip the explanation.
+  function confirmDraft() {
+    startCooldown();
+    submitAnswer(currentEntry, draft);
+  }
+
   function getMainAction(): ButtonProps {
-    if (draft.length > 0)
-      return { label: tQuestion('confirm'), onPress: () => submitAnswer(currentEntry, draft) };
+    if (draft.length > 0) return { label: tQuestion('confirm'), onPress: confirmDraft };
     const variant = currentEntry.selection || isReadThrough ? 'primary' : 'tinted';
     if (isLast) return { label: tQuestion('finish'), variant, onPress: finishSession };
     return { label: tQuestion('next'), variant, onPress: () => changeIndex(index + 1) };
@@ -105,7 +112,7 @@ export function PracticeRunner({ practice, isReadThrough, onRestart }: PracticeR
         onIndexChange={changeIndex}
         onOpenSheet={openSheet}
       >
-        <Button {...getMainAction()} flex={1} />
+        <Button {...getMainAction()} disabled={isCoolingDown} flex={1} />
       </QuestionToolbar>
       {view === 'sheet' && (
         <AnswerSheet
