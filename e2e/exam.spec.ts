@@ -59,7 +59,7 @@ test('acceptance 6: a question answered wrongly, then correctly twice, leaves th
   await findButton(page, 'Back').click();
   await findButton(page, /^Wrong-answer book, 1,/).click();
 
-  for (const progressText of ['0 of 2 right', '1 of 2 right']) {
+  for (const progressText of ['0 of 2 in a row', '1 of 2 in a row']) {
     await expect(findText(page, progressText)).toBeVisible();
     await findButton(page, 'Drill it').click();
     await answerPracticeQuestion(page, 'correct');
@@ -92,7 +92,7 @@ test('a member finds the finished mock on the server and on another phone', asyn
 }) => {
   const member = await createMember();
   await signIn(page, member);
-  await startMockExam(page, /^General Q&A/);
+  await startMockExam(page, /^Comprehensive Q&A/);
   await selectOptions(page, 'correct');
   await submitMockExam(page);
 

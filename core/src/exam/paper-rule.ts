@@ -10,7 +10,7 @@ export type PaperFormat = (typeof PAPER_FORMATS)[number];
 export const PAPER_FORMAT_NAMES: Record<PaperFormat, LocalizedText> = {
   standard: { zh: '模拟考试', en: 'Mock exam' },
   'exam-day': { zh: '考场模式', en: 'Exam-day format' },
-  oral: { zh: '综合问答', en: 'General Q&A (综合问答)' },
+  oral: { zh: '综合问答', en: 'Comprehensive Q&A' },
 };
 
 export const MAX_PAPER_QUESTION_COUNT = 200;

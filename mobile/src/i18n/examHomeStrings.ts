@@ -1,6 +1,16 @@
 import { defineStrings } from './strings';
 
 export const examHomeStrings = defineStrings('examHome', {
+  restoreFailedTitle: { zh: '学习数据读取失败', en: 'Your study data could not be read' },
+  restoreFailedMessage: {
+    zh: '请重试。如果仍然失败，请重启手机。',
+    en: 'Try again. If it keeps failing, restart your phone.',
+  },
+  firstDownloadHint: {
+    zh: '题库只需联网下载一次，之后练习和模拟考试都能离线使用。',
+    en: 'The question bank downloads once. After that, practice and mock exams work offline.',
+  },
+
   licence: { zh: '报考执照', en: 'Your licence' },
   aircraft: { zh: '机型', en: 'Aircraft' },
   level: { zh: '等级', en: 'Level' },
@@ -10,12 +20,14 @@ export const examHomeStrings = defineStrings('examHome', {
   },
 
   remaining: { zh: '还剩 {{count}} 题', en: '{{count}} to go' },
-  planMix: {
-    zh: '复习 {{reviews}} · 新题 {{unseen}}',
-    en: '{{reviews}} due · {{unseen}} new',
+  reviewCount: { zh: '复习 {{count}} 题', en: '{{count}} to review' },
+  unseenCount: {
+    zh: '新学 {{count}} 题',
+    en: '{{count}} new questions',
+    enSingular: '1 new question',
   },
   planDone: { zh: '已完成', en: 'All done' },
-  answeredToday: { zh: '今天已练 {{count}} 题', en: '{{count}} answered today' },
+  answeredToday: { zh: '今天已练 {{count}} 题', en: '{{count}} done today' },
   daysToExam: {
     zh: '距考试 {{count}} 天',
     en: 'Exam in {{count}} days',
@@ -25,6 +37,7 @@ export const examHomeStrings = defineStrings('examHome', {
   setExamDate: { zh: '设置考试日期', en: 'Set exam date' },
   start: { zh: '开始学习', en: 'Start studying' },
   continue: { zh: '继续学习', en: 'Continue' },
+  studyPlan: { zh: '按计划练习', en: "Study today's plan" },
   predicted: { zh: '预测分', en: 'Predicted' },
   noEstimate: { zh: '暂无预测', en: 'No estimate' },
 
@@ -39,7 +52,7 @@ export const examHomeStrings = defineStrings('examHome', {
   },
   changedAction: { zh: '现在重做', en: 'Answer again' },
 
-  mockRule: { zh: '{{count}} 题 · {{minutes}} 分钟', en: '{{count}} questions · {{minutes}} min' },
+  mockRule: { zh: '{{count}} 题 · {{minutes}} 分钟', en: '{{count}} in {{minutes}} minutes' },
   wrongBookHint: { zh: '连对两次即移出', en: 'Right twice to clear' },
   paperCount: { zh: '{{count}} 套', en: '{{count}} papers', enSingular: '1 paper' },
   newCount: { zh: '{{year}} 年 · {{count}} 题', en: '{{count}} for {{year}}' },

@@ -12,7 +12,7 @@ export const mockStrings = defineStrings('mock', {
   },
   oralHint: {
     zh: '实践考试的问答部分：系统、操纵和所选机型。',
-    en: 'The question part of the practical test: systems, handling and your aircraft.',
+    en: 'The question part of the practical test (综合问答): systems, handling and your aircraft.',
   },
   questions: { zh: '题目', en: 'Questions' },
   minutes: { zh: '分钟', en: 'Minutes' },
@@ -78,7 +78,7 @@ export const mockStrings = defineStrings('mock', {
   review: { zh: '试卷回顾', en: 'Review' },
   reviewWrong: { zh: '查看错题', en: 'Review wrong answers' },
   reviewAll: { zh: '全部解析', en: 'Review all' },
-  wrongFilter: { zh: '错题 {{count}}', en: 'Wrong {{count}}' },
+  wrongFilter: { zh: '错题 {{count}}', en: 'Missed {{count}}' },
   flaggedFilter: { zh: '标记 {{count}}', en: 'Flagged {{count}}' },
   allFilter: { zh: '全部 {{count}}', en: 'All {{count}}' },
   noWrongTitle: { zh: '全部答对', en: 'Every answer was right' },
@@ -90,7 +90,7 @@ export const mockStrings = defineStrings('mock', {
   finishedTitle: { zh: '模拟考试时间已到', en: 'Your mock exam has ended' },
   finishedMessage: {
     zh: '已自动交卷，得分 {{score}}。',
-    en: 'Time ran out and it scored {{score}}.',
+    en: 'Time ran out. You scored {{score}} out of 100.',
   },
   seeResult: { zh: '查看成绩', en: 'See the result' },
 

@@ -28,11 +28,12 @@ export const practiceStrings = defineStrings('practice', {
     zh: '换一种练习方式，或者来一场模拟考试。',
     en: 'Choose another way to practise, or sit a mock exam.',
   },
+  noBookmarksTitle: { zh: '还没有收藏的题', en: 'No bookmarks yet' },
   noBookmarksMessage: {
     zh: '做题时点一下书签，题目就会收藏到这里。',
     en: 'Tap the bookmark on any question to keep it here.',
   },
-  choosePractice: { zh: '选择练习方式', en: 'Choose a practice' },
+  choosePractice: { zh: '选择练习方式', en: 'Choose how to practise' },
   keyChanged: {
     zh: '编辑更正了这道题的答案，与你上次学的不同。',
     en: 'The editors have corrected this answer since you learnt it.',
@@ -61,7 +62,7 @@ export const practiceStrings = defineStrings('practice', {
   mostMissed: { zh: '错得最多', en: 'Most missed' },
   mostRecent: { zh: '最近答错', en: 'Most recent' },
   missedCount: { zh: '错 {{count}} 次', en: 'Missed {{count}} times', enSingular: 'Missed once' },
-  streakOf: { zh: '连对 {{streak}}/{{target}}', en: '{{streak}} of {{target}} right' },
+  streakOf: { zh: '连对 {{streak}}/{{target}}', en: '{{streak}} of {{target}} in a row' },
   lastChoice: { zh: '上次错选：{{choice}}', en: 'You last chose: {{choice}}' },
   drillCount: { zh: '练这 {{count}} 题', en: 'Drill all {{count}}', enSingular: 'Drill it' },
   drillTop: { zh: '最常错 {{count}} 题', en: 'Top {{count}}' },

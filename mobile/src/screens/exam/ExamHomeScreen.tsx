@@ -19,6 +19,7 @@ import { practiceStrings } from '../../i18n/practiceStrings';
 import { useStrings } from '../../i18n/strings';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useCategory } from '../../store/exam/examHooks';
 import { useStudyOverview } from '../../store/exam/studyOverview';
 import { updateStudyPreferences } from '../../store/exam/studyPreferencesSlice';
 import { selectAttempts } from '../../store/exam/studySlice';
@@ -37,7 +38,10 @@ function HomeSections() {
   const tMock = useStrings(mockStrings);
   const tPractice = useStrings(practiceStrings);
   const navigation = useAppNavigation();
-  const lastScore = useAppSelector(state => selectAttempts(state)[0]?.score);
+  const category = useCategory();
+  const lastScore = useAppSelector(
+    state => selectAttempts(state).find(attempt => attempt.category === category)?.score,
+  );
   const { chapters } = useStudyOverview();
   const wrongCount = chapters.reduce((total, chapter) => total + chapter.wrongCount, 0);
   const changedKeyCount = chapters.reduce((total, chapter) => total + chapter.changedKeyCount, 0);

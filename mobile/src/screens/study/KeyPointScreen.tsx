@@ -52,7 +52,9 @@ function KeyPointNote({ keyPoint }: { keyPoint: KeyPoint }) {
       <Button
         label={t('practise', { count: questionCount })}
         disabled={questionCount === 0}
-        onPress={() => navigation.push('Practice', { mode: 'key-point', keyPointId: keyPoint.id })}
+        onPress={() =>
+          navigation.navigate('Practice', { mode: 'key-point', keyPointId: keyPoint.id })
+        }
         flex={1}
       />
       <IconButton

@@ -26,6 +26,11 @@ export function PlanHero() {
   const estimate = readiness.status === 'estimated' ? readiness : null;
   const reviewCount = plan.due.length + plan.weak.length;
   const remainingCount = reviewCount + plan.unseen.length;
+  const planCounts = [
+    { key: 'reviewCount', count: reviewCount } as const,
+    { key: 'unseenCount', count: plan.unseen.length } as const,
+    { key: 'answeredToday', count: plan.answeredTodayCount } as const,
+  ].filter(({ count }) => count > 0);
 
   function describeExamDate(): string {
     if (daysToExam === null) return t('setExamDate');
@@ -35,18 +40,10 @@ export function PlanHero() {
   return (
     <Hero>
       <Touchable onPress={() => navigation.navigate('StudyPlan')}>
-        <Row gap="md">
-          <Column gap="xxs" flex>
-            <Text variant="caption" color="onHeroSecondary" bold>
+        <Column gap="sm">
+          <Row gap="sm" justify="space-between" wrap>
+            <Text variant="footnote" color="onHeroSecondary" bold>
               {tPractice('planMode')}
-            </Text>
-            <Text variant="title" color="onHero">
-              {remainingCount > 0 ? t('remaining', { count: remainingCount }) : t('planDone')}
-            </Text>
-            <Text variant="footnote" color="onHeroSecondary">
-              {remainingCount > 0
-                ? t('planMix', { reviews: reviewCount, unseen: plan.unseen.length })
-                : t('answeredToday', { count: plan.answeredTodayCount })}
             </Text>
             <Row gap="xs">
               <Icon icon={CalendarDays} size="sm" color="heroHighlight" />
@@ -55,24 +52,36 @@ export function PlanHero() {
               </Text>
               <Icon icon={ChevronRight} size="sm" color="onHeroSecondary" />
             </Row>
-          </Column>
-          <ProgressRing
-            fraction={(estimate?.score ?? 0) / 100}
-            color="heroHighlight"
-            trackColor="heroBorder"
-          >
-            <Text variant="heading" color="onHero" maxFontSizeMultiplier={MAX_RING_FONT_SCALE}>
-              {estimate ? `${estimate.lowScore}–${estimate.highScore}` : '– –'}
-            </Text>
-            <Text
-              variant="badge"
-              color="onHeroSecondary"
-              maxFontSizeMultiplier={MAX_RING_FONT_SCALE}
+          </Row>
+          <Row gap="sm">
+            <Column gap="xxs" flex>
+              <Text variant="title" color="onHero">
+                {remainingCount > 0 ? t('remaining', { count: remainingCount }) : t('planDone')}
+              </Text>
+              {planCounts.map(({ key, count }) => (
+                <Text key={key} variant="footnote" color="onHeroSecondary">
+                  {t(key, { count })}
+                </Text>
+              ))}
+            </Column>
+            <ProgressRing
+              fraction={(estimate?.score ?? 0) / 100}
+              color="heroHighlight"
+              trackColor="heroBorder"
             >
-              {t(estimate ? 'predicted' : 'noEstimate')}
-            </Text>
-          </ProgressRing>
-        </Row>
+              <Text variant="heading" color="onHero" maxFontSizeMultiplier={MAX_RING_FONT_SCALE}>
+                {estimate ? `${estimate.lowScore}–${estimate.highScore}` : '– –'}
+              </Text>
+              <Text
+                variant="badge"
+                color="onHeroSecondary"
+                maxFontSizeMultiplier={MAX_RING_FONT_SCALE}
+              >
+                {t(estimate ? 'predicted' : 'noEstimate')}
+              </Text>
+            </ProgressRing>
+          </Row>
+        </Column>
       </Touchable>
       {remainingCount > 0 ? (
         <Button

@@ -25,7 +25,9 @@ export function AttemptCard({ attempt }: { attempt: AttemptSummary }) {
         <Column flex>
           <Text bold>{title}</Text>
           <Text variant="caption" color="hint">
-            {formatDate(attempt.submittedAt, language, 'dateTime')} ·{' '}
+            {formatDate(attempt.submittedAt, language, 'dateTime')}
+          </Text>
+          <Text variant="caption" color="hint">
             {getCategoryName(attempt.category)[language]}
           </Text>
         </Column>

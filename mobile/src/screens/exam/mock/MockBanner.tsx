@@ -1,3 +1,4 @@
+import { getCategoryName } from '@hoverbook/core/exam/categories';
 import { countBlanks } from '@hoverbook/core/exam/live-attempt';
 import Timer from 'lucide-react-native/icons/timer';
 import { Button } from '../../../components/Button';
@@ -6,8 +7,9 @@ import { Column, Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { mockStrings } from '../../../i18n/mockStrings';
-import { useStrings } from '../../../i18n/strings';
+import { useLanguage, useStrings } from '../../../i18n/strings';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useCategory } from '../../../store/exam/examHooks';
 import { selectVisibleMock } from '../../../store/exam/mockSlice';
 import { useAppSelector } from '../../../store/hooks';
 import { createStyles } from '../../../theme/ThemeContext';
@@ -16,9 +18,12 @@ import { Countdown } from './Countdown';
 /** The running mock with its time left, or the result of one that ended unattended. */
 export function MockBanner() {
   const t = useStrings(mockStrings);
+  const language = useLanguage();
+  const category = useCategory();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const answers = useAppSelector(state => selectVisibleMock(state)?.sheet.answers);
+  const mockCategory = useAppSelector(state => selectVisibleMock(state)?.paper.rule.category);
   const unseenResult = useAppSelector(({ mock }) => (mock.isResultSeen ? null : mock.lastFinished));
 
   if (unseenResult) {
@@ -53,6 +58,11 @@ export function MockBanner() {
               total: answers.length,
             })}
           </Text>
+          {mockCategory && mockCategory !== category && (
+            <Text variant="caption" color="secondary">
+              {getCategoryName(mockCategory)[language]}
+            </Text>
+          )}
         </Column>
         <Button label={t('resume')} compact onPress={() => navigation.navigate('Mock')} />
       </Row>

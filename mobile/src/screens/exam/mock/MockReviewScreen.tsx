@@ -107,7 +107,9 @@ function ReviewPager({ items, paperLength, startQuestionId }: ReviewPagerProps) 
 }
 
 export default function MockReviewScreen({ route, navigation }: ScreenProps<'MockReview'>) {
-  const { id, filter, questionId } = route.params;
+  const { id, questionId } = route.params;
+  // A link may carry any filter.
+  const filter = REVIEW_FILTERS.find(value => value === route.params.filter) ?? 'all';
   const t = useStrings(mockStrings);
   const changeFilter = (value: ReviewFilter) => navigation.setParams({ filter: value });
   return (

@@ -1,6 +1,6 @@
 import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Polyline, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, Line, Polyline, Rect, Text as SvgText } from 'react-native-svg';
 import { mockStrings } from '../../../i18n/mockStrings';
 import { useStrings } from '../../../i18n/strings';
 import { useTheme } from '../../../theme/ThemeContext';
@@ -8,6 +8,7 @@ import { size, space, typography } from '../../../theme/tokens';
 
 const CHART_HEIGHT = 140;
 const PLOT_INSET = space.xl;
+const LABEL_WIDTH = space.xl;
 const LABEL_FONT = { fontFamily: typography.badge.fontFamily, fontSize: typography.badge.fontSize };
 
 interface ScoreTrendProps {
@@ -45,6 +46,17 @@ export function ScoreTrend({ scores, passScore }: ScoreTrendProps) {
           stroke={colors.success}
           strokeDasharray={[space.xs, space.xs]}
         />
+        {/* Masks the pass line behind each label. */}
+        {points.map(({ x, y }, index) => (
+          <Rect
+            key={index}
+            x={x - LABEL_WIDTH / 2}
+            y={y - space.sm - LABEL_FONT.fontSize}
+            width={LABEL_WIDTH}
+            height={LABEL_FONT.fontSize + space.xxs}
+            fill={colors.card}
+          />
+        ))}
         <Polyline
           points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
           fill="none"

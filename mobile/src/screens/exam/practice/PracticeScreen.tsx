@@ -50,7 +50,7 @@ function PracticeRound({ scope, startQuestionId, onRestart }: PracticeRoundProps
     <ScrollContent>
       <EmptyState
         icon={ListChecks}
-        title={t('emptyTitle')}
+        title={t(scope.mode === 'bookmarked' ? 'noBookmarksTitle' : 'emptyTitle')}
         message={t(scope.mode === 'bookmarked' ? 'noBookmarksMessage' : 'emptyMessage')}
         action={{ label: t('choosePractice'), onPress: () => navigation.popTo('PracticeModes') }}
       />
