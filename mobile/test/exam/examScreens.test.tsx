@@ -44,7 +44,7 @@ async function returnToForegroundAt(nextElapsedMs) {
 
 async function startShortMock() {
   await pressButton(/^Mock exam/);
-  await chooseOption(/General Q&A/);
+  await chooseOption(/Comprehensive Q&A/);
   await pressButton('Start exam');
   await screen.findByText('Question 1 of 10');
 }
@@ -151,3 +151,40 @@ test('a first launch without a network offers to try again', async () => {
   expect(await screen.findByText('No connection')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Try again' })).toBeEnabled();
 });
+
+test('a double tap on Finish does not submit the mock', async () => {
+  await openExamTab();
+  await startShortMock();
+  for (let count = 0; count < 9; count++) await pressButton('Next');
+  fireEvent.press(screen.getByRole('button', { name: 'Finish' }));
+
+  expect(screen.getByRole('button', { name: 'Submit now' })).toBeDisabled();
+});
+
+test('a double tap on Confirm does not skip the explanation', async () => {
+  server.exam.saveQuestion('q-0', { type: 'multi', answer: [0, 1] });
+  await openExamTab();
+  await pressButton('In order');
+  await chooseOption(/120米/, 'checkbox');
+  fireEvent.press(screen.getByRole('button', { name: 'Confirm' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+
+  expect(screen.getByText('Incorrect')).toBeVisible();
+});
+
+test.each(['bank/manifest', 'mock/paper', 'study/head', 'study-preferences'])(
+  'a failed read of %s at launch can be retried',
+  async keySuffix => {
+    const { getMany } = device.storage;
+    device.storage.getMany = async keys => {
+      if (keys.some(key => key.endsWith(keySuffix))) throw new Error('disk I/O error');
+      return getMany(keys);
+    };
+    await openExamTab();
+    await screen.findByText('Your study data could not be read');
+
+    device.storage.getMany = getMany;
+    await pressButton('Try again');
+    expect(await screen.findByRole('button', { name: 'Start studying' })).toBeVisible();
+  },
+);

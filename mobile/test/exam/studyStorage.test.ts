@@ -136,3 +136,11 @@ test('start-up restores progress without reading the log', async () => {
   expect(phone.countAnswers()).toBe(10_000);
   expect(getMany.mock.calls.flat(2).filter(key => key.includes('/history/'))).toEqual([]);
 });
+
+test('a bank with a missing chunk downloads again', async () => {
+  storage.entries.delete([...storage.entries.keys()].find(key => key.includes('bank/chunk/')));
+  await phone.restartApp();
+  await phone.updateBank();
+
+  expect(phone.getBank().questions.length).toBe(5000);
+});

@@ -36,7 +36,7 @@ export class BankRepository {
     private readonly http: AxiosInstance,
   ) {}
 
-  /** Null until a first download has completed. */
+  /** Null unless a whole bank is stored, in which case `updateBank` downloads only changes. */
   loadBank(): Promise<Bank | null> {
     return this.queue.runTask(async () => {
       const manifest = await this.storage.readValue<Manifest>(MANIFEST_KEY);
@@ -44,6 +44,7 @@ export class BankRepository {
       const itemLists = await this.storage.readValues<StudyChange[]>(
         manifest.slots.map(getChunkKey),
       );
+      if (itemLists.includes(undefined)) return null;
       this.cursor = manifest.cursor;
       return this.activateChunks(
         manifest.slots.map((slot, index) => ({ slot, items: itemLists[index] ?? [] })),

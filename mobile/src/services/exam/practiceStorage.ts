@@ -8,6 +8,7 @@ import { getStudyKey, listRange } from './studyKeys';
 
 // An answer rewrites one page, however long the session is.
 const ENTRIES_PER_PAGE = 25;
+const PAGE_KEY_SEPARATOR = '/page/';
 
 export interface SessionLocation {
   key: string;
@@ -23,8 +24,14 @@ interface SessionHead {
 
 export const getSessionKey = (ownerId: string, name: string) =>
   getStudyKey(ownerId, 'practice', name);
-const getPageKey = (key: string, pageIndex: number) => `${key}/page/${pageIndex}`;
+const getPageKey = (key: string, pageIndex: number) => `${key}${PAGE_KEY_SEPARATOR}${pageIndex}`;
 const countPages = ({ entries }: PracticeSession) => Math.ceil(entries.length / ENTRIES_PER_PAGE);
+
+async function readPages(storage: JsonStorage, key: string, { pageCount }: SessionHead) {
+  const pageKeys = listRange(0, pageCount).map(pageIndex => getPageKey(key, pageIndex));
+  const pages = await storage.readValues<SavedEntry[]>(pageKeys);
+  return pages.map(page => page ?? []);
+}
 
 export async function readSession(
   storage: JsonStorage,
@@ -32,9 +39,8 @@ export async function readSession(
 ): Promise<SavedSession | null> {
   const head = await storage.readValue<SessionHead | null>(key);
   if (head?.variant !== variant) return null;
-  const pageKeys = listRange(0, head.pageCount).map(pageIndex => getPageKey(key, pageIndex));
-  const pages = await storage.readValues<SavedEntry[]>(pageKeys);
-  return { entries: pages.flatMap(page => page ?? []), index: head.index };
+  const pages = await readPages(storage, key, head);
+  return { entries: pages.flat(), index: head.index };
 }
 
 export function getPositionValues(
@@ -70,6 +76,7 @@ export function writeSession(
   return storage.writeInBatches(Object.assign({}, ...pages, getPositionValues(location, session)));
 }
 
+/** Where both owners have the same session open, the one at the further position is kept. */
 export async function copyPracticeSessions(
   storage: JsonStorage,
   sourceOwnerId: string,
@@ -77,10 +84,13 @@ export async function copyPracticeSessions(
 ): Promise<void> {
   const sourcePrefix = getSessionKey(sourceOwnerId, '');
   const keys = await storage.listKeys(sourcePrefix);
-  const values = await storage.readValues(keys);
-  const copies = keys.map((key, index) => [
-    getSessionKey(targetOwnerId, key.slice(sourcePrefix.length)),
-    values[index],
-  ]);
-  await storage.writeInBatches(Object.fromEntries(copies));
+  for (const sourceKey of keys.filter(key => !key.includes(PAGE_KEY_SEPARATOR))) {
+    const targetKey = getSessionKey(targetOwnerId, sourceKey.slice(sourcePrefix.length));
+    const [source, target] = await storage.readValues<SessionHead | null>([sourceKey, targetKey]);
+    if (!source || (target?.variant === source.variant && target.index > source.index)) continue;
+
+    const pages = await readPages(storage, sourceKey, source);
+    const pageCopies = pages.map((page, pageIndex) => [getPageKey(targetKey, pageIndex), page]);
+    await storage.writeInBatches({ ...Object.fromEntries(pageCopies), [targetKey]: source });
+  }
 }

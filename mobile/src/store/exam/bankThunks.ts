@@ -3,10 +3,12 @@ import { convertToApiError } from '../../services/apiError';
 import { getExamServices } from '../../services/exam/ExamServices';
 import type { AppThunk } from '../createAppStore';
 import { showSaveFailure } from '../saveValues';
+import { selectIsBankLoaded } from './bankSelectors';
 import { bankLoaded, updateErrorChanged } from './bankSlice';
 
 export function restoreBank(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, services) => {
+  return async (dispatch, getState, services) => {
+    if (selectIsBankLoaded(getState())) return;
     const { bankRepository } = getExamServices(services);
     const bank = await bankRepository.loadBank();
     if (bank) dispatch(bankLoaded(bank));

@@ -18,7 +18,10 @@ export const selectCategoryQuestions = createSelector(
 );
 
 export const selectIsStudyReady = (state: RootState) =>
-  selectIsBankLoaded(state) && state.mock.isRestored && state.study.ownerId !== null;
+  selectIsBankLoaded(state) &&
+  state.mock.isRestored &&
+  state.study.ownerId !== null &&
+  !state.study.hasRestoreFailed;
 
 /** All downloaded study content. Empty until it has loaded, which `StudyGate` waits for. */
 export const useBank = () => useAppSelector(selectBank);

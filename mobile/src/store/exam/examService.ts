@@ -2,6 +2,8 @@ import { SECOND_MS } from '@hoverbook/core/common/time';
 import type { BackgroundService } from '../backgroundServices';
 import type { AppStore, AppThunk } from '../createAppStore';
 import { selectIsForeground, selectIsOnline } from '../environmentSlice';
+import { loadChecklist } from '../guides/checklistService';
+import { reportError } from '../reportError';
 import type { RootState } from '../rootReducer';
 import { selectOwnerId } from '../sessionSlice';
 import { combineSubscriptions, observeStore } from '../subscriptions';
@@ -9,6 +11,7 @@ import { restoreBank } from './bankThunks';
 import { restoreMock, saveMockAccess, tickMock } from './mockThunks';
 import { precomputeStudyOverview } from './studyOverview';
 import { restoreStudyPreferences } from './studyPreferencesSlice';
+import { restoreFailureChanged } from './studySlice';
 import { loadStudyLog } from './studyThunks';
 import { syncExamData, syncStudyLog } from './syncThunks';
 
@@ -17,16 +20,32 @@ const SYNC_INTERVAL_MS = 15 * SECOND_MS;
 
 const selectCanSync = (state: RootState) => selectIsOnline(state) && selectIsForeground(state);
 
-/** Loads what the exam screens need. It uses no network. */
+/** Loads what the exam screens need. It uses no network, and is safe to repeat after a failure. */
 export function restoreExamData(): AppThunk<Promise<void>> {
   return async dispatch => {
-    await Promise.all([
-      dispatch(restoreStudyPreferences()),
-      dispatch(restoreBank()),
-      dispatch(loadStudyLog()),
-      dispatch(restoreMock()),
-    ]);
-    dispatch(precomputeStudyOverview());
+    dispatch(restoreFailureChanged(false));
+    try {
+      await Promise.all([
+        dispatch(restoreStudyPreferences()),
+        dispatch(restoreBank()),
+        dispatch(loadStudyLog()),
+        dispatch(restoreMock()),
+      ]);
+      dispatch(precomputeStudyOverview());
+    } catch (error) {
+      dispatch(restoreFailureChanged(true));
+      void dispatch(reportError(error));
+    }
+  };
+}
+
+/** Repeats every read that the exam and study screens need, then syncs. */
+export function retryExamRestore(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    await dispatch(restoreExamData());
+    if (!getState().study.hasRestoreFailed)
+      await dispatch(loadChecklist(selectOwnerId(getState())));
+    await dispatch(syncExamData());
   };
 }
 
@@ -34,7 +53,7 @@ export function restoreExamData(): AppThunk<Promise<void>> {
 export function switchStudyOwner(): AppThunk<Promise<void>> {
   return dispatch => {
     dispatch(saveMockAccess());
-    return dispatch(loadStudyLog());
+    return dispatch(restoreExamData());
   };
 }
 

@@ -11,6 +11,12 @@ export interface MockAccess {
   isHidden: boolean;
 }
 
+/** The access to a mock while `userId` is signed in. A member takes over the visitor's mock. */
+export function getMemberAccess(access: MockAccess, userId: string): MockAccess {
+  const ownerId = access.ownerId === VISITOR_ID ? userId : access.ownerId;
+  return { ownerId, isHidden: ownerId !== userId };
+}
+
 export interface RunningMock extends LiveAttempt {
   access: MockAccess;
 }
@@ -68,10 +74,8 @@ export const mockSlice = createSlice({
     builder
       .addCase(signedIn, (state, { payload }) => {
         state.lastFinished = null;
-        if (!state.running) return;
-        const { access } = state.running;
-        if (access.ownerId === VISITOR_ID) access.ownerId = payload.user.id;
-        access.isHidden = access.ownerId !== payload.user.id;
+        if (state.running)
+          state.running.access = getMemberAccess(state.running.access, payload.user.id);
       })
       .addCase(signedOut, (state, { payload: { needsSignInPrompt: hasSessionExpired } }) => {
         if (hasSessionExpired) return;

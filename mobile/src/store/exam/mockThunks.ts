@@ -19,10 +19,11 @@ import { getExamServices } from '../../services/exam/ExamServices';
 import { getDeviceKey } from '../../services/storageKeys';
 import type { AppThunk } from '../createAppStore';
 import { saveValues, showSaveFailure } from '../saveValues';
-import { selectOwnerId } from '../sessionSlice';
+import { selectOwnerId, selectUser } from '../sessionSlice';
 import { selectBank } from './bankSelectors';
 import {
   finishingChanged,
+  getMemberAccess,
   type MockAccess,
   mockFinished,
   mockLoaded,
@@ -39,12 +40,15 @@ const ACCESS_KEY = getDeviceKey('mock/access');
 const CLEARED_VALUES = { [PAPER_KEY]: null, [SHEET_KEY]: null, [ACCESS_KEY]: null };
 
 export function restoreMock(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { storage }) => {
-    const [paper, sheet, access] = await Promise.all([
+  return async (dispatch, getState, { storage }) => {
+    if (getState().mock.isRestored) return;
+    const [paper, sheet, storedAccess] = await Promise.all([
       storage.readValue<AttemptPaper | null>(PAPER_KEY),
       storage.readValue<AttemptSheet | null>(SHEET_KEY),
       storage.readValue<MockAccess | null>(ACCESS_KEY),
     ]);
+    const user = selectUser(getState());
+    const access = storedAccess && user ? getMemberAccess(storedAccess, user.id) : storedAccess;
     dispatch(mockLoaded(paper && sheet && access ? { paper, sheet, access } : null));
     await dispatch(tickMock());
   };

@@ -19,7 +19,7 @@ import { showSaveFailure } from '../saveValues';
 import { selectOwnerId } from '../sessionSlice';
 import { selectBank } from './bankSelectors';
 import { selectCategoryQuestions } from './examHooks';
-import { selectGetProgress } from './studySlice';
+import { selectExamDate, selectGetProgress } from './studySlice';
 
 export interface OpenPractice {
   location: SessionLocation;
@@ -27,12 +27,12 @@ export interface OpenPractice {
 }
 
 function getLocation(scope: PracticeScope, state: RootState, nowMs: number): SessionLocation {
-  const { category, examDate } = state.studyPreferences;
+  const { category } = state.studyPreferences;
   const getKey = (...names: string[]) =>
     getSessionKey(selectOwnerId(state), [category, ...names].join(':'));
   if (scope.mode === 'search') return { key: getKey(scope.mode), variant: scope.query };
   if (scope.mode === 'plan')
-    return { key: getKey(scope.mode), variant: `${getChinaDate(nowMs)}:${examDate}` };
+    return { key: getKey(scope.mode), variant: `${getChinaDate(nowMs)}:${selectExamDate(state)}` };
   return { key: getKey(...Object.values(scope).filter(Boolean)), variant: '' };
 }
 
@@ -44,13 +44,13 @@ export function openPractice(
   return async (dispatch, getState, { device, storage }) => {
     const state = getState();
     const bank = selectBank(state);
-    const { category, examDate } = state.studyPreferences;
+    const { category } = state.studyPreferences;
     const nowMs = device.getTimeMs();
     const questions = listPracticeQuestions(scope, {
       questions: selectCategoryQuestions(state),
       listPaperQuestions: paperId => bank.listPaperQuestions(paperId, category),
       getProgress: selectGetProgress(state),
-      examDate,
+      examDate: selectExamDate(state),
       nowMs,
       random: createRandom(createSeed()),
     });

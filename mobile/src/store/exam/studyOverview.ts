@@ -14,14 +14,14 @@ import type { RootState } from '../rootReducer';
 import { selectBank } from './bankSelectors';
 import { selectCategoryQuestions, useGetProgress } from './examHooks';
 import { selectCategory } from './studyPreferencesSlice';
-import { selectGetProgress } from './studySlice';
+import { selectExamDate, selectGetProgress } from './studySlice';
 
 const selectStudyOverview = createSelector(
   [
     selectCategoryQuestions,
     selectBank,
     selectCategory,
-    (state: RootState) => state.studyPreferences.examDate,
+    selectExamDate,
     (_state: RootState, getProgress: GetProgress) => getProgress,
     (_state: RootState, _getProgress: GetProgress, today: string) => today,
   ],

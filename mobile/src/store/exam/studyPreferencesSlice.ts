@@ -12,8 +12,6 @@ export type QuestionTextSize = (typeof QUESTION_TEXT_SIZES)[number];
 
 interface StudyPreferences {
   category: LicenceCategory;
-  /** YYYY-MM-DD */
-  examDate: string | null;
   textSize: QuestionTextSize;
   /** Null follows the app's language. */
   questionLanguage: Language | null;
@@ -22,7 +20,6 @@ interface StudyPreferences {
 
 const initialState: StudyPreferences = {
   category: DEFAULT_CATEGORY,
-  examDate: null,
   textSize: 'standard',
   questionLanguage: null,
   advancesWhenCorrect: false,

@@ -5,10 +5,14 @@ import type { LogUpdate } from '../../services/exam/StudyLog';
 import { VISITOR_ID } from '../../services/storageKeys';
 import { signedIn, signedOut } from '../sessionSlice';
 
-/** What is derived from the current owner's log. */
+/** The current owner's exam date, and what is derived from their log. */
 interface StudyState {
   /** Null while the log is loading. */
   ownerId: string | null;
+  /** A storage read failed while the exam data was loading. */
+  hasRestoreFailed: boolean;
+  /** YYYY-MM-DD */
+  examDate: string | null;
   progress: ProgressIndex;
   attempts: AttemptSummary[];
   pendingCount: number;
@@ -17,6 +21,8 @@ interface StudyState {
 
 const initialState: StudyState = {
   ownerId: null,
+  hasRestoreFailed: false,
+  examDate: null,
   progress: new ProgressIndex(),
   attempts: [],
   pendingCount: 0,
@@ -28,12 +34,19 @@ export const studySlice = createSlice({
   initialState,
   reducers: {
     logLoaded: (state, { payload }: PayloadAction<LogUpdate>) => ({
+      ...state,
       ownerId: payload.ownerId,
       progress: new ProgressIndex(new Map(payload.progress)),
       attempts: payload.attempts ?? [],
       pendingCount: payload.pendingCount,
       logicalTime: Math.max(state.logicalTime, payload.logicalTime),
     }),
+    restoreFailureChanged(state, action: PayloadAction<boolean>) {
+      state.hasRestoreFailed = action.payload;
+    },
+    examDateChanged(state, action: PayloadAction<string | null>) {
+      state.examDate = action.payload;
+    },
     logUpdated(state, { payload }: PayloadAction<LogUpdate>) {
       if (payload.ownerId !== state.ownerId) return;
       state.progress = state.progress.mergeEntries(payload.progress);
@@ -57,8 +70,10 @@ export const studySlice = createSlice({
   selectors: {
     selectGetProgress: state => state.progress.getProgress,
     selectAttempts: state => state.attempts,
+    selectExamDate: state => state.examDate,
   },
 });
 
-export const { logLoaded, logUpdated, eventRecorded } = studySlice.actions;
-export const { selectGetProgress, selectAttempts } = studySlice.selectors;
+export const { restoreFailureChanged, examDateChanged, logLoaded, logUpdated, eventRecorded } =
+  studySlice.actions;
+export const { selectGetProgress, selectAttempts, selectExamDate } = studySlice.selectors;

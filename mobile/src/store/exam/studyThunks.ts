@@ -13,6 +13,7 @@ import { VISITOR_ID } from '../../services/storageKeys';
 import type { AppThunk } from '../createAppStore';
 import { showSaveFailure } from '../saveValues';
 import { selectOwnerId } from '../sessionSlice';
+import { loadExamDate } from './examDateThunks';
 import { eventRecorded, logLoaded, logUpdated, selectGetProgress } from './studySlice';
 
 type Unstamped<Event> = Event extends StudyEvent ? Omit<Event, keyof EventStamp> : never;
@@ -25,6 +26,7 @@ export function loadStudyLog(): AppThunk<Promise<void>> {
     if (ownerId !== VISITOR_ID) {
       await studyLog.moveVisitorRecords(ownerId).catch(() => dispatch(showSaveFailure()));
     }
+    await dispatch(loadExamDate(ownerId));
     const update = await studyLog.loadState(ownerId);
     if (selectOwnerId(getState()) === ownerId) dispatch(logLoaded(update));
   };

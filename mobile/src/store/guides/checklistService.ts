@@ -9,7 +9,7 @@ import { checklistChanged, selectCheckedKeys, selectIsChecklistLoaded } from './
 const getStorageKey = (ownerId: string) => getOwnerKey(ownerId, 'guide-checklist');
 
 /** Reads the checked items of `ownerId`, and moves the visitor's items into an account. */
-function loadChecklist(ownerId: string): AppThunk<Promise<void>> {
+export function loadChecklist(ownerId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { storage }) => {
     const [ownerKeys = [], visitorKeys = []] = await storage.readValues<string[]>([
       getStorageKey(ownerId),

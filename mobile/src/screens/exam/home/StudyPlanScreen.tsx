@@ -11,8 +11,9 @@ import { examHomeStrings } from '../../../i18n/examHomeStrings';
 import { practiceStrings } from '../../../i18n/practiceStrings';
 import { useStrings } from '../../../i18n/strings';
 import type { ScreenProps } from '../../../navigation/routes';
-import { updateStudyPreferences } from '../../../store/exam/studyPreferencesSlice';
+import { saveExamDate } from '../../../store/exam/examDateThunks';
 import { useStudyOverview } from '../../../store/exam/studyOverview';
+import { selectExamDate } from '../../../store/exam/studySlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { StatRow } from '../StatRow';
 import { StudyGate } from '../StudyGate';
@@ -22,7 +23,7 @@ function ExamDateField() {
   const t = useStrings(examHomeStrings);
   const device = useDevice();
   const dispatch = useAppDispatch();
-  const examDate = useAppSelector(state => state.studyPreferences.examDate);
+  const examDate = useAppSelector(selectExamDate);
   return (
     <>
       <DateField
@@ -31,16 +32,14 @@ function ExamDateField() {
         hint={t('examDateHint')}
         minimumDate={dayjs(device.getTimeMs()).startOf('day').toDate()}
         value={examDate ? dayjs(examDate).toDate() : null}
-        onChange={date =>
-          dispatch(updateStudyPreferences({ examDate: dayjs(date).format('YYYY-MM-DD') }))
-        }
+        onChange={date => dispatch(saveExamDate(dayjs(date).format('YYYY-MM-DD')))}
       />
       {examDate !== null && (
         <Button
           label={t('clearExamDate')}
           variant="plain"
           compact
-          onPress={() => dispatch(updateStudyPreferences({ examDate: null }))}
+          onPress={() => dispatch(saveExamDate(null))}
         />
       )}
     </>
@@ -53,7 +52,7 @@ export default function StudyPlanScreen({ navigation }: ScreenProps<'StudyPlan'>
   const { plan, readiness } = useStudyOverview();
   const footer = listPlanQuestions(plan).length > 0 && (
     <Button
-      label={t('continue')}
+      label={t('studyPlan')}
       flex={1}
       onPress={() => navigation.navigate('Practice', { mode: 'plan' })}
     />

@@ -9,7 +9,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { selectVisibleMock } from '../../../store/exam/mockSlice';
 import { useAppSelector } from '../../../store/hooks';
 import type { RootState } from '../../../store/rootReducer';
-import { LoadingScreen } from '../StudyGate';
+import { LoadingScreen, StudyGate } from '../StudyGate';
 import { MockRunner, type MockRunnerProps } from './MockRunner';
 
 /** Leaves out the clock, so that a tick renders only the countdown. */
@@ -20,7 +20,7 @@ function selectRunnerProps(state: RootState): MockRunnerProps | null {
   return { paper: mock.paper, ...sheet };
 }
 
-/** Has no `StudyGate`: the mock holds its own questions and outlasts a change of owner. */
+/** A restored mock skips `StudyGate`: it holds its own questions and outlasts a change of owner. */
 export default function MockScreen({ navigation }: ScreenProps<'Mock'>) {
   const t = useStrings(mockStrings);
   const runnerProps = useAppSelector(selectRunnerProps, shallowEqual);
@@ -32,7 +32,8 @@ export default function MockScreen({ navigation }: ScreenProps<'Mock'>) {
   }, [navigation, finishedId]);
 
   if (runnerProps) return <MockRunner {...runnerProps} />;
-  if (!isRestored || finishedId) return <LoadingScreen title={t('mockExam')} />;
+  if (!isRestored) return <StudyGate title={t('mockExam')} />;
+  if (finishedId) return <LoadingScreen title={t('mockExam')} />;
   return (
     <Screen title={t('mockExam')}>
       <ScrollContent>
