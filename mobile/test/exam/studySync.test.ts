@@ -6,6 +6,7 @@ import { EMPTY_PROGRESS } from '@hoverbook/core/exam/progress';
 import { compareEvents } from '@hoverbook/core/exam/study-event';
 import fc from 'fast-check';
 import { recordEvent } from '../../src/store/exam/studyThunks';
+import { FEED_PAGE_SIZE } from '../server/examRoutes';
 import { CORRECT_OPTION, createPhone, startExamServer, WRONG_OPTION } from './examPhone';
 
 let server;
@@ -73,6 +74,19 @@ test("a new phone's 5 answers join an account's 500 (scenario 6)", async () => {
 
   const serverCount = server.exam.listRecords(oldPhone.user.id).length;
   expect([oldPhone.countAnswers(), newPhone.countAnswers(), serverCount]).toEqual([505, 505, 505]);
+});
+
+test('a download cut after its first page keeps that page', async () => {
+  const oldPhone = await createMemberPhone();
+  await oldPhone.practiseQuestions(
+    Array.from({ length: FEED_PAGE_SIZE + 1 }, (_, index) => questions[index % questions.length]),
+    CORRECT_OPTION,
+  );
+  await oldPhone.syncLog();
+  const newPhone = await createMemberPhone();
+  await syncWithCut(newPhone, 1, 'dropRequest');
+
+  expect(newPhone.countAnswers()).toBe(FEED_PAGE_SIZE);
 });
 
 describe.each(['dropRequest', 'dropResponse'])('with the fault %s', fault => {

@@ -13,7 +13,7 @@ import { studyUploadSchema } from '@hoverbook/core/exam/study-upload';
 import { gradeUpload } from '@hoverbook/core/exam/upload-grading';
 import { findUser, parseBody, parseInput, requireUser, type ServerContext } from './serverContext';
 
-const FEED_PAGE_SIZE = 400;
+export const FEED_PAGE_SIZE = 400;
 
 function paginate(items, query) {
   const offset = getPageOffset(query);

@@ -9,6 +9,10 @@ import { SerialQueue } from './SerialQueue';
 import type { LogUpdate, StudyLog } from './StudyLog';
 
 const UPLOAD_BATCH_SIZE = 500;
+// Storing even one page rewrites most progress shards, so a long download stores many at once.
+const DOWNLOAD_BATCH_SIZE = 25_000;
+
+type RecordPage = FeedPage<StudyRecord>;
 
 export interface SyncTarget {
   userId: string;
@@ -70,10 +74,7 @@ export class StudySync {
     let hasMore = true;
     while (hasMore) {
       const cursor = await this.log.readDownloadCursor(target.userId);
-      const page = await this.sendRequest<FeedPage<StudyRecord>>(target, {
-        url: '/attempts/changes',
-        params: { cursor },
-      });
+      const page = await this.fetchPages(target, cursor);
       if (page.isReset) await this.log.requeueRecords(target.userId);
       if (page.nextCursor !== cursor) {
         target.onUpdate(
@@ -82,6 +83,22 @@ export class StudySync {
       }
       hasMore = page.hasMore;
     }
+  }
+
+  /** Joins consecutive pages. A later page that fails or resets is left to the next call. */
+  private async fetchPages(target: SyncTarget, cursor: string | null): Promise<RecordPage> {
+    let page = await this.fetchPage(target, cursor);
+    while (page.hasMore && page.items.length < DOWNLOAD_BATCH_SIZE) {
+      const nextPage = await this.fetchPage(target, page.nextCursor).catch(() => null);
+      if (!nextPage || nextPage.isReset) break;
+      page = { ...nextPage, isReset: page.isReset, items: [...page.items, ...nextPage.items] };
+    }
+    if (!target.isSignedIn()) throw new CanceledError();
+    return page;
+  }
+
+  private fetchPage(target: SyncTarget, cursor: string | null): Promise<RecordPage> {
+    return this.sendRequest(target, { url: '/attempts/changes', params: { cursor } });
   }
 
   /** Neither sends under another account's token nor stores a response after sign-out. */

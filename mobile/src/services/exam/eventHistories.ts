@@ -27,10 +27,8 @@ const getPageKey = (ownerId: string, id: string, pageIndex: number) =>
 const countPages = (eventCount: number) => Math.ceil(eventCount / EVENTS_PER_PAGE);
 
 function getShardIndex(id: string): number {
-  const hash = [...id].reduce(
-    (value, character) => (value * 31 + character.charCodeAt(0)) >>> 0,
-    0,
-  );
+  let hash = 0;
+  for (let index = 0; index < id.length; index++) hash = (hash * 31 + id.charCodeAt(index)) >>> 0;
   return hash % SHARD_COUNT;
 }
 
@@ -42,6 +40,11 @@ function groupItems<Key, Item>(items: Item[], getKey: (item: Item) => Key): Map<
     groups.set(getKey(item), group);
   }
   return groups;
+}
+
+/** Puts the events of each shard together, so that a batch of them rewrites few shards. */
+export function orderByShard(events: StudyEvent[]): StudyEvent[] {
+  return [...groupItems(events, event => getShardIndex(getProgressId(event))).values()].flat();
 }
 
 async function readLists<Item>(storage: JsonStorage, keys: string[]): Promise<Item[]> {
