@@ -1,4 +1,5 @@
 import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
+import { createStyleLookup } from '../theme/createStyleLookup';
 import { space, type SpaceName } from '../theme/tokens';
 
 export interface LayoutProps extends ViewProps {
@@ -16,10 +17,10 @@ export function Column({ gap, padding, align, justify, wrap, flex, style, ...pro
     <View
       {...props}
       style={[
-        gap && { gap: space[gap] },
-        padding && { padding: space[padding] },
-        align && { alignItems: align },
-        justify && { justifyContent: justify },
+        gap && getGapStyle(gap),
+        padding && getPaddingStyle(padding),
+        align && getAlignStyle(align),
+        justify && getJustifyStyle(justify),
         wrap && styles.wrap,
         flex && styles.flex,
         style,
@@ -31,6 +32,13 @@ export function Column({ gap, padding, align, justify, wrap, flex, style, ...pro
 export function Row({ align = 'center', style, ...props }: LayoutProps) {
   return <Column {...props} align={align} style={[styles.row, style]} />;
 }
+
+const getGapStyle = createStyleLookup((name: SpaceName) => ({ gap: space[name] }));
+const getPaddingStyle = createStyleLookup((name: SpaceName) => ({ padding: space[name] }));
+const getAlignStyle = createStyleLookup((alignItems: LayoutProps['align']) => ({ alignItems }));
+const getJustifyStyle = createStyleLookup((justifyContent: LayoutProps['justify']) => ({
+  justifyContent,
+}));
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

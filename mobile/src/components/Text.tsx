@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { createStyleLookup } from '../theme/createStyleLookup';
 import { useTheme } from '../theme/ThemeContext';
 import type { ColorName, ToneName } from '../theme/themes';
 import { fontFamily, type TextVariant, typography } from '../theme/tokens';
@@ -16,7 +18,7 @@ export interface TextProps extends NativeTextProps {
   flex?: boolean;
 }
 
-export function Text(props: TextProps) {
+export const Text = memo(function Text(props: TextProps) {
   const { variant = 'body', color = 'text', tone, bold, align, flex, style, ...textProps } = props;
   const { colors, tones } = useTheme();
   return (
@@ -26,7 +28,7 @@ export function Text(props: TextProps) {
       style={[
         styles.base,
         styles[variant],
-        { color: tone ? tones[tone].text : colors[color] },
+        getColorStyle(tone ? tones[tone].text : colors[color]),
         bold && styles.bold,
         align && styles[align],
         flex && styles.flex,
@@ -34,7 +36,9 @@ export function Text(props: TextProps) {
       ]}
     />
   );
-}
+});
+
+const getColorStyle = createStyleLookup((color: string) => ({ color }));
 
 const styles = StyleSheet.create({
   ...typography,
