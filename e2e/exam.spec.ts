@@ -27,6 +27,16 @@ async function answerFirstMockQuestion(page) {
   await expect(findText(page, 'Question 2 of 100')).toBeVisible();
 }
 
+async function swipeLeftFromOption(page) {
+  await findStem(page).waitFor();
+  const { y } = await page.locator('[aria-checked]:visible').first().boundingBox();
+  await page.mouse.move(300, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(100, y + 20, { steps: 10 });
+  await page.mouse.up();
+  await expect(findText(page, /^Question 2 of/)).toBeVisible();
+}
+
 test('acceptance 5: a mock reopened before its deadline resumes with the timer running', async ({
   page,
 }) => {
@@ -167,14 +177,18 @@ test('the explanation stays hidden until the question is answered', async ({ pag
 
 test('a swipe that starts on an option moves on without answering', async ({ page }) => {
   await page.goto('/exam/practice/type?type=single');
-  const { y } = await page.getByRole('radio').first().boundingBox();
-  await page.mouse.move(300, y + 20);
-  await page.mouse.down();
-  await page.mouse.move(100, y + 20, { steps: 10 });
-  await page.mouse.up();
-
-  await expect(findText(page, /^Question 2 of/)).toBeVisible();
+  await swipeLeftFromOption(page);
   await findButton(page, 'Answer sheet').click();
+
+  await expect(findButton(page, 'Question 1, Blank')).toBeVisible();
+  await expect(findButton(page, 'Question 2, Blank')).toBeVisible();
+});
+
+test('a swipe that starts on an option answers nothing in a mock', async ({ page }) => {
+  await startMockExam(page);
+  await swipeLeftFromOption(page);
+  await findButton(page, 'Answer sheet').click();
+
   await expect(findButton(page, 'Question 1, Blank')).toBeVisible();
   await expect(findButton(page, 'Question 2, Blank')).toBeVisible();
 });

@@ -2,12 +2,12 @@ import type { Language } from '@hoverbook/core/common/language';
 import { getMastery, type Mastery } from '@hoverbook/core/exam/mastery';
 import type { GetProgress } from '@hoverbook/core/exam/progress';
 import type { Question } from '@hoverbook/core/exam/question';
-import { useIsFocused } from '@react-navigation/native';
 import { createSelector } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { useAppSelector } from '../hooks';
 import { selectLanguage } from '../preferencesSlice';
 import type { RootState } from '../rootReducer';
+import { useFocusedSelector } from '../useFocusedSelector';
 import { selectBank, selectIsBankLoaded } from './bankSelectors';
 import { selectCategory } from './studyPreferencesSlice';
 import { selectGetProgress } from './studySlice';
@@ -35,11 +35,7 @@ export function useQuestionLanguage(): Language {
   return useAppSelector(state => state.studyPreferences.questionLanguage ?? selectLanguage(state));
 }
 
-/** Updates only while the screen is focused, so screens beneath a practice cost its taps nothing. */
-export function useGetProgress(): GetProgress {
-  const isFocused = useIsFocused();
-  return useAppSelector(selectGetProgress, (previous, next) => !isFocused || previous === next);
-}
+export const useGetProgress = (): GetProgress => useFocusedSelector(selectGetProgress);
 
 /** Mastery by key point id, for every key point of the bank, over the chosen category's questions. */
 export function useKeyPointMastery(): Map<string, Mastery> {

@@ -10,8 +10,10 @@ const WARNING_THRESHOLD_MS = 5 * MINUTE_MS;
 
 export function Countdown() {
   const t = useStrings(mockStrings);
-  const remainingMs = useAppSelector(({ mock }) =>
-    mock.running ? getRemainingMs(mock.running.sheet.clock) : 0,
+  const remainingMs = useAppSelector(
+    ({ mock }) => (mock.running ? getRemainingMs(mock.running.sheet.clock) : 0),
+    // Every tap reads the clock too.
+    (previousMs, nextMs) => formatDuration(previousMs) === formatDuration(nextMs),
   );
   const time = formatDuration(remainingMs);
   return (

@@ -12,6 +12,7 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useCategory } from '../../../store/exam/examHooks';
 import { selectVisibleMock } from '../../../store/exam/mockSlice';
 import { useAppSelector } from '../../../store/hooks';
+import { useFocusedSelector } from '../../../store/useFocusedSelector';
 import { createStyles } from '../../../theme/ThemeContext';
 import { Countdown } from './Countdown';
 
@@ -22,7 +23,7 @@ export function MockBanner() {
   const category = useCategory();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const answers = useAppSelector(state => selectVisibleMock(state)?.sheet.answers);
+  const answers = useFocusedSelector(state => selectVisibleMock(state)?.sheet.answers);
   const mockCategory = useAppSelector(state => selectVisibleMock(state)?.paper.rule.category);
   const unseenResult = useAppSelector(({ mock }) => (mock.isResultSeen ? null : mock.lastFinished));
 

@@ -1,57 +1,39 @@
-import {
-  type AttemptPaper,
-  type AttemptSheet,
-  countBlanks,
-} from '@hoverbook/core/exam/live-attempt';
-import Flag from 'lucide-react-native/icons/flag';
-import { type ComponentProps, memo, useCallback, useState } from 'react';
+import { type AttemptPaper, countBlanks } from '@hoverbook/core/exam/live-attempt';
+import { useState } from 'react';
 import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
-import { Screen, ScrollContent } from '../../../components/Screen';
+import { Screen } from '../../../components/Screen';
 import { useTapCooldown } from '../../../components/useTapCooldown';
-import { useDevice } from '../../../device/DeviceContext';
 import { mockStrings } from '../../../i18n/mockStrings';
 import { questionStrings } from '../../../i18n/questionStrings';
 import { useStrings } from '../../../i18n/strings';
 import {
-  finishMock,
-  selectMockOption,
-  showMockQuestion,
-  toggleMockFlag,
-} from '../../../store/exam/mockThunks';
+  selectMockAnswers,
+  selectMockFlags,
+  selectMockQuestionIndex,
+  selectMockSelection,
+} from '../../../store/exam/mockSelectors';
+import { finishMock, showMockQuestion } from '../../../store/exam/mockThunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { AnswerSheet } from '../question/AnswerSheet';
-import { QuestionPager } from '../question/QuestionPager';
 import { QuestionSettings } from '../question/QuestionSettings';
 import { QuestionToolbar } from '../question/QuestionToolbar';
-import { QuestionView } from '../question/QuestionView';
 import { Countdown } from './Countdown';
+import { FlagButton } from './FlagButton';
+import { MockPager } from './MockPager';
 
-const MockPage = memo(function MockPage(
-  props: Omit<ComponentProps<typeof QuestionView>, 'isRevealed'>,
-) {
-  return (
-    <ScrollContent>
-      <QuestionView {...props} isRevealed={false} />
-    </ScrollContent>
-  );
-});
-
-export interface MockRunnerProps extends Omit<AttemptSheet, 'clock'> {
-  paper: AttemptPaper;
+interface SubmitSheetProps {
+  isSubmitDisabled: boolean;
+  onClose(): void;
 }
 
-function SubmitSheet({
-  answers,
-  flagged,
-  questionIndex,
-  isSubmitDisabled,
-  onClose,
-}: MockRunnerProps & { isSubmitDisabled: boolean; onClose(): void }) {
+function SubmitSheet({ isSubmitDisabled, onClose }: SubmitSheetProps) {
   const t = useStrings(mockStrings);
   const dispatch = useAppDispatch();
   const isFinishing = useAppSelector(state => state.mock.isFinishing);
+  const answers = useAppSelector(selectMockAnswers);
+  const flagged = useAppSelector(selectMockFlags);
+  const questionIndex = useAppSelector(selectMockQuestionIndex);
   const blankCount = countBlanks(answers);
   return (
     <AnswerSheet
@@ -83,36 +65,47 @@ function SubmitSheet({
   );
 }
 
-export function MockRunner(props: MockRunnerProps) {
-  const { paper, answers, flagged, questionIndex } = props;
-  const t = useStrings(mockStrings);
-  const tQuestion = useStrings(questionStrings);
-  const device = useDevice();
+interface MockToolbarProps {
+  paper: AttemptPaper;
+  onOpenSheet(): void;
+  onFinish(): void;
+}
+
+function MockToolbar({ paper, onOpenSheet, onFinish }: MockToolbarProps) {
+  const t = useStrings(questionStrings);
   const dispatch = useAppDispatch();
+  const questionIndex = useAppSelector(selectMockQuestionIndex);
+  const isAnswered = useAppSelector(state => selectMockSelection(state, questionIndex).length > 0);
+  const isLast = questionIndex === paper.questions.length - 1;
+  const changeIndex = (index: number) => dispatch(showMockQuestion(index));
+  return (
+    <QuestionToolbar
+      index={questionIndex}
+      marker={<FlagButton />}
+      onIndexChange={changeIndex}
+      onOpenSheet={onOpenSheet}
+    >
+      <Button
+        label={t(isLast ? 'finish' : 'next')}
+        variant={isAnswered ? 'primary' : 'tinted'}
+        flex={1}
+        onPress={isLast ? onFinish : () => changeIndex(questionIndex + 1)}
+      />
+    </QuestionToolbar>
+  );
+}
+
+/** Each part selects its own state, so a tap renders neither the header nor the other parts. */
+export function MockRunner({ paper }: { paper: AttemptPaper }) {
+  const t = useStrings(mockStrings);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { isCoolingDown, startCooldown } = useTapCooldown();
-  const isFlagged = flagged.includes(questionIndex);
-  const isLast = questionIndex === paper.questions.length - 1;
   const openSheet = () => setIsSheetOpen(true);
-  const changeIndex = (index: number) => dispatch(showMockQuestion(index));
-
-  const selectOption = useCallback(
-    (optionIndex: number) => {
-      device.triggerHaptic('selection');
-      void dispatch(selectMockOption(optionIndex));
-    },
-    [device, dispatch],
-  );
 
   // The sheet's submit button appears at the position of the finish button.
   function finishPaper() {
     startCooldown();
     openSheet();
-  }
-
-  function toggleFlag() {
-    device.triggerHaptic('selection');
-    void dispatch(toggleMockFlag());
   }
 
   const actions = (
@@ -121,51 +114,12 @@ export function MockRunner(props: MockRunnerProps) {
       <Button label={t('submit')} variant="plain" compact onPress={openSheet} />
     </>
   );
-  const flagButton = (
-    <IconButton
-      icon={Flag}
-      label={t(isFlagged ? 'removeFlag' : 'addFlag')}
-      color={isFlagged ? 'warning' : 'secondary'}
-      filled={isFlagged}
-      onPress={toggleFlag}
-    />
-  );
-
   return (
     <Screen title={<Countdown />} actions={actions}>
-      <QuestionPager
-        items={paper.questions}
-        index={questionIndex}
-        onIndexChange={changeIndex}
-        renderPage={(question, index) => (
-          <MockPage
-            question={question}
-            caption={tQuestion('position', { number: index + 1, total: paper.questions.length })}
-            optionOrder={paper.optionOrders[index] ?? []}
-            selection={answers[index] ?? []}
-            onSelect={selectOption}
-          />
-        )}
-      />
-      <QuestionToolbar
-        index={questionIndex}
-        marker={flagButton}
-        onIndexChange={changeIndex}
-        onOpenSheet={openSheet}
-      >
-        <Button
-          label={tQuestion(isLast ? 'finish' : 'next')}
-          variant={answers[questionIndex]?.length ? 'primary' : 'tinted'}
-          flex={1}
-          onPress={isLast ? finishPaper : () => changeIndex(questionIndex + 1)}
-        />
-      </QuestionToolbar>
+      <MockPager paper={paper} />
+      <MockToolbar paper={paper} onOpenSheet={openSheet} onFinish={finishPaper} />
       {isSheetOpen && (
-        <SubmitSheet
-          {...props}
-          isSubmitDisabled={isCoolingDown}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <SubmitSheet isSubmitDisabled={isCoolingDown} onClose={() => setIsSheetOpen(false)} />
       )}
     </Screen>
   );

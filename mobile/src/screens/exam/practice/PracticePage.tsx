@@ -2,8 +2,9 @@ import { createRandom } from '@hoverbook/core/common/random';
 import { createOptionOrder } from '@hoverbook/core/exam/option-order';
 import type { PracticeEntry } from '@hoverbook/core/exam/practice-session';
 import { hasChangedKey } from '@hoverbook/core/exam/progress';
+import type { Question } from '@hoverbook/core/exam/question';
 import { CORRECT_STREAK_TO_LEAVE } from '@hoverbook/core/exam/wrong-answer-book';
-import { Activity, memo, useMemo, useRef, useState } from 'react';
+import { memo, type RefObject, useRef, useState } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Layout';
@@ -17,8 +18,10 @@ import { selectGetProgress } from '../../../store/exam/studySlice';
 import { useAppSelector, useAppStore } from '../../../store/hooks';
 import { size } from '../../../theme/tokens';
 import { Explanation } from '../question/Explanation';
-import { QuestionView } from '../question/QuestionView';
+import { Prerendered } from '../question/Prerendered';
+import { QuestionOptions, QuestionStem } from '../question/QuestionView';
 import { getOutcome, Verdict } from '../question/Verdict';
+import { usePracticeAnswer } from './PracticeAnswersContext';
 
 const VISIBLE_OPTIONS_HEIGHT = 5 * size.button;
 
@@ -37,38 +40,35 @@ function WrongAnswerStatus({ questionId }: { questionId: string }) {
   );
 }
 
-interface PracticePageProps {
-  entry: PracticeEntry;
+interface PagePartProps {
+  question: Question;
   index: number;
-  total: number;
-  /** The options of a multiple choice that are selected but not yet confirmed. */
-  draft: number[];
+  optionOrder: number[];
   isReadThrough: boolean;
-  onSelect(entry: PracticeEntry, optionIndex: number): void;
 }
 
-export const PracticePage = memo(function PracticePage({
-  entry,
-  index,
-  total,
-  draft,
-  isReadThrough,
-  onSelect,
-}: PracticePageProps) {
-  const { question, seed, selection } = entry;
-  const t = useStrings(practiceStrings);
-  const tQuestion = useStrings(questionStrings);
-  const store = useAppStore();
-  // Read once, so that the notice does not vanish and shift the options when one is tapped.
-  const [isKeyChanged] = useState(() =>
-    hasChangedKey(question, selectGetProgress(store.getState())(question.id)),
-  );
-  const optionOrder = useMemo(
-    () => createOptionOrder(question, createRandom(seed)),
-    [question, seed],
-  );
+interface PracticeOptionsProps extends PagePartProps {
+  onSelect(optionIndex: number): void;
+}
+
+function PracticeOptions({ index, isReadThrough, ...props }: PracticeOptionsProps) {
+  const { selection, draft } = usePracticeAnswer(index);
   const isRevealed = isReadThrough || selection !== null;
-  const scrollRef = useRef<ScrollView>(null);
+  return <QuestionOptions {...props} selection={selection ?? draft} isRevealed={isRevealed} />;
+}
+
+interface PracticeFeedbackProps extends PagePartProps {
+  scrollRef: RefObject<ScrollView | null>;
+}
+
+const FeedbackCard = memo(function FeedbackCard({
+  question,
+  optionOrder,
+  selection,
+  isReadThrough,
+  scrollRef,
+}: PracticeFeedbackProps & Pick<PracticeEntry, 'selection'>) {
+  const isRevealed = isReadThrough || selection !== null;
 
   // A figure or a small screen would otherwise leave the explanation out of sight.
   function revealExplanation({ nativeEvent: { layout } }: LayoutChangeEvent) {
@@ -77,29 +77,60 @@ export const PracticePage = memo(function PracticePage({
   }
 
   return (
+    <Prerendered isShown={isRevealed} onLayout={revealExplanation}>
+      <Card gap="sm">
+        <Column>
+          {isRevealed && (
+            <Verdict question={question} optionOrder={optionOrder} selection={selection} />
+          )}
+          {selection && <WrongAnswerStatus questionId={question.id} />}
+        </Column>
+        <Explanation question={question} />
+      </Card>
+    </Prerendered>
+  );
+});
+
+function PracticeFeedback(props: PracticeFeedbackProps) {
+  const { selection } = usePracticeAnswer(props.index);
+  return <FeedbackCard {...props} selection={selection} />;
+}
+
+interface PracticePageProps extends Pick<PracticeEntry, 'question' | 'seed'> {
+  index: number;
+  total: number;
+  isReadThrough: boolean;
+  onSelect(question: Question, optionIndex: number): void;
+}
+
+export const PracticePage = memo(function PracticePage({
+  question,
+  seed,
+  index,
+  total,
+  isReadThrough,
+  onSelect,
+}: PracticePageProps) {
+  const t = useStrings(practiceStrings);
+  const tQuestion = useStrings(questionStrings);
+  const store = useAppStore();
+  // Read once, so that the notice does not vanish and shift the options when one is tapped.
+  const [isKeyChanged] = useState(() =>
+    hasChangedKey(question, selectGetProgress(store.getState())(question.id)),
+  );
+  const scrollRef = useRef<ScrollView>(null);
+  const optionOrder = createOptionOrder(question, createRandom(seed));
+  const partProps = { question, index, optionOrder, isReadThrough };
+
+  return (
     <ScrollContent ref={scrollRef}>
       {isKeyChanged && <Notice tone="orange" message={t('keyChanged')} />}
-      <QuestionView
+      <QuestionStem
         question={question}
         caption={tQuestion('position', { number: index + 1, total })}
-        optionOrder={optionOrder}
-        selection={selection ?? draft}
-        isRevealed={isRevealed}
-        onSelect={optionIndex => onSelect(entry, optionIndex)}
       />
-      <Activity mode={isRevealed ? 'visible' : 'hidden'}>
-        <Column aria-hidden={!isRevealed} onLayout={revealExplanation}>
-          <Card gap="sm">
-            <Column>
-              {isRevealed && (
-                <Verdict question={question} optionOrder={optionOrder} selection={selection} />
-              )}
-              {selection && <WrongAnswerStatus questionId={question.id} />}
-            </Column>
-            <Explanation question={question} />
-          </Card>
-        </Column>
-      </Activity>
+      <PracticeOptions {...partProps} onSelect={optionIndex => onSelect(question, optionIndex)} />
+      <PracticeFeedback {...partProps} scrollRef={scrollRef} />
     </ScrollContent>
   );
 });

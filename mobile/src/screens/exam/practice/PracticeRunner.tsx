@@ -11,12 +11,12 @@ import { recordEvent } from '../../../store/exam/studyThunks';
 import { useAppDispatch } from '../../../store/hooks';
 import { AnswerSheet } from '../question/AnswerSheet';
 import { BookmarkButton } from '../question/BookmarkButton';
-import { QuestionPager } from '../question/QuestionPager';
 import { QuestionToolbar } from '../question/QuestionToolbar';
 import { getOutcome } from '../question/Verdict';
-import { PracticePage } from './PracticePage';
+import { PracticeAnswersContext } from './PracticeAnswersContext';
+import { PracticePager } from './PracticePager';
 import { PracticeSummary } from './PracticeSummary';
-import { EMPTY_DRAFT, usePracticeControls } from './usePracticeControls';
+import { usePracticeControls } from './usePracticeControls';
 
 interface PracticeRunnerProps {
   /** Has at least one entry. */
@@ -66,7 +66,7 @@ export function PracticeRunner({ practice, isReadThrough, onRestart }: PracticeR
   // The same button then moves to the next question, so a double tap would skip the explanation.
   function confirmDraft() {
     startCooldown();
-    submitAnswer(currentEntry, draft);
+    submitAnswer(currentEntry.question, draft);
   }
 
   function getMainAction(): ButtonProps {
@@ -91,21 +91,15 @@ export function PracticeRunner({ practice, isReadThrough, onRestart }: PracticeR
 
   return (
     <>
-      <QuestionPager
-        items={entries}
-        index={index}
-        onIndexChange={changeIndex}
-        renderPage={(entry, pageIndex) => (
-          <PracticePage
-            entry={entry}
-            index={pageIndex}
-            total={entries.length}
-            draft={pageIndex === index ? draft : EMPTY_DRAFT}
-            isReadThrough={isReadThrough}
-            onSelect={selectOption}
-          />
-        )}
-      />
+      <PracticeAnswersContext value={{ entries, index, draft }}>
+        <PracticePager
+          entries={practice.session.entries}
+          index={index}
+          isReadThrough={isReadThrough}
+          onIndexChange={changeIndex}
+          onSelect={selectOption}
+        />
+      </PracticeAnswersContext>
       <QuestionToolbar
         index={index}
         marker={<BookmarkButton questionId={questionId} />}

@@ -1,7 +1,8 @@
 import { toggleIndex } from '@hoverbook/core/exam/live-attempt';
-import type { PracticeEntry } from '@hoverbook/core/exam/practice-session';
+import type { Question } from '@hoverbook/core/exam/question';
 import { isCorrectSelection } from '@hoverbook/core/exam/scoring';
 import { useCallback, useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useDevice } from '../../../device/DeviceContext';
 import type { OpenPractice } from '../../../store/exam/practiceThunks';
 import { usePracticeSession } from '../../../store/exam/usePracticeSession';
@@ -30,7 +31,7 @@ export function usePracticeControls(practice: OpenPractice) {
   );
 
   const submitAnswer = useCallback(
-    ({ question }: PracticeEntry, selection: number[]) => {
+    (question: Question, selection: number[]) => {
       const isCorrect = isCorrectSelection(question, selection);
       device.triggerHaptic(isCorrect ? 'success' : 'error');
       setDraft(EMPTY_DRAFT);
@@ -40,14 +41,13 @@ export function usePracticeControls(practice: OpenPractice) {
     [device, advancesWhenCorrect, answerCurrentEntry],
   );
 
-  const selectOption = useCallback(
-    (entry: PracticeEntry, optionIndex: number) => {
-      if (entry.question.type !== 'multi') return submitAnswer(entry, [optionIndex]);
-      device.triggerHaptic('selection');
-      setDraft(indexes => toggleIndex(indexes, optionIndex));
-    },
-    [device, submitAnswer],
-  );
+  const selectOption = useLatestCallback((question: Question, optionIndex: number) => {
+    // A press can end after its page has been hidden.
+    if (question !== session.entries[session.index]?.question) return;
+    if (question.type !== 'multi') return submitAnswer(question, [optionIndex]);
+    device.triggerHaptic('selection');
+    setDraft(indexes => toggleIndex(indexes, optionIndex));
+  });
 
   useEffect(() => {
     if (!isAdvancing || isLast) return;

@@ -24,6 +24,16 @@ interface OptionButtonProps {
   onSelect?(optionIndex: number): void;
 }
 
+function MissedOptionText({ text }: { text: string }) {
+  const t = useStrings(questionStrings);
+  return (
+    <>
+      {text}
+      <Text variant="caption" tone="green" bold>{`  ${t('missedOption')}`}</Text>
+    </>
+  );
+}
+
 export const OptionButton = memo(function OptionButton(props: OptionButtonProps) {
   const { optionIndex, letter, text, textStyle, state, isMulti, isSelected, onSelect } = props;
   const t = useStrings(questionStrings);
@@ -44,10 +54,7 @@ export const OptionButton = memo(function OptionButton(props: OptionButtonProps)
         </Text>
       </View>
       <Text flex style={textStyle}>
-        {text}
-        {state === 'missed' && (
-          <Text variant="caption" tone="green" bold>{`  ${t('missedOption')}`}</Text>
-        )}
+        {state === 'missed' ? <MissedOptionText text={text} /> : text}
       </Text>
       {hasVerdict && (
         <View style={styles.verdict}>

@@ -1,7 +1,8 @@
-import { Activity, type ReactNode } from 'react';
+import { type ReactNode, startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { space } from '../../../theme/tokens';
+import { Prerendered } from './Prerendered';
 import { SwipeArea } from './SwipeArea';
 
 interface QuestionPagerProps<Item> {
@@ -11,13 +12,31 @@ interface QuestionPagerProps<Item> {
   renderPage(item: Item, index: number): ReactNode;
 }
 
-/** Shows one page. The next is rendered hidden in idle time, so moving on only reveals it. */
+/** Follows `index` after the frame that shows it. `useDeferredValue` would render before that. */
+function useDeferredIndex(index: number): number | null {
+  const [deferredIndex, setDeferredIndex] = useState<number | null>(null);
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => startTransition(() => setDeferredIndex(index)));
+    return () => cancelAnimationFrame(frameId);
+  }, [index]);
+  return deferredIndex;
+}
+
+function listMountedIndexes(index: number, deferredIndex: number | null): number[] {
+  if (deferredIndex === null) return [index];
+  const indexes = new Set([index, deferredIndex, deferredIndex + 1]);
+  return [...indexes].sort((left, right) => left - right);
+}
+
+/** Shows one page. Moving on only reveals the next; pages mount and unmount in a later render. */
 export function QuestionPager<Item>({
   items,
   index,
   onIndexChange,
   renderPage,
 }: QuestionPagerProps<Item>) {
+  const deferredIndex = useDeferredIndex(index);
+
   function handleSwipe(step: number) {
     if (items[index + step]) onIndexChange(index + step);
   }
@@ -28,13 +47,14 @@ export function QuestionPager<Item>({
         <ProgressBar fraction={(index + 1) / items.length} />
       </View>
       <SwipeArea onSwipe={handleSwipe}>
-        {items.slice(index, index + 2).map((item, offset) => (
-          <Activity key={index + offset} mode={offset === 0 ? 'visible' : 'hidden'}>
-            <View aria-hidden={offset !== 0} style={styles.page}>
-              {renderPage(item, index + offset)}
-            </View>
-          </Activity>
-        ))}
+        {listMountedIndexes(index, deferredIndex).map(
+          pageIndex =>
+            items[pageIndex] && (
+              <Prerendered key={pageIndex} isShown={pageIndex === index} style={styles.page}>
+                {renderPage(items[pageIndex], pageIndex)}
+              </Prerendered>
+            ),
+        )}
       </SwipeArea>
     </>
   );

@@ -1,7 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import { memo, type PropsWithChildren, type ReactNode, useCallback } from 'react';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
 import { questionStrings } from '../../../i18n/questionStrings';
@@ -30,7 +31,7 @@ export function QuestionToolbar({
   const t = useStrings(questionStrings);
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const showPrevious = useCallback(() => onIndexChange(index - 1), [onIndexChange, index]);
+  const showPrevious = useLatestCallback(() => onIndexChange(index - 1));
   return (
     <Row gap="sm" style={[styles.toolbar, { paddingBottom: space.md + bottom }]}>
       <ToolbarButton

@@ -21,9 +21,13 @@ export type ShownQuestion = Pick<
 > &
   Partial<Pick<Question, 'figureId' | 'isScenario' | 'source'>> & { en: object | null };
 
-interface QuestionViewProps {
+interface QuestionStemProps {
   question: ShownQuestion;
   caption?: string;
+}
+
+interface QuestionOptionsProps {
+  question: ShownQuestion;
   optionOrder: number[];
   selection: number[];
   isRevealed: boolean;
@@ -31,7 +35,7 @@ interface QuestionViewProps {
 }
 
 function getOptionState(
-  { question, selection, isRevealed }: QuestionViewProps,
+  { question, selection, isRevealed }: QuestionOptionsProps,
   optionIndex: number,
 ): OptionState {
   const isSelected = selection.includes(optionIndex);
@@ -40,10 +44,7 @@ function getOptionState(
   return question.type === 'multi' && selection.length > 0 && !isSelected ? 'missed' : 'correct';
 }
 
-const QuestionStem = memo(function QuestionStem({
-  question,
-  caption,
-}: Pick<QuestionViewProps, 'question' | 'caption'>) {
+export const QuestionStem = memo(function QuestionStem({ question, caption }: QuestionStemProps) {
   const t = useStrings(questionStrings);
   const language = useLanguage();
   const questionLanguage = useQuestionLanguage();
@@ -78,28 +79,34 @@ const QuestionStem = memo(function QuestionStem({
   );
 });
 
-export function QuestionView(props: QuestionViewProps) {
-  const { question, caption, optionOrder, selection, isRevealed, onSelect } = props;
+export const QuestionOptions = memo(function QuestionOptions(props: QuestionOptionsProps) {
+  const { question, optionOrder, selection, isRevealed, onSelect } = props;
   const textStyles = useQuestionTextStyles();
   const { options } = localizeResource(question, useQuestionLanguage());
   return (
+    <Column gap="sm">
+      {optionOrder.map((optionIndex, displayIndex) => (
+        <OptionButton
+          key={optionIndex}
+          optionIndex={optionIndex}
+          letter={OPTION_LETTERS.charAt(displayIndex)}
+          text={options[optionIndex] ?? ''}
+          textStyle={textStyles.option}
+          state={getOptionState(props, optionIndex)}
+          isMulti={question.type === 'multi'}
+          isSelected={selection.includes(optionIndex)}
+          onSelect={isRevealed ? undefined : onSelect}
+        />
+      ))}
+    </Column>
+  );
+});
+
+export function QuestionView({ caption, ...props }: QuestionStemProps & QuestionOptionsProps) {
+  return (
     <Column gap="md">
-      <QuestionStem question={question} caption={caption} />
-      <Column gap="sm">
-        {optionOrder.map((optionIndex, displayIndex) => (
-          <OptionButton
-            key={optionIndex}
-            optionIndex={optionIndex}
-            letter={OPTION_LETTERS.charAt(displayIndex)}
-            text={options[optionIndex] ?? ''}
-            textStyle={textStyles.option}
-            state={getOptionState(props, optionIndex)}
-            isMulti={question.type === 'multi'}
-            isSelected={selection.includes(optionIndex)}
-            onSelect={isRevealed ? undefined : onSelect}
-          />
-        ))}
-      </Column>
+      <QuestionStem question={props.question} caption={caption} />
+      <QuestionOptions {...props} />
     </Column>
   );
 }

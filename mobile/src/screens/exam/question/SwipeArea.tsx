@@ -1,5 +1,6 @@
-import { type PropsWithChildren, useEffect, useRef, useState } from 'react';
+import { type PropsWithChildren, useEffect, useState } from 'react';
 import { Animated, PanResponder, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 
 const MIN_DRAG_DISTANCE = 16;
@@ -14,10 +15,7 @@ interface SwipeAreaProps extends PropsWithChildren {
 
 export function SwipeArea({ onSwipe, children }: SwipeAreaProps) {
   const navigation = useAppNavigation();
-  const onSwipeRef = useRef(onSwipe);
-  useEffect(() => {
-    onSwipeRef.current = onSwipe;
-  });
+  const handleSwipe = useLatestCallback(onSwipe);
   // From iOS 26 a swipe to the right anywhere goes back, unless it is limited to the edge.
   useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
@@ -31,7 +29,7 @@ export function SwipeArea({ onSwipe, children }: SwipeAreaProps) {
       onPanResponderTerminate: () => translateX.setValue(0),
       onPanResponderRelease(_, { dx }) {
         translateX.setValue(0);
-        if (Math.abs(dx) >= MIN_SWIPE_DISTANCE) onSwipeRef.current(-Math.sign(dx));
+        if (Math.abs(dx) >= MIN_SWIPE_DISTANCE) handleSwipe(-Math.sign(dx));
       },
     });
     return {
