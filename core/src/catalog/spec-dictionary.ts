@@ -1,4 +1,5 @@
 import type { Language, LocalizedText } from '../common/language';
+import { GRAMS_PER_KILOGRAM } from '../common/units';
 
 export const SPEC_GROUPS = ['parameters', 'flight', 'hardware'] as const;
 export type SpecGroup = (typeof SPEC_GROUPS)[number];
@@ -145,7 +146,6 @@ export const SPEC_DICTIONARY: Record<SpecKey, SpecDefinition> = {
   batteryWh: defineNumber('hardware', ['电池能量', 'Battery energy'], 'higher', 'wattHour'),
 };
 
-const GRAMS_PER_KILOGRAM = 1000;
 const MIN_GRAMS_SHOWN_AS_KILOGRAMS = 10_000;
 
 /** The value as users read it, with its unit: `249 g`, `52 千克`, `All round`. */

@@ -1,4 +1,5 @@
 import type { LocalizedText } from '../common/language';
+import { GRAMS_PER_KILOGRAM, KMH_PER_METRE_PER_SECOND } from '../common/units';
 import type { LicenceCategory } from '../exam/categories';
 import type { SpecValues } from './spec-dictionary';
 import { getSpecNumber } from './specs';
@@ -13,9 +14,6 @@ export const WEIGHT_CLASS_NAMES: Record<WeightClass, LocalizedText> = {
   medium: { zh: '中型', en: 'Medium' },
   large: { zh: '大型', en: 'Large' },
 };
-
-const GRAMS_PER_KILOGRAM = 1000;
-const KMH_PER_METRE_PER_SECOND = 3.6;
 
 interface ClassFigures {
   /** The legal empty weight includes the battery and excludes the payload. */

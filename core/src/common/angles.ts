@@ -7,6 +7,10 @@ export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 
+export function toDegrees(radians: number): number {
+  return (radians * 180) / Math.PI;
+}
+
 /** Three digits, as pilots write it: 045°. */
 export function formatBearing(degrees: number): string {
   return `${String(normalizeDegrees(Math.round(degrees))).padStart(3, '0')}°`;

@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { isJsonObject } from '../common/json';
 import type { Resource } from './resources';
 
 /** Fields that are valid only together: one editor's answer must not index another's options. */
@@ -6,8 +7,6 @@ const LINKED_PATHS: Partial<Record<Resource, string[]>> = {
   questions: ['type', 'options', 'en.options', 'answer'],
   places: ['lat', 'lng'],
 };
-
-type Fields = Record<string, unknown>;
 
 interface Versions<Value> {
   /** What the editor opened. */
@@ -18,19 +17,15 @@ interface Versions<Value> {
   remote: Value;
 }
 
-function isFields(value: unknown): value is Fields {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
-
 function getValue(root: unknown, path: string): unknown {
-  return path.split('.').reduce((parent, key) => (isFields(parent) ? parent[key] : null), root);
+  return path.split('.').reduce((parent, key) => (isJsonObject(parent) ? parent[key] : null), root);
 }
 
 /** The values at `localPaths` are taken from `local` even where only `remote` changed them. */
 function mergeValues(versions: Versions<unknown>, localPaths: string[], path: string[]): unknown {
   const { base, local, remote } = versions;
   if (localPaths.includes(path.join('.'))) return local;
-  if (!isFields(base) || !isFields(local) || !isFields(remote)) {
+  if (!isJsonObject(base) || !isJsonObject(local) || !isJsonObject(remote)) {
     return isEqual(base, local) ? remote : local;
   }
   const entries = Object.keys({ ...local, ...remote }).map(key => {

@@ -1,5 +1,7 @@
+import { toRadians } from '../common/angles';
+import { clampNumber } from '../common/numbers';
 import type { BoundingBox, Coordinate } from './coordinate';
-import { EARTH_RADIUS_KM, getDistanceKm, toRadians } from './distance';
+import { EARTH_RADIUS_KM, getDistanceKm } from './distance';
 import { type Point, projectCoordinate, unprojectPoint } from './mercator';
 import { MIN_RASTER_ZOOM, TILE_SET_BOUNDS } from './tile-set';
 
@@ -28,8 +30,6 @@ export interface MapArea {
 }
 
 const getWorldSize = (zoom: number) => TILE_POINTS * 2 ** zoom;
-const clampNumber = (value: number, min: number, max: number) =>
-  Math.max(min, Math.min(max, value));
 
 export function getKmPerPoint({ center, zoom }: Camera): number {
   return (2 * Math.PI * EARTH_RADIUS_KM * Math.cos(toRadians(center.lat))) / getWorldSize(zoom);

@@ -1,9 +1,7 @@
+import { toDegrees, toRadians } from '../common/angles';
 import type { BoundingBox, Coordinate } from './coordinate';
 
 export const EARTH_RADIUS_KM = 6371.0088;
-
-export const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
-export const toDegrees = (radians: number) => (radians * 180) / Math.PI;
 
 /** The great-circle distance, by the haversine formula. */
 export function getDistanceKm(from: Coordinate, to: Coordinate): number {

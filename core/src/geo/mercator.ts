@@ -1,5 +1,6 @@
+import { toDegrees, toRadians } from '../common/angles';
+import { clampNumber } from '../common/numbers';
 import type { BoundingBox, Coordinate } from './coordinate';
-import { toDegrees, toRadians } from './distance';
 
 export interface Point {
   x: number;
@@ -15,7 +16,7 @@ const MAX_LATITUDE = 85.0511;
 
 /** Web Mercator on a square of side `worldSize`, with the origin at its north-west corner. */
 export function projectCoordinate({ lat, lng }: Coordinate, worldSize: number): Point {
-  const clampedLat = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat));
+  const clampedLat = clampNumber(lat, -MAX_LATITUDE, MAX_LATITUDE);
   return {
     x: (lng / 360 + 0.5) * worldSize,
     y: (0.5 - Math.asinh(Math.tan(toRadians(clampedLat))) / (2 * Math.PI)) * worldSize,

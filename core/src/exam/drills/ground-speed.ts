@@ -1,7 +1,6 @@
 import { pickInteger, pickItem, type Random } from '../../common/random';
+import { KMH_PER_METRE_PER_SECOND } from '../../common/units';
 import { BLANK, createMistake, formatQuantity, type Calculation } from './calculation';
-
-const KMH_PER_METRE_PER_SECOND = 3.6;
 
 const WINDS = [
   { sign: 1, operator: '+', zh: '顺风', en: 'tailwind' },

@@ -1,5 +1,6 @@
 import { normalizeDegrees, toRadians } from '../../common/angles';
-import { clampNumber, getMotion, HOVER_SECONDS, type Manoeuvre, type Position } from './manoeuvre';
+import { clampNumber } from '../../common/numbers';
+import { getMotion, HOVER_SECONDS, type Manoeuvre, type Position } from './manoeuvre';
 
 /** Instructors fly the figure-8 backwards. */
 export type TravelDirection = 'forward' | 'backward';

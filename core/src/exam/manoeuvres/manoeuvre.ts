@@ -1,3 +1,4 @@
+import { clampNumber } from '../../common/numbers';
 import type { Controls } from './sticks';
 
 /** Metres from the centre cone: `x` to the pilot's right, `y` away from the pilot. */
@@ -33,10 +34,6 @@ export const HORIZONTAL_TOLERANCE_METRES = 2;
 /** The hover before and after the movement. */
 export const HOVER_SECONDS = 2;
 const RAMP_SECONDS = 1;
-
-export function clampNumber(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
 
 /**
  * Constant speed for `movingSeconds`, with a linear ramp centred on each end.

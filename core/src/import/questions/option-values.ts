@@ -1,3 +1,4 @@
+import { isJsonObject } from '../../common/json';
 import { OPTION_LETTERS } from '../../exam/question';
 import { normalizeName } from '../text';
 import { splitOptions } from './options';
@@ -13,10 +14,6 @@ const LABEL_KEYS = ['key', 'letter', 'label', 'id', 'value', 'option', 'name'];
 const TEXT_KEYS = ['text', 'content', 'title', 'value', 'label', 'option', 'name'];
 const FLAG_KEYS = ['correct', 'isCorrect', 'is_correct', 'isRight'];
 const SEPARATORS = ['$;$', '\n', '|', '###', '；', ';'];
-
-export function isJsonObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
 
 /** A JSON value as the text that a table cell would hold. */
 export function formatJsonValue(value: unknown): string {

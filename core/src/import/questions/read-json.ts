@@ -1,9 +1,10 @@
+import { isJsonObject } from '../../common/json';
 import { QUESTION_TYPES } from '../../exam/question';
 import { createEntry } from '../entries';
 import { entryMessages } from '../messages';
 import { matchQuestionFields, type QuestionField } from './columns';
 import { parseHeading } from './headings';
-import { formatJsonValue, isJsonObject, readOptionList } from './option-values';
+import { formatJsonValue, readOptionList } from './option-values';
 import type { RawBank, RawQuestion, Section } from './raw-question';
 import { readQuestionRecord } from './read-record';
 import { parseChapter } from './vocabulary';

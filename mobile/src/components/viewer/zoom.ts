@@ -1,3 +1,5 @@
+import { clampNumber } from '@hoverbook/core/common/numbers';
+
 const MAX_SCALE = 4;
 
 interface Point {
@@ -26,18 +28,16 @@ function getSpan([first, second]: Point[]): number {
   return first && second ? Math.max(1, Math.hypot(first.x - second.x, first.y - second.y)) : 1;
 }
 
-const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
-
 /** Keeps the point under the fingers there as they move, without uncovering the viewport's edge. */
 export function applyTouchMove(zoom: Zoom, from: Point[], to: Point[], viewport: Viewport): Zoom {
   if (from.length !== to.length || to.length === 0) return zoom;
-  const scale = clamp((zoom.scale * getSpan(to)) / getSpan(from), 1, MAX_SCALE);
+  const scale = clampNumber((zoom.scale * getSpan(to)) / getSpan(from), 1, MAX_SCALE);
 
   function getOffset(axis: keyof Point, viewportLength: number): number {
     const center = viewportLength / 2;
     const anchor = (getCentroid(from, axis) - center - zoom[axis]) / zoom.scale;
     const maxOffset = center * (scale - 1);
-    return clamp(getCentroid(to, axis) - center - anchor * scale, -maxOffset, maxOffset);
+    return clampNumber(getCentroid(to, axis) - center - anchor * scale, -maxOffset, maxOffset);
   }
 
   return { scale, x: getOffset('x', viewport.width), y: getOffset('y', viewport.height) };
