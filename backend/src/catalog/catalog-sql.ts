@@ -1,7 +1,7 @@
 import type { ArticleQuery } from '@hoverbook/core/catalog/article';
 import type { ModelFilters, ModelQuery, ModelSort } from '@hoverbook/core/catalog/model-query';
 import { convertToFen } from '@hoverbook/core/catalog/prices';
-import { splitSearchTerms } from '@hoverbook/core/catalog/search';
+import { splitCatalogTerms } from '@hoverbook/core/catalog/search';
 import type { DataSource } from 'typeorm';
 import { runNamedQuery } from '../database/named-query';
 import { joinConditions } from '../database/sql-fragments';
@@ -34,7 +34,7 @@ const MAX_SORTED_MATCHES = 400;
 /** SQL conditions for `filters`, each empty when it does not apply, and their parameters. */
 function createFilterSql(filters: ModelFilters) {
   const { brandId, scenario, minPriceCny, maxPriceCny, minWeightG, maxWeightG } = filters;
-  const terms = splitSearchTerms(filters.q);
+  const terms = splitCatalogTerms(filters.q);
   return {
     textSql: joinConditions(terms.map((_, index) => `strpos(search_text, :term${index}) > 0`)),
     categorySql: joinConditions([

@@ -1,5 +1,5 @@
+import { splitSearchTerms } from '@hoverbook/core/common/text-search';
 import type { QuestionQuery } from '@hoverbook/core/exam/question';
-import { splitSearchTerms } from '@hoverbook/core/exam/question-search';
 import { joinConditions } from '../database/sql-fragments';
 
 /** The counterpart of `collectPredictedIds`, which would need every paper sent to the API. */

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createSearchText, splitSearchTerms } from './search';
+import { createSearchText, splitCatalogTerms } from './search';
 import { trimSearchHistory } from './search-history';
 
 const isMatch = (query, phrases) =>
-  splitSearchTerms(query).every(term => createSearchText(phrases).includes(term));
+  splitCatalogTerms(query).every(term => createSearchText(phrases).includes(term));
 
 test('a name matches its words in any letter case, with or without separators', () => {
   const wordsArbitrary = fc.array(fc.stringMatching(/^[a-z0-9大疆+%_]{1,6}$/), { minLength: 1 });

@@ -1,9 +1,10 @@
+import { normalizeText } from '../common/text-search';
 import type { ArticleInput } from './article';
 import { type Scenario, SCENARIO_NAMES } from './scenarios';
 
 export const SEARCH_MAX_LENGTH = 60;
 
-interface Named {
+interface NamedRecord {
   name: string;
   aliases: string[];
   en: { name: string };
@@ -13,22 +14,23 @@ const SEPARATOR_PATTERN = /[\s\-·,、]+/g;
 // Chinese is typed without spaces, so a change of script also ends a term.
 const TERM_PATTERN = /[\u4e00-\u9fff]+|[^\u4e00-\u9fff ]+/g;
 
-function foldText(text: string): string {
-  return text.normalize('NFKC').toLowerCase();
-}
-
-/** A record matches `query` when its search text contains every term. */
-export function splitSearchTerms(query = ''): string[] {
-  return foldText(query).replace(SEPARATOR_PATTERN, ' ').match(TERM_PATTERN) ?? [];
+/** Unlike `splitSearchTerms`, also splits at the separators of model names and between scripts. */
+export function splitCatalogTerms(query = ''): string[] {
+  return normalizeText(query).replace(SEPARATOR_PATTERN, ' ').match(TERM_PATTERN) ?? [];
 }
 
 /** Removes separators within each phrase, so that "mini4pro" matches "Mini 4 Pro". */
 export function createSearchText(phrases: string[]): string {
-  const foldedPhrases = phrases.map(phrase => foldText(phrase).replace(SEPARATOR_PATTERN, ''));
-  return [...new Set(foldedPhrases)].join(' ');
+  const normalizedPhrases = phrases.map(phrase =>
+    normalizeText(phrase).replace(SEPARATOR_PATTERN, ''),
+  );
+  return [...new Set(normalizedPhrases)].join(' ');
 }
 
-export function listModelPhrases(model: Named & { scenarios: Scenario[] }, brand: Named): string[] {
+export function listModelPhrases(
+  model: NamedRecord & { scenarios: Scenario[] },
+  brand: NamedRecord,
+): string[] {
   return [
     ...[model, brand].flatMap(({ name, en, aliases }) => [name, en.name, ...aliases]),
     ...model.scenarios.flatMap(scenario => Object.values(SCENARIO_NAMES[scenario])),

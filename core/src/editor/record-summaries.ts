@@ -4,13 +4,13 @@ import type { BrandInput } from '../catalog/brand';
 import type { Model } from '../catalog/model';
 import { formatYuan } from '../catalog/prices';
 import { type Language, type LocalizedText, pickText } from '../common/language';
+import { containsAllTerms, normalizeText, splitSearchTerms } from '../common/text-search';
 import { getChinaDate } from '../common/time';
 import { getCategoryName } from '../exam/categories';
 import { CHAPTER_NAMES } from '../exam/chapters';
 import type { Guide } from '../exam/guide';
 import { PAPER_FORMAT_NAMES, type PaperRule } from '../exam/paper-rule';
 import { type Question, QUESTION_TYPE_NAMES } from '../exam/question';
-import { normalizeText, splitSearchTerms } from '../exam/question-search';
 import type { KeyPoint } from '../exam/study-notes';
 import { findCity } from '../geo/regions';
 import type { Place } from '../places/place';
@@ -112,6 +112,6 @@ export function searchSummaries(summaries: RecordSummary[], query: string): Reco
   const terms = splitSearchTerms(query);
   return summaries.filter(({ title, subtitle }) => {
     const searchText = normalizeText([title.zh, title.en, subtitle.zh, subtitle.en].join('\n'));
-    return terms.every(term => searchText.includes(term));
+    return containsAllTerms(searchText, terms);
   });
 }

@@ -1,5 +1,5 @@
 import { LANGUAGES } from '../common/language';
-import { normalizeText, splitSearchTerms } from './question-search';
+import { containsAllTerms, normalizeText, splitSearchTerms } from '../common/text-search';
 import type { KeyPoint } from './study-notes';
 
 /** The key points that contain every word of `query`, in either language. */
@@ -13,6 +13,6 @@ export function searchKeyPoints(keyPoints: readonly KeyPoint[], query: string): 
     ]);
     // Markdown emphasis can fall inside a Chinese phrase.
     const text = normalizeText(fields.join('\n').replaceAll('*', ''));
-    return terms.every(term => text.includes(term));
+    return containsAllTerms(text, terms);
   });
 }

@@ -1,14 +1,5 @@
+import { containsAllTerms, normalizeText, splitSearchTerms } from '../common/text-search';
 import type { Question, QuestionInput } from './question';
-
-/** Folds letter case and full-width forms, so that １２０Ｍ matches 120m. */
-export function normalizeText(text: string): string {
-  return text.normalize('NFKC').toLowerCase();
-}
-
-/** A question matches a query when its search text contains every term. */
-export function splitSearchTerms(query: string): string[] {
-  return normalizeText(query).split(/\s+/).filter(Boolean);
-}
 
 export function getSearchText({ stem, options, topic, en }: QuestionInput): string {
   return normalizeText(
@@ -24,6 +15,6 @@ export function searchQuestions(questions: readonly Question[], query: string): 
   return questions.filter(question => {
     const searchText = searchTextCache.get(question) ?? getSearchText(question);
     searchTextCache.set(question, searchText);
-    return terms.every(term => searchText.includes(term));
+    return containsAllTerms(searchText, terms);
   });
 }

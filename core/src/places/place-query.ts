@@ -6,6 +6,7 @@ import {
   createTextSchema,
   lookupTextSchema,
 } from '../common/schemas';
+import { normalizeText } from '../common/text-search';
 import { LICENCE_CATEGORIES, type LicenceCategory } from '../exam/categories';
 import { type Coordinate, coordinateSchema, roundCoordinate } from '../geo/coordinate';
 import { PLACE_KINDS, type PlaceKind } from './place';
@@ -48,7 +49,7 @@ export const placeQuerySchema = pageQuerySchema
       ...query,
       provinceCode: region.province?.code,
       cityCode: region.city?.code,
-      searchText: q?.normalize('NFKC').toLowerCase(),
+      searchText: q && normalizeText(q),
       origin: lat === undefined || lng === undefined ? undefined : roundCoordinate({ lat, lng }),
     };
   });

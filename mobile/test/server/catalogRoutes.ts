@@ -6,7 +6,7 @@ import {
   createSearchText,
   listArticlePhrases,
   listModelPhrases,
-  splitSearchTerms,
+  splitCatalogTerms,
 } from '@hoverbook/core/catalog/search';
 import { getFlyingWeightG } from '@hoverbook/core/catalog/specs';
 import { pageQuerySchema } from '@hoverbook/core/common/paging';
@@ -42,7 +42,7 @@ function matchesFilters(model, filters) {
 }
 
 function matchesText(phrases: string[], query?: string) {
-  return splitSearchTerms(query).every(term => createSearchText(phrases).includes(term));
+  return splitCatalogTerms(query).every(term => createSearchText(phrases).includes(term));
 }
 
 export function addCatalogRoutes(server: ServerContext) {

@@ -7,17 +7,17 @@ type Statement = Pick<QuestionInput, 'type' | 'stem' | 'options' | 'answer'>;
 const HISTORY_PATTERN = /[旧老](版|题库|教材|资料|规|讲义|笔记|说法|分类)|已废止|2024年[以之]?前/;
 const NEGATIVE_STEM_PATTERN = /不正确|错误的|不属于|不包括|不符合/;
 
-const normalizeText = (text: string) => text.normalize('NFKC').replace(/\s/g, '');
+const normalizeStatement = (text: string) => text.normalize('NFKC').replace(/\s/g, '');
 
 /** The superseded rule that `question` teaches. An old value in a wrong option is harmless. */
 export function findOutdatedRule(question: Statement): OutdatedRule | undefined {
   const { type, options, answer } = question;
-  const stem = normalizeText(question.stem);
+  const stem = normalizeStatement(question.stem);
   if (HISTORY_PATTERN.test(stem)) return undefined;
 
   const isNegative = NEGATIVE_STEM_PATTERN.test(stem);
   const trueOptions = options.filter((_, index) => answer.includes(index) !== isNegative);
-  const assertion = [stem, ...trueOptions.map(normalizeText)].join('→');
+  const assertion = [stem, ...trueOptions.map(normalizeStatement)].join('→');
   const isDenied = type === 'judge' && answer.includes(1);
   return OUTDATED_RULES.find(
     rule =>

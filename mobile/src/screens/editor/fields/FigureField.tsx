@@ -1,4 +1,4 @@
-import { normalizeText } from '@hoverbook/core/exam/question-search';
+import { normalizeText } from '@hoverbook/core/common/text-search';
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Button } from '../../../components/Button';
