@@ -1,5 +1,4 @@
-import type { ArticleInput } from '@hoverbook/core/catalog/article';
-import type { ArticleType } from '@hoverbook/core/catalog/content';
+import type { ArticleInput, ArticleType } from '@hoverbook/core/catalog/article';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 
 @Entity('articles')

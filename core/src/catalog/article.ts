@@ -2,13 +2,16 @@ import * as z from 'zod';
 import { pageQuerySchema } from '../common/paging';
 import {
   contentIdSchema,
+  createOptionalTextSchema,
   createTextSchema,
   createUniqueListSchema,
   dateTimeSchema,
 } from '../common/schemas';
-import { ARTICLE_TYPES } from './content';
-import { createOptionalTextSchema, imageUrlSchema } from './input-fields';
+import { mediaUrlSchema } from './input-fields';
 import { modelFiltersSchema } from './model-query';
+
+export const ARTICLE_TYPES = ['review', 'news', 'comparison', 'hands-on', 'launch'] as const;
+export type ArticleType = (typeof ARTICLE_TYPES)[number];
 
 export const ARTICLE_TITLE_MAX_LENGTH = 120;
 export const ARTICLE_SUMMARY_MAX_LENGTH = 300;
@@ -20,7 +23,7 @@ export const articleInputSchema = z.object({
   title: createTextSchema(1, ARTICLE_TITLE_MAX_LENGTH),
   summary: createOptionalTextSchema(ARTICLE_SUMMARY_MAX_LENGTH),
   bodyMarkdown: createTextSchema(1, ARTICLE_BODY_MAX_LENGTH),
-  coverUrl: imageUrlSchema,
+  coverUrl: mediaUrlSchema,
   modelIds: createUniqueListSchema(contentIdSchema, MAX_ARTICLE_MODELS).default([]),
   publishedAt: dateTimeSchema,
   en: z

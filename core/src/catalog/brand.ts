@@ -1,11 +1,6 @@
 import * as z from 'zod';
-import { createTextSchema } from '../common/schemas';
-import {
-  aliasesSchema,
-  createOptionalTextSchema,
-  imageUrlSchema,
-  typedNumberSchema,
-} from './input-fields';
+import { createOptionalTextSchema, createTextSchema } from '../common/schemas';
+import { aliasesSchema, mediaUrlSchema, typedNumberSchema } from './input-fields';
 
 export const BRAND_NAME_MAX_LENGTH = 30;
 export const MAX_BRAND_SORT_ORDER = 9999;
@@ -14,7 +9,7 @@ export const brandInputSchema = z.object({
   name: createTextSchema(1, BRAND_NAME_MAX_LENGTH),
   aliases: aliasesSchema,
   /** Without a logo, the app draws the name as a tile. */
-  logoUrl: imageUrlSchema.nullable().default(null),
+  logoUrl: mediaUrlSchema.nullable().default(null),
   /** Lower values are listed first. */
   sortOrder: typedNumberSchema
     .pipe(z.int().min(0).max(MAX_BRAND_SORT_ORDER))

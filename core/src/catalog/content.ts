@@ -1,14 +1,12 @@
 import * as z from 'zod';
 import { contentIdSchema, dateSchema, dateTimeSchema } from '../common/schemas';
+import { ARTICLE_TYPES } from './article';
 import { SCENARIOS } from './scenarios';
 import { SPEC_DICTIONARY, SPEC_KEYS } from './spec-dictionary';
 
-export const ARTICLE_TYPES = ['review', 'news', 'comparison', 'hands-on', 'launch'] as const;
-export type ArticleType = (typeof ARTICLE_TYPES)[number];
-
 const textSchema = z.string().trim().min(1);
 const priceSchema = z.number().positive().nullable().default(null);
-const imageUrlSchema = z.string().regex(/^\/media\/catalog\/[a-z0-9-]+\.webp$/);
+const illustrationUrlSchema = z.string().regex(/^\/media\/catalog\/[a-z0-9-]+\.webp$/);
 
 /** Other spellings that a search should find, such as pinyin. */
 const aliasesSchema = z.array(textSchema).default([]);
@@ -55,7 +53,7 @@ const modelContentSchema = z.strictObject({
   priceMaxCny: priceSchema,
   /** True when the price is converted from a foreign list price. */
   isPriceApproximate: z.boolean().default(false),
-  images: z.array(imageUrlSchema).min(1),
+  images: z.array(illustrationUrlSchema).min(1),
   specs: specValuesSchema,
   /** The conditions or limits of the figures, shown under them. */
   specNote: z.string().default(''),
@@ -75,7 +73,7 @@ export const articleFileSchema = z.strictObject({
   id: contentIdSchema,
   type: z.enum(ARTICLE_TYPES),
   publishedAt: dateTimeSchema,
-  coverUrl: imageUrlSchema,
+  coverUrl: illustrationUrlSchema,
   modelIds: z.array(contentIdSchema),
   title: textSchema,
   summary: textSchema,

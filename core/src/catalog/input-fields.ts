@@ -36,7 +36,7 @@ const yuanSchema = z
 export const priceSchema = typedNumberSchema.pipe(yuanSchema);
 export const optionalPriceSchema = typedNumberSchema.pipe(yuanSchema.nullable()).default(null);
 
-export const imageUrlSchema = z
+export const mediaUrlSchema = z
   .string()
   .max(200)
   .regex(/^\/media(\/[\w-]+)+\.webp$/);
@@ -46,7 +46,3 @@ export const aliasesSchema = z
   .array(createTextSchema(1, ALIAS_MAX_LENGTH))
   .max(MAX_ALIASES)
   .default([]);
-
-export function createOptionalTextSchema(maxLength: number) {
-  return createTextSchema(0, maxLength).default('');
-}

@@ -2,14 +2,14 @@ import * as z from 'zod';
 import {
   contentIdSchema,
   createIssueOptions,
+  createOptionalTextSchema,
   createTextSchema,
   createUniqueListSchema,
   dateSchema,
 } from '../common/schemas';
 import {
   aliasesSchema,
-  createOptionalTextSchema,
-  imageUrlSchema,
+  mediaUrlSchema,
   optionalPriceSchema,
   typedNumberSchema,
 } from './input-fields';
@@ -72,7 +72,7 @@ export const modelInputSchema = z
     priceMinCny: optionalPriceSchema,
     priceMaxCny: optionalPriceSchema,
     isPriceApproximate: z.boolean().default(false),
-    images: z.array(imageUrlSchema).min(1).max(MAX_MODEL_IMAGES),
+    images: z.array(mediaUrlSchema).min(1).max(MAX_MODEL_IMAGES),
     specs: specValuesSchema.prefault({}),
     en: z
       .object({ name: createOptionalTextSchema(MODEL_NAME_MAX_LENGTH), ...translatedFields })

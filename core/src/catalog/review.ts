@@ -1,8 +1,7 @@
 import * as z from 'zod';
 import { authorSchema } from '../account/user';
 import { pageQuerySchema } from '../common/paging';
-import { contentIdSchema } from '../common/schemas';
-import { createOptionalTextSchema } from './input-fields';
+import { contentIdSchema, createOptionalTextSchema } from '../common/schemas';
 import { MAX_STARS } from './rating';
 
 export const REVIEW_MAX_LENGTH = 1000;

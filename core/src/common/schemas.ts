@@ -23,6 +23,10 @@ export function createTextSchema(minLength: number, maxLength: number) {
     .meta({ minLength, maxLength });
 }
 
+export function createOptionalTextSchema(maxLength: number) {
+  return createTextSchema(0, maxLength).default('');
+}
+
 /** For a field that a transform replaces, since the server checks only parsed values for NUL. */
 export const lookupTextSchema = z
   .string()
@@ -30,6 +34,8 @@ export const lookupTextSchema = z
     text => !text.includes('\0'),
     createIssueOptions({ zh: '文字中含有 NUL 字符', en: 'The text contains a NUL character' }),
   );
+
+export const localizedTextSchema = z.object({ zh: z.string(), en: z.string() });
 
 /** A `{zh, en}` pair with at least one language filled in. */
 export function createLocalizedTextSchema(maxLength: number) {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { LocalizedText } from '../common/language';
-import { localizedTextSchema } from './record-summaries';
+import { localizedTextSchema } from '../common/schemas';
 
 export const MAX_NAMED_DEPENDENTS = 5;
 

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { pageQuerySchema } from '../common/paging';
-import { contentIdSchema } from '../common/schemas';
-import { localizedTextSchema } from './record-summaries';
+import { contentIdSchema, localizedTextSchema } from '../common/schemas';
 
 export const priceReportQuerySchema = pageQuerySchema.extend({
   modelId: contentIdSchema.optional(),

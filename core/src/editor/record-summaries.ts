@@ -4,6 +4,7 @@ import type { BrandInput } from '../catalog/brand';
 import type { Model } from '../catalog/model';
 import { formatYuan } from '../catalog/prices';
 import { type Language, type LocalizedText, pickText } from '../common/language';
+import { localizedTextSchema } from '../common/schemas';
 import { containsAllTerms, normalizeText, splitSearchTerms } from '../common/text-search';
 import { getChinaDate } from '../common/time';
 import { getCategoryName } from '../exam/categories';
@@ -15,8 +16,6 @@ import type { KeyPoint } from '../exam/study-notes';
 import { findCity } from '../geo/regions';
 import type { Place } from '../places/place';
 import { describeScope } from './describe-categories';
-
-export const localizedTextSchema = z.object({ zh: z.string(), en: z.string() });
 
 /** A record as a row of an editor's list. */
 export const recordSummarySchema = z.object({

@@ -4,7 +4,7 @@ import { brandInputSchema } from '../catalog/brand';
 import { modelInputSchema } from '../catalog/model-input';
 import { SEARCH_MAX_LENGTH } from '../catalog/search';
 import { pageQuerySchema } from '../common/paging';
-import { contentIdSchema, createTextSchema } from '../common/schemas';
+import { contentIdSchema, createOptionalTextSchema } from '../common/schemas';
 import { CHAPTERS } from '../exam/chapters';
 import { guideSchema } from '../exam/guide';
 import { paperRuleSchema } from '../exam/paper-rule';
@@ -44,7 +44,7 @@ export type VersionQuery = z.infer<typeof versionQuerySchema>;
 
 /** A resource ignores the filters that do not apply to it. */
 export const recordQuerySchema = pageQuerySchema.extend({
-  q: createTextSchema(0, SEARCH_MAX_LENGTH).default(''),
+  q: createOptionalTextSchema(SEARCH_MAX_LENGTH),
   status: z.enum(QUESTION_STATUSES).default('published'),
   chapter: z.enum(CHAPTERS).optional(),
   kind: z.enum(PLACE_KINDS).optional(),

@@ -1,7 +1,12 @@
 import * as z from 'zod';
 import type { LocalizedText } from '../common/language';
 import { pageQuerySchema } from '../common/paging';
-import { contentIdSchema, createIssueOptions, createTextSchema } from '../common/schemas';
+import {
+  contentIdSchema,
+  createIssueOptions,
+  createOptionalTextSchema,
+  createTextSchema,
+} from '../common/schemas';
 import { categoriesSchema, categorySchema } from './category-schemas';
 import { CHAPTERS } from './chapters';
 
@@ -47,11 +52,11 @@ export const questionFieldsSchema = z.object({
   stem: createTextSchema(1, MAX_STEM_LENGTH),
   options: z.array(createTextSchema(1, MAX_OPTION_LENGTH)).min(2).max(MAX_OPTION_COUNT),
   answer: selectionSchema,
-  explanation: createTextSchema(0, MAX_EXPLANATION_LENGTH).default(''),
+  explanation: createOptionalTextSchema(MAX_EXPLANATION_LENGTH),
   yearTag: yearTagSchema,
   status: z.enum(QUESTION_STATUSES).default('published'),
-  topic: createTextSchema(0, 60).default(''),
-  source: createTextSchema(0, MAX_SOURCE_LENGTH).default(''),
+  topic: createOptionalTextSchema(60),
+  source: createOptionalTextSchema(MAX_SOURCE_LENGTH),
   keyPointId: contentIdSchema.nullable().default(null),
   figureId: contentIdSchema.nullable().default(null),
   isScenario: z.boolean().default(false),
@@ -59,8 +64,8 @@ export const questionFieldsSchema = z.object({
     .object({
       stem: createTextSchema(1, MAX_STEM_LENGTH),
       options: z.array(createTextSchema(1, MAX_OPTION_LENGTH)).max(MAX_OPTION_COUNT),
-      explanation: createTextSchema(0, MAX_EXPLANATION_LENGTH).default(''),
-      source: createTextSchema(0, MAX_SOURCE_LENGTH).default(''),
+      explanation: createOptionalTextSchema(MAX_EXPLANATION_LENGTH),
+      source: createOptionalTextSchema(MAX_SOURCE_LENGTH),
     })
     .nullable()
     .default(null),

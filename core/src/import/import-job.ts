@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { LocalizedText } from '../common/language';
 import { pageQuerySchema } from '../common/paging';
-import { contentIdSchema, createIssueOptions } from '../common/schemas';
+import { contentIdSchema, createIssueOptions, localizedTextSchema } from '../common/schemas';
 import { categoriesSchema } from '../exam/category-schemas';
 import { CHAPTERS } from '../exam/chapters';
 import { questionFieldsSchema } from '../exam/question';
@@ -63,7 +63,7 @@ export const importEntrySchema = z.object({
   sheet: z.string().optional(),
   outcome: z.enum(OUTCOMES),
   excerpt: z.string(),
-  message: z.object({ zh: z.string(), en: z.string() }).optional(),
+  message: localizedTextSchema.optional(),
   /** Only an entry that will be saved has a `question` or a `place`. */
   question: importedQuestionSchema.optional(),
   place: importedPlaceSchema.optional(),

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { authorSchema } from '../account/user';
 import { pageQuerySchema } from '../common/paging';
-import { createTextSchema, dateTimeSchema } from '../common/schemas';
+import { createOptionalTextSchema, dateTimeSchema } from '../common/schemas';
 import { coordinateSchema } from '../geo/coordinate';
 import { memberIdSchema } from './member-id';
 
@@ -14,7 +14,7 @@ export const invitationInputSchema = coordinateSchema.extend({
   toUserId: memberIdSchema,
   meetAt: dateTimeSchema,
   theme: z.enum(INVITATION_THEMES),
-  message: createTextSchema(0, INVITATION_MESSAGE_MAX_LENGTH).default(''),
+  message: createOptionalTextSchema(INVITATION_MESSAGE_MAX_LENGTH),
 });
 export type InvitationInput = z.infer<typeof invitationInputSchema>;
 

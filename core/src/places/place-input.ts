@@ -1,7 +1,13 @@
 import * as z from 'zod';
 import type { LocalizedText } from '../common/language';
-import { contentIdSchema, createIssueOptions, createTextSchema } from '../common/schemas';
+import {
+  contentIdSchema,
+  createIssueOptions,
+  createTextSchema,
+  createUniqueListSchema,
+} from '../common/schemas';
 import { LICENCE_CATEGORIES } from '../exam/categories';
+import { categorySchema } from '../exam/category-schemas';
 import { CHINA_BOUNDS, type Coordinate, isInsideBox, roundCoordinate } from '../geo/coordinate';
 import { convertDatum, DATUMS } from '../geo/datums';
 import { getDistanceKm } from '../geo/distance';
@@ -66,11 +72,10 @@ export const placeInputSchema = z
     lat: typedDegreesSchema,
     lng: typedDegreesSchema,
     datum: z.enum(DATUMS).default('wgs84'),
-    brandIds: z.array(contentIdSchema).max(MAX_PLACE_BRANDS).default([]),
-    licenceCategories: z
-      .array(z.enum(LICENCE_CATEGORIES))
-      .max(LICENCE_CATEGORIES.length)
-      .default([]),
+    brandIds: createUniqueListSchema(contentIdSchema, MAX_PLACE_BRANDS).default([]),
+    licenceCategories: createUniqueListSchema(categorySchema, LICENCE_CATEGORIES.length).default(
+      [],
+    ),
     en: z
       .object({
         name: createTextSchema(0, PLACE_NAME_MAX_LENGTH),
@@ -97,8 +102,6 @@ export const placeInputSchema = z
       city: city.officialName,
       cityCode: city.code,
       ...roundCoordinate(convertDatum(fields, datum, 'wgs84')),
-      brandIds: [...new Set(fields.brandIds)],
-      licenceCategories: [...new Set(fields.licenceCategories)],
       en: fields.en?.name || fields.en?.address ? fields.en : null,
     };
   });

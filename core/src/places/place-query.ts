@@ -7,7 +7,8 @@ import {
   lookupTextSchema,
 } from '../common/schemas';
 import { normalizeText } from '../common/text-search';
-import { LICENCE_CATEGORIES, type LicenceCategory } from '../exam/categories';
+import type { LicenceCategory } from '../exam/categories';
+import { categorySchema } from '../exam/category-schemas';
 import { type Coordinate, coordinateSchema, roundCoordinate } from '../geo/coordinate';
 import { PLACE_KINDS, type PlaceKind } from './place';
 import { regionNameSchema, resolveRegion } from './region-input';
@@ -34,7 +35,7 @@ export const placeQuerySchema = pageQuerySchema
     province: regionNameSchema.optional(),
     city: regionNameSchema.optional(),
     brandId: contentIdSchema.optional(),
-    licenceCategory: z.enum(LICENCE_CATEGORIES).optional(),
+    licenceCategory: categorySchema.optional(),
     q: createTextSchema(0, PLACE_SEARCH_MAX_LENGTH).pipe(lookupTextSchema).optional(),
     lat: numericTextSchema.pipe(coordinateSchema.shape.lat).optional(),
     lng: numericTextSchema.pipe(coordinateSchema.shape.lng).optional(),

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { LocalizedText } from '../common/language';
-import { LICENCE_CATEGORIES } from '../exam/categories';
+import { categorySchema } from '../exam/category-schemas';
 import { coordinateSchema } from '../geo/coordinate';
 
 export const PLACE_KINDS = ['dealer', 'repair', 'school'] as const;
@@ -24,7 +24,7 @@ export const placeSchema = z.object({
   cityCode: z.string(),
   ...coordinateSchema.shape,
   brandIds: z.array(z.string()),
-  licenceCategories: z.array(z.enum(LICENCE_CATEGORIES)),
+  licenceCategories: z.array(categorySchema),
   en: z.object({ name: z.string(), address: z.string() }).nullable(),
 });
 export type Place = z.infer<typeof placeSchema>;

@@ -1,5 +1,4 @@
-import type { ListedArticle } from '@hoverbook/core/catalog/article';
-import type { ArticleType } from '@hoverbook/core/catalog/content';
+import type { ArticleType, ListedArticle } from '@hoverbook/core/catalog/article';
 import { localizeResource } from '@hoverbook/core/common/language';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge';

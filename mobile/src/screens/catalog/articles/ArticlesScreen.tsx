@@ -1,4 +1,4 @@
-import { ARTICLE_TYPES, type ArticleType } from '@hoverbook/core/catalog/content';
+import { ARTICLE_TYPES, type ArticleType } from '@hoverbook/core/catalog/article';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useState } from 'react';
 import { EmptyState } from '../../../components/EmptyState';

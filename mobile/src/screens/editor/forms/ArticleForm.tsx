@@ -1,10 +1,10 @@
 import {
   ARTICLE_BODY_MAX_LENGTH,
   ARTICLE_SUMMARY_MAX_LENGTH,
+  ARTICLE_TYPES,
   articleInputSchema,
   MAX_ARTICLE_MODELS,
 } from '@hoverbook/core/catalog/article';
-import { ARTICLE_TYPES } from '@hoverbook/core/catalog/content';
 import { type Language, localizeResource } from '@hoverbook/core/common/language';
 import { Controller } from 'react-hook-form';
 import type * as z from 'zod';
