@@ -1,7 +1,7 @@
-import type { CursorPage } from '@hoverbook/core/common/paging';
+import { createCursorPage, type CursorPage } from '@hoverbook/core/common/paging';
 import { commonRefusals } from '@hoverbook/core/common/refusal';
 import type { Comment, CommentInput, CommentQuery } from '@hoverbook/core/community/comment';
-import { createCursorPage, formatTimeCursor } from '@hoverbook/core/community/feed-cursor';
+import { formatTimeCursor } from '@hoverbook/core/community/feed-cursor';
 import type { Post } from '@hoverbook/core/community/post';
 import { canDeleteComment, canReadPost } from '@hoverbook/core/community/post-access';
 import { Injectable } from '@nestjs/common';

@@ -1,7 +1,6 @@
-import type { CursorPage, CursorQuery } from '@hoverbook/core/common/paging';
+import { createCursorPage, type CursorPage, type CursorQuery } from '@hoverbook/core/common/paging';
 import { HOUR_MS } from '@hoverbook/core/common/time';
 import {
-  createCursorPage,
   formatHotCursor,
   formatTimeCursor,
   HOT_SNAPSHOT_LIFETIME_MS,

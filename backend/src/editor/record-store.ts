@@ -1,4 +1,4 @@
-import { createPage, getPageOffset, type Page } from '@hoverbook/core/common/paging';
+import { type Page, slicePage } from '@hoverbook/core/common/paging';
 import type { DependentGroup } from '@hoverbook/core/editor/dependents';
 import { type RecordSummary, searchSummaries } from '@hoverbook/core/editor/record-summaries';
 import type { RecordQuery } from '@hoverbook/core/editor/records';
@@ -22,7 +22,5 @@ export interface RecordStore<Input> {
 
 /** Searches and pages a resource that is small enough to read whole. */
 export function createSummaryPage(summaries: RecordSummary[], query: RecordQuery) {
-  const matches = searchSummaries(summaries, query.q);
-  const offset = getPageOffset(query);
-  return createPage(query, matches.slice(offset, offset + query.pageSize), matches.length);
+  return slicePage(query, searchSummaries(summaries, query.q));
 }

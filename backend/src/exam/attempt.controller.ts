@@ -9,8 +9,8 @@ import { attemptSchema } from '@hoverbook/core/exam/attempt';
 import {
   createFeedPageSchema,
   type FeedPage,
-  type FeedQuery,
-  feedQuerySchema,
+  type ChangeFeedQuery,
+  changeFeedQuerySchema,
 } from '@hoverbook/core/exam/change-feed';
 import {
   type StudyRecord,
@@ -55,7 +55,7 @@ export class AttemptController {
   @Returns(200, createFeedPageSchema(studyRecordSchema))
   listChanges(
     @CurrentMember() member: Member,
-    @Query({ schema: feedQuerySchema }) query: FeedQuery,
+    @Query({ schema: changeFeedQuerySchema }) query: ChangeFeedQuery,
   ): Promise<FeedPage<StudyRecord>> {
     return this.attempts.listChanges(member.id, query);
   }

@@ -5,7 +5,7 @@ import {
   type Page,
   type PageQuery,
 } from '@hoverbook/core/common/paging';
-import type { FeedPage, FeedQuery } from '@hoverbook/core/exam/change-feed';
+import type { FeedPage, ChangeFeedQuery } from '@hoverbook/core/exam/change-feed';
 import type { StudyRecord, StudyUpload, UploadResult } from '@hoverbook/core/exam/study-upload';
 import { gradeUpload, listUploadReferences } from '@hoverbook/core/exam/upload-grading';
 import { Injectable } from '@nestjs/common';
@@ -42,7 +42,7 @@ export class AttemptService {
     return createPage(query, attempts, total);
   }
 
-  async listChanges(userId: string, { cursor }: FeedQuery): Promise<FeedPage<StudyRecord>> {
+  async listChanges(userId: string, { cursor }: ChangeFeedQuery): Promise<FeedPage<StudyRecord>> {
     const page = await readFeed(cursor, FEED_PAGE_SIZE, (minSequence, limit) =>
       this.dataSource.query<(FeedRow & { content: StudyRecord })[]>(
         `SELECT sequence, token, content FROM study_records

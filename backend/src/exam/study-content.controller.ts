@@ -7,8 +7,8 @@ import {
 import {
   createFeedPageSchema,
   type FeedPage,
-  type FeedQuery,
-  feedQuerySchema,
+  type ChangeFeedQuery,
+  changeFeedQuerySchema,
 } from '@hoverbook/core/exam/change-feed';
 import { type PaperRule, paperRuleSchema } from '@hoverbook/core/exam/paper-rule';
 import { type StudyChange, studyChangeSchema } from '@hoverbook/core/exam/study-content';
@@ -24,7 +24,7 @@ export class StudyContentController {
   @Access('public')
   @Returns(200, createFeedPageSchema(studyChangeSchema))
   listChanges(
-    @Query({ schema: feedQuerySchema }) query: FeedQuery,
+    @Query({ schema: changeFeedQuerySchema }) query: ChangeFeedQuery,
   ): Promise<FeedPage<StudyChange>> {
     return this.studyContent.listChanges(query);
   }

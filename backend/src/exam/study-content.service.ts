@@ -1,12 +1,7 @@
-import type { FeedPage, FeedQuery } from '@hoverbook/core/exam/change-feed';
+import type { FeedPage, ChangeFeedQuery } from '@hoverbook/core/exam/change-feed';
 import type { PaperRule } from '@hoverbook/core/exam/paper-rule';
 import type { StudyChange } from '@hoverbook/core/exam/study-content';
-import {
-  createPage,
-  getPageOffset,
-  type Page,
-  type PageQuery,
-} from '@hoverbook/core/common/paging';
+import { type Page, type PageQuery, slicePage } from '@hoverbook/core/common/paging';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { readFeed } from './read-feed';
@@ -24,7 +19,7 @@ function createChange({ kind, itemId, content }: StudyRevisionEntity): StudyChan
 export class StudyContentService {
   constructor(private readonly dataSource: DataSource) {}
 
-  async listChanges({ cursor }: FeedQuery): Promise<FeedPage<StudyChange>> {
+  async listChanges({ cursor }: ChangeFeedQuery): Promise<FeedPage<StudyChange>> {
     const page = await readFeed(cursor, FEED_PAGE_SIZE, (minSequence, limit) =>
       this.dataSource.query<StudyRevisionEntity[]>(
         `SELECT sequence, token, kind, item_id AS "itemId", revision, content,
@@ -39,7 +34,6 @@ export class StudyContentService {
   async listPaperRules(query: PageQuery): Promise<Page<PaperRule>> {
     const revisions = await findCurrentRevisions(this.dataSource.manager, 'paper-rule');
     const rules = revisions.flatMap(({ content }) => content ?? []);
-    const offset = getPageOffset(query);
-    return createPage(query, rules.slice(offset, offset + query.pageSize), rules.length);
+    return slicePage(query, rules);
   }
 }

@@ -43,3 +43,19 @@ export function getPageOffset({ page, pageSize }: PageQuery): number {
 export function createPage<Item>(query: PageQuery, items: Item[], total: number): Page<Item> {
   return { items, page: query.page, pageSize: query.pageSize, total };
 }
+
+/** One page of a list that is held in memory. */
+export function slicePage<Item>(query: PageQuery, allItems: Item[]): Page<Item> {
+  const offset = getPageOffset(query);
+  return createPage(query, allItems.slice(offset, offset + query.pageSize), allItems.length);
+}
+
+/** `rows` holds more than `pageSize` rows exactly when there is a next page. */
+export function createCursorPage<Row>(
+  rows: Row[],
+  pageSize: number,
+  formatCursor: (row: Row) => string,
+): CursorPage<Row> {
+  const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
+  return { items: rows.slice(0, pageSize), nextCursor: lastRow ? formatCursor(lastRow) : null };
+}

@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import type { CursorPage } from '../common/paging';
 import { Refusal } from '../common/refusal';
 import { DAY_MS } from '../common/time';
 
@@ -65,14 +64,4 @@ export function parseHotCursor(cursor: string, nowMs: number): HotCursor {
   const [score, id, version, takenAtMs] = parseFields(hotCursorSchema, cursor);
   if (nowMs - takenAtMs > HOT_SNAPSHOT_LIFETIME_MS) throw createCursorRefusal();
   return { score, id, snapshot: { version, takenAtMs } };
-}
-
-/** `rows` holds more than `pageSize` rows exactly when there is a next page. */
-export function createCursorPage<Row>(
-  rows: Row[],
-  pageSize: number,
-  formatCursor: (row: Row) => string,
-): CursorPage<Row> {
-  const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
-  return { items: rows.slice(0, pageSize), nextCursor: lastRow ? formatCursor(lastRow) : null };
 }

@@ -1,15 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { createCursorPage } from '../common/paging';
 import { Refusal } from '../common/refusal';
 import { DAY_MS } from '../common/time';
 import { getHotScore, HOT_HALF_LIFE_MS } from './feed';
-import {
-  createCursorPage,
-  formatHotCursor,
-  formatTimeCursor,
-  parseHotCursor,
-  parseTimeCursor,
-} from './feed-cursor';
+import { formatHotCursor, formatTimeCursor, parseHotCursor, parseTimeCursor } from './feed-cursor';
 
 const NOW_MS = Date.parse('2027-01-08T00:00:00Z');
 

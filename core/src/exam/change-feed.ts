@@ -1,13 +1,13 @@
 import * as z from 'zod';
 
 /** A cursor is `<sequence>.<token>` of the last row read. The token detects a restored database. */
-export const feedQuerySchema = z.object({
+export const changeFeedQuerySchema = z.object({
   cursor: z
     .string()
     .regex(/^\d{1,15}\.[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/)
     .optional(),
 });
-export type FeedQuery = z.infer<typeof feedQuerySchema>;
+export type ChangeFeedQuery = z.infer<typeof changeFeedQuerySchema>;
 
 export interface FeedPage<Item> {
   items: Item[];

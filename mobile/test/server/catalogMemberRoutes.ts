@@ -12,9 +12,9 @@ import {
   reviewWithModelSchema,
 } from '@hoverbook/core/catalog/review';
 import { trimSearchHistory } from '@hoverbook/core/catalog/search-history';
-import { pageQuerySchema } from '@hoverbook/core/common/paging';
+import { pageQuerySchema, slicePage } from '@hoverbook/core/common/paging';
 import { commonRefusals } from '@hoverbook/core/common/refusal';
-import { type CatalogState, getModel, getToday, requireRecord, slicePage } from './catalogState';
+import { type CatalogState, getModel, getToday, requireRecord } from './catalogState';
 import { parseBody, parseInput, requireUser, type ServerContext } from './serverContext';
 
 const findOwnRecord = (records, userId, modelId) =>

@@ -9,9 +9,9 @@ import {
   splitCatalogTerms,
 } from '@hoverbook/core/catalog/search';
 import { getFlyingWeightG } from '@hoverbook/core/catalog/specs';
-import { pageQuerySchema } from '@hoverbook/core/common/paging';
+import { pageQuerySchema, slicePage } from '@hoverbook/core/common/paging';
 import { addCatalogMemberRoutes } from './catalogMemberRoutes';
-import { createCatalogState, getModel, getToday, requireRecord, slicePage } from './catalogState';
+import { createCatalogState, getModel, getToday, requireRecord } from './catalogState';
 import { findUser, parseInput, type ServerContext } from './serverContext';
 
 const getReleaseTimeMs = ({ releaseDate }) =>

@@ -3,17 +3,11 @@ import { convertToFen } from '@hoverbook/core/catalog/prices';
 import { getPriceWindowStart } from '@hoverbook/core/catalog/purchase-prices';
 import { STAR_VALUES } from '@hoverbook/core/catalog/rating';
 import { getViewWindowStart } from '@hoverbook/core/catalog/views';
-import { createPage, getPageOffset } from '@hoverbook/core/common/paging';
 import { commonRefusals } from '@hoverbook/core/common/refusal';
 import { getChinaDate } from '@hoverbook/core/common/time';
 import { SAMPLE_CATALOG } from '../../../core/test/catalog-factories';
 
 export const getToday = () => getChinaDate(Date.now());
-
-export function slicePage(query, items) {
-  const offset = getPageOffset(query);
-  return createPage(query, items.slice(offset, offset + query.pageSize), items.length);
-}
 
 /** Starts with the sample catalog. Members' records are kept newest first. */
 export function createCatalogState() {

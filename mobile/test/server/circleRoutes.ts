@@ -1,13 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { cursorQuerySchema } from '@hoverbook/core/common/paging';
+import { createCursorPage, cursorQuerySchema } from '@hoverbook/core/common/paging';
 import { commonRefusals } from '@hoverbook/core/common/refusal';
 import { commentInputSchema, commentQuerySchema } from '@hoverbook/core/community/comment';
 import { feedQuerySchema, getHotScore } from '@hoverbook/core/community/feed';
-import {
-  createCursorPage,
-  formatHotCursor,
-  parseHotCursor,
-} from '@hoverbook/core/community/feed-cursor';
+import { formatHotCursor, parseHotCursor } from '@hoverbook/core/community/feed-cursor';
 import { assertKnownModels } from '@hoverbook/core/community/model-tag';
 import { hasSameContent, postInputSchema, postUpdateSchema } from '@hoverbook/core/community/post';
 import {

@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { authorSchema, type User } from '@hoverbook/core/account/user';
+import { createCursorPage } from '@hoverbook/core/common/paging';
 import { commonRefusals } from '@hoverbook/core/common/refusal';
-import {
-  createCursorPage,
-  formatTimeCursor,
-  parseTimeCursor,
-} from '@hoverbook/core/community/feed-cursor';
+import { formatTimeCursor, parseTimeCursor } from '@hoverbook/core/community/feed-cursor';
 import { modelTagSchema, selectModelTags } from '@hoverbook/core/community/model-tag';
 import { uploadRefusals } from '@hoverbook/core/community/upload';
 import { nearbyRefusals } from '@hoverbook/core/nearby/refusals';

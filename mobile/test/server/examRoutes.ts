@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { resolveLanguage } from '@hoverbook/core/common/language';
-import { createPage, getPageOffset, pageQuerySchema } from '@hoverbook/core/common/paging';
+import { pageQuerySchema, slicePage } from '@hoverbook/core/common/paging';
 import { commonRefusals } from '@hoverbook/core/common/refusal';
-import { feedQuerySchema } from '@hoverbook/core/exam/change-feed';
+import { changeFeedQuerySchema } from '@hoverbook/core/exam/change-feed';
 import { collectPredictedIds } from '@hoverbook/core/exam/predicted-paper';
 import { questionQuerySchema, questionReferenceSchema } from '@hoverbook/core/exam/question';
 import { questionReportInputSchema } from '@hoverbook/core/exam/question-report';
@@ -15,17 +15,12 @@ import { findUser, parseBody, parseInput, requireUser, type ServerContext } from
 
 export const FEED_PAGE_SIZE = 400;
 
-function paginate(items, query) {
-  const offset = getPageOffset(query);
-  return createPage(query, items.slice(offset, offset + query.pageSize), items.length);
-}
-
 function appendRow(rows, fields) {
   rows.push({ cursor: `${rows.length + 1}.${randomUUID()}`, ...fields });
 }
 
 function readFeed(rows, request) {
-  const { cursor } = parseInput(feedQuerySchema, request.req.query());
+  const { cursor } = parseInput(changeFeedQuerySchema, request.req.query());
   const start = rows.findIndex(row => row.cursor === cursor) + 1;
   const end = Math.min(rows.length, start + FEED_PAGE_SIZE);
   return {
@@ -91,7 +86,7 @@ export function addExamRoutes(server: ServerContext) {
           field => query[field] === undefined || query[field] === question[field],
         ),
       );
-    return request.json(paginate(matches, query));
+    return request.json(slicePage(query, matches));
   });
 
   app.get('/questions/:id/revisions/:revision', request => {
@@ -123,7 +118,7 @@ export function addExamRoutes(server: ServerContext) {
     const attempts = listRecords(requireUser(server, request).id)
       .filter(record => record.kind === 'attempt')
       .sort((left, right) => compareEvents(right, left));
-    return request.json(paginate(attempts, parseInput(pageQuerySchema, request.req.query())));
+    return request.json(slicePage(parseInput(pageQuerySchema, request.req.query()), attempts));
   });
 
   app.get('/attempts/changes', request =>

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { slicePage } from '@hoverbook/core/common/paging';
 import { commonRefusals } from '@hoverbook/core/common/refusal';
 import { invitationInputSchema, invitationQuerySchema } from '@hoverbook/core/nearby/invitation';
 import {
@@ -8,7 +9,6 @@ import {
   listAllowedActions,
 } from '@hoverbook/core/nearby/invitation-rules';
 import { nearbyRefusals } from '@hoverbook/core/nearby/refusals';
-import { slicePage } from './catalogState';
 import { consumeQuota, getAuthor, isBlocked, type NearbyState } from './nearbyState';
 import { parseBody, parseInput, requireUser, type ServerContext } from './serverContext';
 

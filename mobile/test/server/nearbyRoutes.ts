@@ -1,4 +1,4 @@
-import { pageQuerySchema } from '@hoverbook/core/common/paging';
+import { pageQuerySchema, slicePage } from '@hoverbook/core/common/paging';
 import { commonRefusals } from '@hoverbook/core/common/refusal';
 import { getCellCenter } from '@hoverbook/core/geo/cells';
 import { coordinateSchema } from '@hoverbook/core/geo/coordinate';
@@ -16,7 +16,6 @@ import {
 import { createPilotLocation, roundDistanceKm } from '@hoverbook/core/nearby/pilot-location';
 import { nearbyRefusals } from '@hoverbook/core/nearby/refusals';
 import { SAMPLE_CATALOG } from '../../../core/test/catalog-factories';
-import { slicePage } from './catalogState';
 import { addInvitationRoutes } from './invitationRoutes';
 import {
   consumeQuota,

@@ -1,10 +1,10 @@
+import { slicePage } from '@hoverbook/core/common/paging';
 import { commonRefusals } from '@hoverbook/core/common/refusal';
 import { getDistanceKm } from '@hoverbook/core/geo/distance';
 import { findCity } from '@hoverbook/core/geo/regions';
 import { placeSchema } from '@hoverbook/core/places/place';
 import { placeQuerySchema } from '@hoverbook/core/places/place-query';
 import { SAMPLE_PLACES } from '../../../core/test/sample-places';
-import { slicePage } from './catalogState';
 import { parseInput, type ServerContext } from './serverContext';
 
 function matchesQuery(place, query) {

@@ -1,4 +1,4 @@
-import { pageQuerySchema } from '@hoverbook/core/common/paging';
+import { pageQuerySchema, slicePage } from '@hoverbook/core/common/paging';
 import { commonRefusals } from '@hoverbook/core/common/refusal';
 import { assertCanReportPost } from '@hoverbook/core/community/post-access';
 import { communityRefusals } from '@hoverbook/core/community/refusals';
@@ -9,7 +9,6 @@ import {
   reportSchema,
   STATUS_AFTER_REVIEW,
 } from '@hoverbook/core/community/report';
-import { slicePage } from './catalogState';
 import { type CircleState, getNewResourceId } from './circleState';
 import { parseBody, parseInput, requireUser, type ServerContext } from './serverContext';
 
