@@ -1,4 +1,3 @@
-import { subtractDays } from '@hoverbook/core/catalog/dates';
 import { VIEW_WINDOW_DAYS } from '@hoverbook/core/catalog/views';
 import {
   createRandom,
@@ -6,7 +5,7 @@ import {
   type Random,
   shuffleItems,
 } from '@hoverbook/core/common/random';
-import { DAY_MS, getChinaDate, HOUR_MS } from '@hoverbook/core/common/time';
+import { DAY_MS, getChinaDate, HOUR_MS, subtractDays } from '@hoverbook/core/common/time';
 import { FavouriteEntity } from '../../backend/src/catalog/favourite.entity';
 import { ModelEntity } from '../../backend/src/catalog/model.entity';
 import { PurchasePriceEntity } from '../../backend/src/catalog/purchase-price.entity';

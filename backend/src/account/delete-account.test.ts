@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { getChinaDate } from '@hoverbook/core/common/time';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { createAttemptInput, createQuestionInput } from '../../../core/test/exam-factories';
 import { createInvitationInput } from '../../../core/test/nearby-factories';
@@ -36,7 +35,7 @@ async function createMemberData() {
   const avatarUrl = await uploadImage(member);
   const pendingUrl = await uploadImage(member);
   const { id: postId } = await createPost(otherMember);
-  const purchasedOn = getChinaDate(server.clock.getTimeMs());
+  const purchasedOn = server.clock.getToday();
   const questionReport = { questionId: question.id, revision: 1, reason: 'other', text: 'Unclear' };
 
   const responses = [

@@ -105,7 +105,7 @@ export class SignInCodeService {
 
   /** Locks the address's row and returns it with today's counts. Refuses a locked-out address. */
   private async lockAddress(manager: EntityManager, email: string): Promise<SignInCodeEntity> {
-    const today = getChinaDate(this.clock.getTimeMs());
+    const today = this.clock.getToday();
     await manager.query(
       `INSERT INTO sign_in_codes AS code (email, quota_date) VALUES ($1, $2)
        ON CONFLICT (email) DO UPDATE

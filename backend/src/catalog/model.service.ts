@@ -4,7 +4,6 @@ import type { ModelQuery } from '@hoverbook/core/catalog/model-query';
 import { getPriceWindowStart } from '@hoverbook/core/catalog/purchase-prices';
 import type { Page, PageQuery } from '@hoverbook/core/common/paging';
 import { commonRefusals } from '@hoverbook/core/common/refusal';
-import { getChinaDate } from '@hoverbook/core/common/time';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { runNamedQuery } from '../database/named-query';
@@ -62,7 +61,7 @@ export class ModelService {
 
   /** Returns today's date, once `views_30d` is correct for it. */
   private async prepareCurrentDate(): Promise<string> {
-    const today = getChinaDate(this.clock.getTimeMs());
+    const today = this.clock.getToday();
     await this.views.expireViews(today);
     return today;
   }

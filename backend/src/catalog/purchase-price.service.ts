@@ -1,7 +1,6 @@
 import type { PurchasePrice, PurchasePriceInput } from '@hoverbook/core/catalog/member-data';
 import { convertToFen, convertToYuan } from '@hoverbook/core/catalog/prices';
 import { findPurchasePriceRefusal } from '@hoverbook/core/catalog/purchase-prices';
-import { getChinaDate } from '@hoverbook/core/common/time';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import type { Member } from '../http/request-values';
@@ -32,7 +31,7 @@ export class PurchasePriceService {
   async savePrice(userId: string, input: PurchasePriceInput): Promise<PurchasePrice> {
     const { modelId, priceCny, purchasedOn } = input;
     const { retailPriceCny } = await this.models.getModel(modelId);
-    const today = getChinaDate(this.clock.getTimeMs());
+    const today = this.clock.getToday();
     const refusal = findPurchasePriceRefusal(input, retailPriceCny, today);
     if (refusal) throw refusal;
 

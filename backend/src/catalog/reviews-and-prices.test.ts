@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { subtractDays } from '@hoverbook/core/catalog/dates';
+import { subtractDays } from '@hoverbook/core/common/time';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { createModelInput } from '../../../core/test/catalog-factories';
 import { seedCatalog } from '../../test/seed-catalog';

@@ -1,7 +1,6 @@
 import type { ViewCounts } from '@hoverbook/core/catalog/model';
 import { catalogRefusals } from '@hoverbook/core/catalog/refusals';
 import { getViewWindowStart } from '@hoverbook/core/catalog/views';
-import { getChinaDate } from '@hoverbook/core/common/time';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../platform/clock';
@@ -44,7 +43,7 @@ export class ViewService {
   /** Counts a view unless this user or this device has already viewed the model today. */
   async recordView(modelId: string, { userId, deviceId }: Viewer): Promise<ViewCounts> {
     if (!userId && !deviceId) throw catalogRefusals.unknownViewer();
-    const today = getChinaDate(this.clock.getTimeMs());
+    const today = this.clock.getToday();
     await this.expireViews(today);
 
     const parameters = [modelId, today, userId, deviceId];

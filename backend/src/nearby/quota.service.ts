@@ -21,7 +21,7 @@ export class QuotaService {
        ON CONFLICT (user_id, kind, quota_date)
          DO UPDATE SET used_count = quota.used_count + 1 WHERE quota.used_count < $4
        RETURNING used_count`,
-      [userId, kind, getChinaDate(this.clock.getTimeMs()), limit],
+      [userId, kind, this.clock.getToday(), limit],
     );
     if (countedRows.length === 0) throw createRefusal(limit);
   }

@@ -1,3 +1,5 @@
+import { getChinaDate } from '@hoverbook/core/common/time';
+
 /** The server's only source of time. Queries take it as a parameter instead of calling now(). */
 export class Clock {
   getTimeMs(): number {
@@ -6,5 +8,10 @@ export class Clock {
 
   getDate(): Date {
     return new Date(this.getTimeMs());
+  }
+
+  /** The calendar date in Asia/Shanghai, as YYYY-MM-DD. */
+  getToday(): string {
+    return getChinaDate(this.getTimeMs());
   }
 }

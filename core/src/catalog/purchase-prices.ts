@@ -1,5 +1,5 @@
 import type { Refusal } from '../common/refusal';
-import { subtractDays } from './dates';
+import { subtractDays } from '../common/time';
 import type { PurchasePriceInput } from './member-data';
 import { convertToFen, convertToYuan } from './prices';
 import { catalogRefusals } from './refusals';

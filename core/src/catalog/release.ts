@@ -1,4 +1,4 @@
-import { subtractDays } from './dates';
+import { subtractDays } from '../common/time';
 
 const MAX_NEW_AGE_DAYS = 90;
 

@@ -1,4 +1,4 @@
-import { subtractDays } from './dates';
+import { subtractDays } from '../common/time';
 
 export const VIEW_WINDOW_DAYS = 30;
 

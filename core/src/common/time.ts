@@ -15,3 +15,8 @@ export function getChinaDate(timeMs: number): string {
 export function getChinaDayStartMs(date: string): number {
   return Date.parse(date) - CHINA_UTC_OFFSET_MS;
 }
+
+/** `date` and the result are YYYY-MM-DD. */
+export function subtractDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) - dayCount * DAY_MS).toISOString().slice(0, 10);
+}
