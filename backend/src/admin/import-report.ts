@@ -1,10 +1,10 @@
 import { applyPlaceDefaults, applyQuestionDefaults } from '@hoverbook/core/import/defaults';
 import { summarizeEntries } from '@hoverbook/core/import/entries';
 import {
-  DEFAULT_FIELDS,
   type ImportDefaults,
   type ImportEntry,
   type ImportKind,
+  listRequiredDefaults,
 } from '@hoverbook/core/import/import-job';
 import type { ParsedSource } from '../import/parse-source';
 
@@ -36,12 +36,13 @@ export function formatTextReport({
   defaults,
   savedCount,
 }: ImportReport): string {
-  const { counts, missingCounts } = summarizeEntries(entries, lineUnit);
+  const summary = summarizeEntries(entries, lineUnit);
+  const { counts, missingCounts } = summary;
   const entryLines = entries.flatMap(({ sheet, line, outcome, message, excerpt }) => {
     const location = [sheet, lineUnit, line].filter(Boolean).join(' ');
     return message ? `${location}: ${outcome}: ${message.en} | ${excerpt}` : [];
   });
-  const defaultLines = DEFAULT_FIELDS.filter(field => missingCounts[field] > 0).map(
+  const defaultLines = listRequiredDefaults(summary).map(
     field => `Without ${field}: ${missingCounts[field]}, set to ${defaults[field]}.`,
   );
   return [

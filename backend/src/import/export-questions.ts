@@ -1,7 +1,7 @@
 import type { ExportQuery } from '@hoverbook/core/import/export';
 import { createExportRow, EXPORT_HEADER } from '@hoverbook/core/import/questions/export-rows';
 import { type DataSource, type EntityManager, Not } from 'typeorm';
-import { readQuestionBatches } from './read-bank';
+import { readQuestionBatches } from './read-question-batches';
 import { writeTable } from './write-table';
 
 async function* readRowBatches(manager: EntityManager, { category, chapter }: ExportQuery) {

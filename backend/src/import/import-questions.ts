@@ -12,7 +12,7 @@ import { v5 as createNameBasedUuid } from 'uuid';
 import { saveQuestions } from '../exam/save-questions';
 import { lockStudyContent } from '../exam/study-revisions';
 import type { BatchSaver, DuplicateFinder, ImportTarget } from './import-target';
-import { readQuestionBatches } from './read-bank';
+import { readQuestionBatches } from './read-question-batches';
 
 const ID_NAMESPACE = '8f0c7a52-5d0e-4b7b-9c56-3a1e64d2b7f1';
 

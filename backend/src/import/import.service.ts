@@ -129,7 +129,7 @@ export class ImportService {
   }
 
   @Cron(CronExpression.EVERY_HOUR)
-  async removeExpiredJobs(): Promise<void> {
+  async deleteExpiredJobs(): Promise<void> {
     await this.dataSource.manager.delete(ImportJobEntity, {
       expiresAt: LessThanOrEqual(this.clock.getDate()),
     });

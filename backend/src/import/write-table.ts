@@ -13,14 +13,8 @@ async function writeCsv(header: string[], batches: RowBatches): Promise<Buffer> 
   // Excel reads a CSV file as UTF-8 only when it starts with a byte order mark.
   const chunks = [Buffer.from(formatCsv([header], { bom: true }))];
   for await (const rows of batches) {
-    chunks.push(
-      Buffer.from(
-        formatCsv(
-          rows.map(cells => cells.map(escapeFormula)),
-          { quoted: true },
-        ),
-      ),
-    );
+    const escapedRows = rows.map(cells => cells.map(escapeFormula));
+    chunks.push(Buffer.from(formatCsv(escapedRows, { quoted: true })));
   }
   return Buffer.concat(chunks);
 }

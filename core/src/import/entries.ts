@@ -6,6 +6,8 @@ import type { SourceLocation } from './source';
 import { truncateText } from './text';
 
 const MAX_EXCERPT_LENGTH = 120;
+const TITLE_SEPARATOR = { zh: '：', en: ': ' };
+const ISSUE_SEPARATOR = { zh: '；', en: '; ' };
 
 export function createEntry(
   { line, sheet }: SourceLocation,
@@ -42,16 +44,12 @@ export function describeIssues(
   columns: Record<string, { title: LocalizedText }>,
 ): LocalizedText {
   const formatIssues = (language: Language) =>
-    issues.map(issue => {
-      const field = String(issue.path[0]);
-      return [columns[field]?.title[language] ?? field, describeIssue(issue)[language]];
-    });
-  return {
-    zh: formatIssues('zh')
-      .map(parts => parts.join('：'))
-      .join('；'),
-    en: formatIssues('en')
-      .map(parts => parts.join(': '))
-      .join('; '),
-  };
+    issues
+      .map(issue => {
+        const field = String(issue.path[0]);
+        const title = columns[field]?.title[language] ?? field;
+        return title + TITLE_SEPARATOR[language] + describeIssue(issue)[language];
+      })
+      .join(ISSUE_SEPARATOR[language]);
+  return { zh: formatIssues('zh'), en: formatIssues('en') };
 }

@@ -54,7 +54,7 @@ export function listCells<Field>(row: TableRow<Field>, field: Field): string[] {
   return row.cells.filter((_, index) => row.header[index] === field).map(cell => cell.trim());
 }
 
-export function getCell<Field>(row: TableRow<Field>, field: Field): string {
+export function getCellText<Field>(row: TableRow<Field>, field: Field): string {
   return row.cells[row.header.indexOf(field)]?.trim() ?? '';
 }
 

@@ -1,7 +1,7 @@
 import { OBJECT_MARKER, type SourceRow } from '@hoverbook/core/import/source';
 import { Parser } from 'htmlparser2';
 import type { Archive } from './read-archive';
-import { applyVerticalAlignment } from './script-text';
+import { applyVerticalAlignment } from './vertical-alignment';
 import { WordNumbering } from './word-numbering';
 
 export const WORD_DOCUMENT_PATH = 'word/document.xml';

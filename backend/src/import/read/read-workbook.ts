@@ -4,7 +4,7 @@ import { OBJECT_MARKER, type SourceRow, type SourceSheet } from '@hoverbook/core
 import ExcelJS from 'exceljs';
 import { format as formatNumber } from 'numfmt';
 import type { Archive } from './read-archive';
-import { applyVerticalAlignment } from './script-text';
+import { applyVerticalAlignment } from './vertical-alignment';
 
 /** An option reads as displayed (50%), while a coordinate needs every stored decimal. */
 export type NumberMode = 'displayed' | 'stored';

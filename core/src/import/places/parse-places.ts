@@ -8,7 +8,7 @@ import { parseCategories } from '../licence-names';
 import { entryMessages } from '../messages';
 import { importRefusals } from '../refusals';
 import { assertRecordCount, getRowText, type SourceLocation, type SourceSheet } from '../source';
-import { getCell, readTable, type TableRow } from '../table';
+import { getCellText, readTable, type TableRow } from '../table';
 import { cleanText, foldWidth, hasDamagedCharacters, normalizeName, splitNames } from '../text';
 import { parsePlaceHeader, PLACE_COLUMNS, type PlaceField } from './columns';
 
@@ -45,16 +45,17 @@ function findOnlyMatch<Value extends string>(
   return matches.length === 1 ? matches[0] : undefined;
 }
 
-const getText = (row: PlaceRow, field: PlaceField) => cleanText(getCell(row, field));
+const getCleanText = (row: PlaceRow, field: PlaceField) => cleanText(getCellText(row, field));
 
 function readCoordinates(row: PlaceRow) {
-  if (getText(row, 'lat') || getText(row, 'lng')) {
+  if (getCleanText(row, 'lat') || getCleanText(row, 'lng')) {
     // Degrees have no thousands separator, so a comma is a decimal mark.
-    const readDegrees = (field: PlaceField) => foldWidth(getText(row, field)).replace(',', '.');
+    const readDegrees = (field: PlaceField) =>
+      foldWidth(getCleanText(row, field)).replace(',', '.');
     return { lat: readDegrees('lat'), lng: readDegrees('lng') };
   }
   // Every latitude in China is less than every longitude, so either order is unambiguous.
-  const [lat = '', ...others] = foldWidth(getText(row, 'coordinates'))
+  const [lat = '', ...others] = foldWidth(getCleanText(row, 'coordinates'))
     .split(/[,;\s]+/)
     .sort((left, right) => parseFloat(left) - parseFloat(right));
   return { lat, lng: others.join(' ') };
@@ -64,12 +65,12 @@ function readCoordinates(row: PlaceRow) {
 function readDatum(row: PlaceRow): Datum | undefined {
   const title =
     row.titles[row.header.findIndex(field => field === 'lng' || field === 'coordinates')];
-  return findOnlyMatch(DATUMS, DATUM_PATTERNS, getText(row, 'datum') || (title ?? ''));
+  return findOnlyMatch(DATUMS, DATUM_PATTERNS, getCleanText(row, 'datum') || (title ?? ''));
 }
 
 /** Removes the apostrophe or the ="…" with which people keep a number as text. */
 function readPhone(row: PlaceRow): string {
-  return getText(row, 'phone').replace(/^'|^="(.*)"$/, '$1');
+  return getCleanText(row, 'phone').replace(/^'|^="(.*)"$/, '$1');
 }
 
 function parsePlace(
@@ -77,40 +78,40 @@ function parsePlace(
   { defaultKind, brandIdsByName }: PlaceContext,
 ): { place: ImportedPlace; unknownBrands: string[] } | { error: LocalizedText } {
   if (hasDamagedCharacters(getRowText(row))) return { error: entryMessages.damagedText };
-  const named = {
-    kind: findOnlyMatch(PLACE_KINDS, KIND_PATTERNS, getText(row, 'kind')),
+  const enumValues = {
+    kind: findOnlyMatch(PLACE_KINDS, KIND_PATTERNS, getCleanText(row, 'kind')),
     datum: readDatum(row),
-    licenceCategories: parseCategories(getText(row, 'licenceCategories')),
+    licenceCategories: parseCategories(getCleanText(row, 'licenceCategories')),
   };
   for (const field of ['kind', 'datum', 'licenceCategories'] as const) {
-    const text = getText(row, field);
-    if (text && !named[field]) {
+    const text = getCleanText(row, field);
+    if (text && !enumValues[field]) {
       return { error: entryMessages.unknownValue(PLACE_COLUMNS[field].title, text) };
     }
   }
-  const kind = named.kind ?? defaultKind;
+  const kind = enumValues.kind ?? defaultKind;
   if (!kind) return { error: entryMessages.noPlaceKind };
   const phone = readPhone(row);
   if (DAMAGED_PHONE_PATTERN.test(phone)) return { error: entryMessages.damagedPhone(phone) };
 
-  const brandNames = splitNames(getText(row, 'brandIds'));
+  const brandNames = splitNames(getCleanText(row, 'brandIds'));
   const findBrandId = (name: string) => brandIdsByName.get(normalizeName(name));
   // Without `datum` the schema leaves the coordinates as they are. The commit converts them.
   const { data, error } = placeInputSchema.safeParse({
     kind,
     phone,
-    name: getText(row, 'name'),
-    address: getText(row, 'address'),
-    province: getText(row, 'province'),
-    city: getText(row, 'city'),
+    name: getCleanText(row, 'name'),
+    address: getCleanText(row, 'address'),
+    province: getCleanText(row, 'province'),
+    city: getCleanText(row, 'city'),
     ...readCoordinates(row),
     brandIds: brandNames.flatMap(name => findBrandId(name) ?? []),
-    licenceCategories: named.licenceCategories,
-    en: { name: getText(row, 'enName'), address: getText(row, 'enAddress') },
+    licenceCategories: enumValues.licenceCategories,
+    en: { name: getCleanText(row, 'enName'), address: getCleanText(row, 'enAddress') },
   });
   if (error) return { error: describeIssues(error.issues, PLACE_COLUMNS) };
   return {
-    place: { ...data, datum: named.datum },
+    place: { ...data, datum: enumValues.datum },
     unknownBrands: brandNames.filter(name => !findBrandId(name)),
   };
 }

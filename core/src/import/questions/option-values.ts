@@ -5,7 +5,7 @@ import { splitOptions } from './options';
 
 export interface OptionList {
   options: string[];
-  hasStrayLabel: boolean;
+  hasMisorderedLabel: boolean;
   /** The letters of the options that have a property such as `correct: true`. */
   flaggedLetters?: string;
 }
@@ -47,7 +47,7 @@ function readJsonOptions(collection: object): OptionList {
     .sort((left, right) => left.letterIndex - right.letterIndex);
   return {
     options: items.map(item => item.text),
-    hasStrayLabel: items.some((item, index) => item.letterIndex !== index),
+    hasMisorderedLabel: items.some((item, index) => item.letterIndex !== index),
     flaggedLetters: items
       .map((item, index) => (item.isFlagged ? OPTION_LETTERS[index] : ''))
       .join(''),
@@ -71,7 +71,7 @@ export function readOptionList(value: unknown): OptionList {
   if (collection) return readJsonOptions(collection);
 
   const labelled = splitOptions(text);
-  if (labelled.lead === '') return labelled;
+  if (labelled.leadingText === '') return labelled;
   const separator = SEPARATORS.find(candidate => text.includes(candidate));
-  return { options: separator ? text.split(separator) : [text], hasStrayLabel: false };
+  return { options: separator ? text.split(separator) : [text], hasMisorderedLabel: false };
 }

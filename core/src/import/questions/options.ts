@@ -14,10 +14,10 @@ interface Label {
 
 export interface LabelledText {
   /** The text before the first label. */
-  lead: string;
+  leadingText: string;
   options: string[];
   /** An option still contains a label, so one is missing, repeated or out of order. */
-  hasStrayLabel: boolean;
+  hasMisorderedLabel: boolean;
 }
 
 // A letter without punctuation is no label where it starts a word, such as GPS or B类.
@@ -84,7 +84,7 @@ function selectSequence(labels: Label[]): Label[] {
   return sequence;
 }
 
-function isStrayLabel(label: Label, sequence: Label[]): boolean {
+function isMisorderedLabel(label: Label, sequence: Label[]): boolean {
   const owner = sequence.filter(({ start }) => start <= label.start).at(-1);
   // A letter right after the owner's label starts its text, as in "C. A、B都对".
   if (!owner || label.start <= owner.end + 1 || !label.delimiter) return false;
@@ -99,16 +99,16 @@ function isStrayLabel(label: Label, sequence: Label[]): boolean {
 
 function splitAtLabels(text: string, labels: Label[]): LabelledText {
   const sequence = selectSequence(labels);
-  if (sequence.length < 2) return { lead: text, options: [], hasStrayLabel: false };
+  if (sequence.length < 2) return { leadingText: text, options: [], hasMisorderedLabel: false };
   return {
-    lead: text.slice(0, sequence[0]?.start).trim(),
+    leadingText: text.slice(0, sequence[0]?.start).trim(),
     options: sequence.map((label, index) =>
       text
         .slice(label.end, sequence[index + 1]?.start)
         .replace(/[|;；] *$/, '')
         .trim(),
     ),
-    hasStrayLabel: labels.some(label => isStrayLabel(label, sequence)),
+    hasMisorderedLabel: labels.some(label => isMisorderedLabel(label, sequence)),
   };
 }
 

@@ -20,16 +20,16 @@ function locateOptions({ fields, optionList }: QuestionRecord): OptionList & { s
   const { stem = '' } = fields;
   const cells = OPTION_FIELDS.map(field => fields[field] ?? '');
   const options = removeTrailingEmptyCells(cells);
-  if (options.length > 0) return { stem, options, hasStrayLabel: false };
+  if (options.length > 0) return { stem, options, hasMisorderedLabel: false };
   if (optionList.options.length > 0) return { stem, ...optionList };
-  const { lead, ...embedded } = splitStemAndOptions(stem, fields.answer);
-  return { stem: lead, ...embedded };
+  const { leadingText, ...embedded } = splitStemAndOptions(stem, fields.answer);
+  return { stem: leadingText, ...embedded };
 }
 
 /** Converts a table row or a JSON object. */
 export function readQuestionRecord(record: QuestionRecord): RawQuestion {
   const { line, sheet, fields, section } = record;
-  const { stem, options, hasStrayLabel, flaggedLetters = '' } = locateOptions(record);
+  const { stem, options, hasMisorderedLabel, flaggedLetters = '' } = locateOptions(record);
   return {
     line,
     sheet,
@@ -39,6 +39,6 @@ export function readQuestionRecord(record: QuestionRecord): RawQuestion {
     explanation: fields.explanation ?? '',
     section,
     fields,
-    error: hasStrayLabel ? entryMessages.disorderedOptions : undefined,
+    error: hasMisorderedLabel ? entryMessages.disorderedOptions : undefined,
   };
 }

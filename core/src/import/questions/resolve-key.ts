@@ -10,7 +10,7 @@ const CORRECT_MARK_PATTERN = /(?<=\S)\s*(?:[(（【[](?:正确答案|答案|[√
 type KeySource = Pick<RawQuestion, 'stem' | 'options' | 'answers'>;
 
 export interface ResolvedKey {
-  /** The stem and options, without the marks that give the answer away. */
+  /** The stem and options, without the marks that reveal the answer. */
   stem: string;
   options: string[];
   answer: number[];

@@ -34,7 +34,7 @@ export function scanCandidate(lines: TextLine[], index: number): Candidate {
   const body = takeUntil(following, line => line.kind === 'answer' || line.kind === 'explanation');
   const laterStemLines = takeUntil(body, line => !isProse(line));
   const firstOptionIndex = body[laterStemLines.length]?.optionIndex;
-  const { lead, options } = splitStemAndOptions(
+  const { leadingText, options } = splitStemAndOptions(
     [firstText, ...body.map(line => line.text)].join('\n'),
   );
   const hasOptions = options.length > 0;
@@ -43,7 +43,7 @@ export function scanCandidate(lines: TextLine[], index: number): Candidate {
   return {
     laterStemLines,
     hasOptions,
-    hasInlineAnswer: hasInlineAnswer(firstText) || hasInlineAnswer(lead.trim()),
+    hasInlineAnswer: hasInlineAnswer(firstText) || hasInlineAnswer(leadingText.trim()),
     labelledAnswer: isContinuation
       ? undefined
       : following.find(line => line.kind === 'answer')?.value,

@@ -4,8 +4,8 @@ const MIN_HEADER_LENGTH = 6;
 const MIN_REPEAT_COUNT = 2;
 
 /**
- * Finds a printed file's running header and the page numbers beside it. The header shows itself by
- * repeating between questions, in `ignoredLines`, and then is also found inside them.
+ * Finds a printed file's running header and the page numbers beside it. A header is text that
+ * repeats in `ignoredLines`. Its occurrences inside questions are then matched too.
  */
 export function findPageHeaders(lines: TextLine[], ignoredLines: TextLine[]): Set<TextLine> {
   const countsByText = new Map<string, number>();

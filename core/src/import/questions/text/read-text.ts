@@ -13,7 +13,7 @@ import { endsSentence, startsListItem, unwrapLines } from './wrapping';
 
 const MIN_WRAPPED_STEM_SHARE = 0.1;
 
-/** The habits of a whole file, which settle what one question alone leaves open. */
+/** The conventions of the whole file, which resolve what is ambiguous in a single question. */
 function detectLayout(blocks: QuestionBlock[]) {
   const getShare = (isCounted: (block: QuestionBlock) => unknown) =>
     blocks.filter(isCounted).length / blocks.length;
@@ -63,16 +63,16 @@ function readBlock(
   layout: Layout,
 ): RawQuestion {
   const body = [firstText, ...block.bodyLines.map(line => line.text)].join('\n').trim();
-  const { lead, options, hasStrayLabel } = splitStemAndOptions(
+  const { leadingText, options, hasMisorderedLabel } = splitStemAndOptions(
     body.replace(STEM_LABEL_PATTERN, ''),
     answers[0],
   );
-  const labelError = hasStrayLabel ? entryMessages.disorderedOptions : undefined;
+  const labelError = hasMisorderedLabel ? entryMessages.disorderedOptions : undefined;
   const explanation = block.explanationLines.map(line => line.value ?? line.text).join('\n');
   return {
     line: block.firstLine.line,
     sheet: block.firstLine.sheet,
-    stem: unwrapLines(lead),
+    stem: unwrapLines(leadingText),
     options: options.map(unwrapLines),
     answers,
     explanation: layout.isWrapped ? unwrapLines(explanation) : explanation,
