@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
 import { createConnectionError } from '../backend/src/database/connection-error';
-import { getErrorCode } from '../backend/src/operator-error';
+import { getErrorCode } from '../backend/src/error-code';
 
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 const UNKNOWN_DATABASE_CODE = '3D000';

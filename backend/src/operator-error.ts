@@ -5,8 +5,3 @@ export function exitWithError(error: unknown): never {
   console.error(error instanceof OperatorError ? error.message : error);
   process.exit(1);
 }
-
-export function getErrorCode(error: unknown): string | undefined {
-  const hasCode = typeof error === 'object' && error !== null && 'code' in error;
-  return hasCode ? String(error.code) : undefined;
-}

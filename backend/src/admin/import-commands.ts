@@ -19,7 +19,7 @@ import { importRefusals } from '@hoverbook/core/import/refusals';
 import { PLACE_KINDS, type PlaceKind } from '@hoverbook/core/places/place';
 import { type Command, Option } from 'commander';
 import type { DataSource } from 'typeorm';
-import { splitIntoBatches } from '../import/batches';
+import { splitIntoBatches } from '../database/batches';
 import { exportQuestions } from '../import/export-questions';
 import type { ParsedSource } from '../import/parse-source';
 import { parseInChildProcess } from '../import/parser-process';

@@ -3,6 +3,7 @@ import { catalogRefusals } from '@hoverbook/core/catalog/refusals';
 import { getViewWindowStart } from '@hoverbook/core/catalog/views';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
+import { acquireAdvisoryLock } from '../database/advisory-locks';
 import { Clock } from '../platform/clock';
 import { refuseMissingModel } from './missing-model';
 
@@ -74,7 +75,7 @@ export class ViewService {
   private deleteViewsBefore(windowStart: string): Promise<void> {
     return this.dataSource.transaction(async manager => {
       // Two processes that updated the same models in different orders would deadlock.
-      await manager.query("SELECT pg_advisory_xact_lock(hashtext('expire_views'))");
+      await acquireAdvisoryLock(manager, 'expire-views');
       await manager.query(EXPIRE_VIEWS_SQL, [windowStart]);
     });
   }

@@ -1,4 +1,5 @@
-import { getErrorCode, OperatorError } from '../operator-error';
+import { getErrorCode } from '../error-code';
+import { OperatorError } from '../operator-error';
 
 /** Names the cause without the URL, which may hold a password. */
 export function createConnectionError(error: unknown): OperatorError {

@@ -6,7 +6,7 @@ import { createConnectionError } from './connection-error';
 import * as entities from './entities';
 import { SnakeCaseNamingStrategy } from './snake-case-naming';
 
-const CONNECT_TIMEOUT_MS = 10_000;
+export const CONNECT_TIMEOUT_MS = 10_000;
 
 /**
  * A client has no `error` listener while the pool hands it to TypeORM, so a disconnect at that moment

@@ -1,4 +1,4 @@
-import { getErrorCode } from '../operator-error';
+import { getErrorCode } from '../error-code';
 
 // Socket and DNS errors, then SQLSTATE 08 (connection), 40P01 (deadlock), 53 (resources), 57P (shutdown).
 const UNAVAILABLE_CODE_PATTERN =

@@ -7,6 +7,7 @@ import { editorRefusals } from '@hoverbook/core/editor/refusals';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { markContentEdited } from '../content/shipped-content';
+import { acquireAdvisoryLock } from '../database/advisory-locks';
 import { releaseUploads, replaceUploads } from '../media/replace-uploads';
 import { UploadService } from '../media/upload.service';
 import { Clock } from '../platform/clock';
@@ -121,7 +122,7 @@ export class RecordService {
     const result = await this.dataSource.transaction(async manager => {
       // One lock for all resources: references in arrays and JSON have no foreign key, so a delete
       // must not overlap with a save that refers to the deleted record.
-      await manager.query(`SELECT pg_advisory_xact_lock(hashtext('editor-write'))`);
+      await acquireAdvisoryLock(manager, 'editor-write');
       // In the same order as load-content takes these two locks.
       await store.lockRecords?.(manager);
       if (store.contentKind) await markContentEdited(manager, store.contentKind, id);

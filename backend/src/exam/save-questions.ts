@@ -3,11 +3,9 @@ import type { Question, QuestionInput } from '@hoverbook/core/exam/question';
 import { createFirstRevision, createNextRevision } from '@hoverbook/core/exam/question-revision';
 import { getSearchText } from '@hoverbook/core/exam/question-search';
 import { Any, type EntityManager } from 'typeorm';
+import { splitIntoBatches } from '../database/batches';
 import { QuestionEntity } from './question.entity';
 import { appendRevisions, type ContentWrite, lockStudyContent } from './study-revisions';
-
-// Bounds the size of one statement and the time for which the event loop is blocked.
-const BATCH_SIZE = 500;
 
 export type QuestionWrite = ContentWrite<QuestionInput>;
 
@@ -56,8 +54,8 @@ export async function saveQuestions(
 ): Promise<Question[]> {
   await lockStudyContent(manager);
   const savedQuestions: Question[] = [];
-  for (let offset = 0; offset < writes.length; offset += BATCH_SIZE) {
-    const questions = await createRevisions(manager, writes.slice(offset, offset + BATCH_SIZE));
+  for (const batch of splitIntoBatches(writes)) {
+    const questions = await createRevisions(manager, batch);
     await insertRevisions(manager, questions);
     savedQuestions.push(...questions);
   }

@@ -14,8 +14,9 @@ import { importRefusals } from '@hoverbook/core/import/refusals';
 import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { Between, DataSource, type EntityManager, In, LessThanOrEqual, MoreThan } from 'typeorm';
+import { tryAcquireAdvisoryLock } from '../database/advisory-locks';
 import { Clock } from '../platform/clock';
-import { BATCH_SIZE, splitIntoBatches } from './batches';
+import { BATCH_SIZE, splitIntoBatches } from '../database/batches';
 import { ImportEntryEntity, ImportJobEntity } from './import-job.entity';
 import type { ImportRequest } from './parse-source';
 import { commitImport, previewImport } from './run-import';
@@ -39,10 +40,8 @@ async function* readRecordBatches(manager: EntityManager, job: ImportJob) {
 
 /** Refuses instead of waiting, because queued commits would each hold a pooled connection. */
 async function lockImports(manager: EntityManager): Promise<void> {
-  const [{ isLocked }] = await manager.query(
-    `SELECT pg_try_advisory_xact_lock(hashtext('import')) AS "isLocked"`,
-  );
-  if (!isLocked) throw importRefusals.importRunning();
+  const isAcquired = await tryAcquireAdvisoryLock(manager, 'import');
+  if (!isAcquired) throw importRefusals.importRunning();
 }
 
 @Injectable()

@@ -7,7 +7,7 @@ import { createApiClient } from '../../test/api-client';
 import { createRecord } from '../../test/editor-records';
 import { createWorkbook, previewFile, readSample } from '../../test/import-files';
 import { startTestServer } from '../../test/test-server';
-import { BATCH_SIZE } from './batches';
+import { BATCH_SIZE } from '../database/batches';
 
 const DEFAULTS = { categories: ['vtol-bvlos'], chapter: 'planning' };
 

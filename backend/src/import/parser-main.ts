@@ -1,6 +1,6 @@
 // The entry point of the child process that parses one file. It exits when the channel closes.
 import { Refusal } from '@hoverbook/core/common/refusal';
-import { splitIntoBatches } from './batches';
+import { splitIntoBatches } from '../database/batches';
 import { type ImportRequest, parseSource } from './parse-source';
 import type { ParserMessage } from './parser-process';
 

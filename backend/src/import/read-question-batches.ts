@@ -1,7 +1,7 @@
 import type { Question } from '@hoverbook/core/exam/question';
 import { type EntityManager, type FindOptionsWhere, MoreThan } from 'typeorm';
 import { QuestionEntity } from '../exam/question.entity';
-import { BATCH_SIZE } from './batches';
+import { BATCH_SIZE } from '../database/batches';
 
 /** The current revisions in bank order, a batch at a time. */
 export async function* readQuestionBatches(

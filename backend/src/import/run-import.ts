@@ -2,7 +2,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { createEntry } from '@hoverbook/core/import/entries';
 import type { ImportDefaults, ImportEntry, ImportKind } from '@hoverbook/core/import/import-job';
 import type { EntityManager } from 'typeorm';
-import { splitIntoBatches } from './batches';
+import { splitIntoBatches } from '../database/batches';
 import { loadBrandIdsByName, placeTarget } from './import-places';
 import { questionTarget } from './import-questions';
 import type { ImportRequest, ParsedSource } from './parse-source';

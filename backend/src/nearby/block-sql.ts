@@ -1,5 +1,6 @@
 import { nearbyRefusals } from '@hoverbook/core/nearby/refusals';
 import type { EntityManager } from 'typeorm';
+import { acquireAdvisoryLock } from '../database/advisory-locks';
 
 /**
  * An SQL condition that is true when either member has blocked the other, and false when either id
@@ -32,5 +33,5 @@ export async function lockMemberPair(
   secondId: string,
 ): Promise<void> {
   const pairKey = [firstId, secondId].sort().join();
-  await manager.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [pairKey]);
+  await acquireAdvisoryLock(manager, pairKey);
 }

@@ -2,12 +2,12 @@ import { SOCKET_CLOSE_CODES } from '@hoverbook/core/common/realtime';
 import { SECOND_MS } from '@hoverbook/core/common/time';
 import { Inject, Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { Client } from 'pg';
+import { CONNECT_TIMEOUT_MS } from '../database/data-source';
 import { serializeError } from '../platform/logging';
 import { SETTINGS, type Settings } from '../settings';
 import { NOTIFICATION_CHANNEL } from './notifications';
 import { SocketRegistry } from './socket-registry';
 
-const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
 const KEEP_ALIVE_DELAY_MS = 30 * SECOND_MS;
 
 /**

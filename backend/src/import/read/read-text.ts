@@ -7,7 +7,7 @@ import { parseJsonCollection } from '@hoverbook/core/import/questions/option-val
 import { importRefusals } from '@hoverbook/core/import/refusals';
 import type { SourceDocument, SourceRow } from '@hoverbook/core/import/source';
 import { parse as parseCsv } from 'csv-parse/sync';
-import { getErrorCode } from '../../operator-error';
+import { getErrorCode } from '../../error-code';
 
 const DELIMITERS = [',', '\t', ';', '|', '，', '；'];
 const MAX_LINES_ABOVE_HEADER = 100;
