@@ -10,7 +10,11 @@ import { refuseMissingModel } from './missing-model';
 import { ModelService } from './model.service';
 import { PurchasePriceEntity } from './purchase-price.entity';
 
-function serializePrice({ priceFen, createdAt, ...fields }: PurchasePriceEntity): PurchasePrice {
+function convertToPurchasePrice({
+  priceFen,
+  createdAt,
+  ...fields
+}: PurchasePriceEntity): PurchasePrice {
   return { ...fields, priceCny: convertToYuan(priceFen), createdAt: createdAt.toISOString() };
 }
 
@@ -24,7 +28,7 @@ export class PurchasePriceService {
 
   async findOwnPrice(userId: string, modelId: string): Promise<PurchasePrice | null> {
     const price = await this.dataSource.manager.findOneBy(PurchasePriceEntity, { userId, modelId });
-    return price && serializePrice(price);
+    return price && convertToPurchasePrice(price);
   }
 
   /** Creates the member's report for the model, or edits the existing one. */
@@ -46,7 +50,7 @@ export class PurchasePriceService {
         [userId, modelId, priceFen, purchasedOn, this.clock.getDate()],
       )
       .catch(refuseMissingModel);
-    return serializePrice({ id, modelId, userId, priceFen, purchasedOn, createdAt });
+    return convertToPurchasePrice({ id, modelId, userId, priceFen, purchasedOn, createdAt });
   }
 
   deletePrice(member: Member, id: string): Promise<void> {

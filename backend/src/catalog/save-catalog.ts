@@ -1,7 +1,7 @@
 import type { ArticleInput } from '@hoverbook/core/catalog/article';
 import type { BrandInput } from '@hoverbook/core/catalog/brand';
 import type { ModelInput } from '@hoverbook/core/catalog/model-input';
-import { convertToFen } from '@hoverbook/core/catalog/prices';
+import { convertOptionalToFen } from '@hoverbook/core/catalog/prices';
 import { catalogRefusals } from '@hoverbook/core/catalog/refusals';
 import { getReleaseStartDate } from '@hoverbook/core/catalog/release';
 import {
@@ -25,8 +25,6 @@ export const CATALOG_CONTENT_KINDS = {
   model: 'model',
   article: 'article',
 } as const;
-
-const convertOptionalPrice = (yuan: number | null) => (yuan === null ? null : convertToFen(yuan));
 
 function createModelSearchText(model: ModelEntity, brand: BrandEntity): string {
   const romanizedNames = [model.name, brand.name].map(name =>
@@ -66,9 +64,9 @@ export async function saveModel(
   const model: ModelEntity = {
     ...fields,
     id,
-    retailPriceFen: convertOptionalPrice(retailPriceCny),
-    priceMinFen: convertOptionalPrice(priceMinCny),
-    priceMaxFen: convertOptionalPrice(priceMaxCny),
+    retailPriceFen: convertOptionalToFen(retailPriceCny),
+    priceMinFen: convertOptionalToFen(priceMinCny),
+    priceMaxFen: convertOptionalToFen(priceMaxCny),
     releaseStartDate: input.releaseDate && getReleaseStartDate(input.releaseDate),
   };
   const searchEntry: ModelSearchEntity = {

@@ -1,9 +1,9 @@
-import { convertToYuan } from '@hoverbook/core/catalog/prices';
-import { createPage, getPageOffset, type Page } from '@hoverbook/core/common/paging';
+import { convertOptionalToYuan, convertToYuan } from '@hoverbook/core/catalog/prices';
+import type { Page } from '@hoverbook/core/common/paging';
 import type { PriceReport, PriceReportQuery } from '@hoverbook/core/editor/price-reports';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { PurchasePriceEntity } from '../catalog/purchase-price.entity';
+import { runPageQuery } from '../database/page-query';
 
 interface PriceReportRow extends Omit<PriceReport, 'priceCny' | 'retailPriceCny'> {
   priceFen: number;
@@ -16,12 +16,14 @@ const PRICE_REPORTS_SQL = `
     json_build_object('zh', models.name, 'en', models.en -> 'name') AS "modelName"
   FROM purchase_prices AS report
     JOIN models ON models.id = model_id
-    LEFT JOIN users ON users.id = user_id
-  WHERE $1::text IS NULL OR model_id = $1
-  ORDER BY report.created_at DESC, report.id LIMIT $2 OFFSET $3`;
+    LEFT JOIN users ON users.id = user_id`;
 
-function serializeRow({ priceFen, retailPriceFen, ...fields }: PriceReportRow): PriceReport {
-  const retailPriceCny = retailPriceFen === null ? null : convertToYuan(retailPriceFen);
+function convertToPriceReport({
+  priceFen,
+  retailPriceFen,
+  ...fields
+}: PriceReportRow): PriceReport {
+  const retailPriceCny = convertOptionalToYuan(retailPriceFen);
   return { ...fields, priceCny: convertToYuan(priceFen), retailPriceCny };
 }
 
@@ -30,12 +32,13 @@ export class PriceReportService {
   constructor(private readonly dataSource: DataSource) {}
 
   async listPriceReports(query: PriceReportQuery): Promise<Page<PriceReport>> {
-    const { modelId } = query;
-    const parameters = [modelId, query.pageSize, getPageOffset(query)];
-    const [rows, total] = await Promise.all([
-      this.dataSource.query<PriceReportRow[]>(PRICE_REPORTS_SQL, parameters),
-      this.dataSource.manager.countBy(PurchasePriceEntity, modelId ? { modelId } : {}),
-    ]);
-    return createPage(query, rows.map(serializeRow), total);
+    const conditionSql = query.modelId ? 'model_id = :modelId' : 'true';
+    const page = await runPageQuery<PriceReportRow>(this.dataSource, query, {
+      rowsSql: `${PRICE_REPORTS_SQL} WHERE ${conditionSql}
+        ORDER BY report.created_at DESC, report.id`,
+      totalSql: `SELECT count(*) FROM purchase_prices WHERE ${conditionSql}`,
+      parameters: query,
+    });
+    return { ...page, items: page.items.map(convertToPriceReport) };
   }
 }

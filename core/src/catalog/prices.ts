@@ -13,6 +13,14 @@ export function convertToYuan(fen: number): number {
   return fen / FEN_PER_YUAN;
 }
 
+export function convertOptionalToFen(yuan: number | null): number | null {
+  return yuan === null ? null : convertToFen(yuan);
+}
+
+export function convertOptionalToYuan(fen: number | null): number | null {
+  return fen === null ? null : convertToYuan(fen);
+}
+
 /** `¥4,788` or `¥1,436.40`. */
 export function formatYuan(yuan: number): string {
   const decimal = Number.isInteger(yuan) ? String(yuan) : yuan.toFixed(2);

@@ -2,14 +2,13 @@ import type { Language, LocalizedText } from '../common/language';
 import {
   AIRCRAFT_NAMES,
   AIRCRAFT_TYPES,
-  type AircraftType,
   getCategoryName,
   LEVEL_NAMES,
   LICENCE_CATEGORIES,
   LICENCE_LEVELS,
-  type LicenceLevel,
   splitCategory,
 } from '../exam/categories';
+import type { CategoryScope } from '../exam/guide';
 
 const ALL_AIRCRAFT = { zh: '全部机型', en: 'All aircraft' };
 const ALL_LEVELS = { zh: '全部等级', en: 'all levels' };
@@ -19,14 +18,9 @@ function joinNames(names: LocalizedText[], language: Language): string {
   return names.map(name => name[language]).join(LIST_SEPARATOR[language]);
 }
 
-interface Scope {
-  aircraft?: readonly AircraftType[];
-  levels?: readonly LicenceLevel[];
-}
-
 /** "Multirotor, VTOL · all levels". An absent list means all. */
 export function describeScope(
-  { aircraft = AIRCRAFT_TYPES, levels = LICENCE_LEVELS }: Scope,
+  { aircraft = [...AIRCRAFT_TYPES], levels = [...LICENCE_LEVELS] }: CategoryScope,
   language: Language,
 ): string {
   const aircraftNames =

@@ -15,7 +15,7 @@ const scopeSchema = z.object({
   aircraft: z.array(z.enum(AIRCRAFT_TYPES)).min(1).max(AIRCRAFT_TYPES.length).optional(),
   levels: z.array(z.enum(LICENCE_LEVELS)).min(1).max(LICENCE_LEVELS.length).optional(),
 });
-type Scope = z.infer<typeof scopeSchema>;
+export type CategoryScope = z.infer<typeof scopeSchema>;
 
 export const guideSchema = scopeSchema.extend({
   id: contentIdSchema,
@@ -40,14 +40,14 @@ export const guideSchema = scopeSchema.extend({
 });
 export type Guide = z.infer<typeof guideSchema>;
 
-function isInScope(scope: Scope, category: LicenceCategory): boolean {
+function isInScope(scope: CategoryScope, category: LicenceCategory): boolean {
   const { aircraft, level } = splitCategory(category);
   return (scope.aircraft?.includes(aircraft) ?? true) && (scope.levels?.includes(level) ?? true);
 }
 
 /** The guides for `category` in order, each reduced to the entries that apply to it. */
 export function getCategoryGuides(guides: readonly Guide[], category: LicenceCategory): Guide[] {
-  const isApplicable = (scope: Scope) => isInScope(scope, category);
+  const isApplicable = (scope: CategoryScope) => isInScope(scope, category);
   return guides
     .filter(isApplicable)
     .sort((first, second) => first.order - second.order)

@@ -1,5 +1,5 @@
 import type { ModelInput } from '@hoverbook/core/catalog/model-input';
-import { convertToYuan } from '@hoverbook/core/catalog/prices';
+import { convertOptionalToYuan } from '@hoverbook/core/catalog/prices';
 import type { LocalizedText } from '@hoverbook/core/common/language';
 import { createDependentGroup, type DependentKind } from '@hoverbook/core/editor/dependents';
 import { summarizeModel } from '@hoverbook/core/editor/record-summaries';
@@ -17,8 +17,6 @@ const MEMBER_DATA_COUNTS_SQL = `
   UNION ALL SELECT 'favourites', count(*) FROM favourites WHERE model_id = $1
   UNION ALL SELECT 'post-tags', count(*) FROM posts WHERE model_ids @> ARRAY[$1]
   UNION ALL SELECT 'owned-models', count(*) FROM users WHERE owned_model_ids @> ARRAY[$1]`;
-
-const convertOptionalPrice = (fen: number | null) => (fen === null ? null : convertToYuan(fen));
 
 @Injectable()
 export class ModelStore implements RecordStore<ModelInput> {
@@ -38,9 +36,9 @@ export class ModelStore implements RecordStore<ModelInput> {
     const { id, releaseStartDate, retailPriceFen, priceMinFen, priceMaxFen, ...fields } = model;
     return {
       ...fields,
-      retailPriceCny: convertOptionalPrice(retailPriceFen),
-      priceMinCny: convertOptionalPrice(priceMinFen),
-      priceMaxCny: convertOptionalPrice(priceMaxFen),
+      retailPriceCny: convertOptionalToYuan(retailPriceFen),
+      priceMinCny: convertOptionalToYuan(priceMinFen),
+      priceMaxCny: convertOptionalToYuan(priceMaxFen),
     };
   }
 
