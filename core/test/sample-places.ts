@@ -24,7 +24,13 @@ export const SAMPLE_PLACES = SAMPLE_ROWS.map(
   ([kind, name, englishName, city, lat, lng, brandIds, licenceCategories], index) => ({
     id: `00000000-0000-4000-8000-00000000000${index + 1}`,
     ...placeInputSchema.parse({
-      ...{ kind, name, city, lat, lng, brandIds, licenceCategories },
+      kind,
+      name,
+      city,
+      lat,
+      lng,
+      brandIds,
+      licenceCategories,
       phone: `000-0000-000${index + 1}`,
       address: `示例路 ${index + 1} 号`,
       en: { name: englishName, address: `${index + 1} Sample Road` },

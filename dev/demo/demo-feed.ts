@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import { HOUR_MS } from '@hoverbook/core/common/time';
-import { load as parseYaml } from 'js-yaml';
 import * as z from 'zod';
 import { UserEntity } from '../../backend/src/account/user.entity';
 import { CommentEntity } from '../../backend/src/community/comment.entity';
@@ -9,6 +9,7 @@ import { saveHotScores } from '../../backend/src/community/hot-scores';
 import { LikeEntity } from '../../backend/src/community/like.entity';
 import { PostEntity } from '../../backend/src/community/post.entity';
 import { ReportEntity } from '../../backend/src/community/report.entity';
+import { readYamlFile } from '../../backend/src/content/content-files';
 import { type EncodedImage, encodeImage } from '../../backend/src/media/encode-image';
 import { createUploadUrl, writeImageFiles } from '../../backend/src/media/image-files';
 import { UploadEntity } from '../../backend/src/media/upload.entity';
@@ -107,8 +108,8 @@ async function insertPost(context: DemoContext, demoPost: z.infer<typeof demoPos
 }
 
 export async function seedDemoFeed(context: DemoContext): Promise<void> {
-  const yamlText = await readFile(new URL('demo-feed.yaml', import.meta.url), 'utf8');
-  const { avatars, posts } = demoFeedSchema.parse(parseYaml(yamlText));
+  const filePath = path.join(import.meta.dirname, 'demo-feed.yaml');
+  const { avatars, posts } = await readYamlFile(filePath, demoFeedSchema);
   for (const [nickname, pictureName] of Object.entries(avatars)) {
     const id = getUserId(context, nickname);
     const avatarUrl = await storePicture(context, id, pictureName);

@@ -57,7 +57,7 @@ const POSITION_OFFSETS: [distanceKm: number, bearingDegrees: number][] = [
   [2, 250],
 ];
 
-function chooseModelIds(interests: string[], index: number): string[] {
+function pickModelIds(interests: string[], index: number): string[] {
   return interests.flatMap(interest => {
     const modelIds = MODEL_IDS_BY_INTEREST[interest] ?? [];
     return modelIds[index % modelIds.length] ?? [];
@@ -68,7 +68,7 @@ function chooseModelIds(interests: string[], index: number): string[] {
 export async function seedDemoPilots({ manager, nowMs, users }: DemoContext): Promise<void> {
   const members = users.filter(user => user.role !== 'editor');
   for (const [index, { id, interests }] of members.entries()) {
-    const ownedModelIds = chooseModelIds(interests, index);
+    const ownedModelIds = pickModelIds(interests, index);
     await manager.update(
       UserEntity,
       { id },
@@ -84,7 +84,7 @@ export async function seedDemoPilots({ manager, nowMs, users }: DemoContext): Pr
         ...member,
         email: `nearby${index + 1}@hoverbook.test`,
         interests,
-        ownedModelIds: chooseModelIds(interests, index),
+        ownedModelIds: pickModelIds(interests, index),
         shareLocation: true,
         createdAt: new Date(nowMs - (20 + index * 11) * DAY_MS),
       };

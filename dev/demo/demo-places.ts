@@ -12,7 +12,7 @@ import { type PlaceInput, placeInputSchema } from '@hoverbook/core/places/place-
 import { PlaceEntity } from '../../backend/src/places/place.entity';
 import type { DemoContext } from './seed-demo-data';
 
-const SEED = 6;
+const RANDOM_SEED = 6;
 const FIRST_NON_MAINLAND_CODE = '710000';
 
 const LARGE_CITIES = ['北京', '上海', '广州', '深圳', '成都', '杭州'];
@@ -36,8 +36,24 @@ const KIND_SETTINGS = {
 };
 
 const OTHER_BRAND_IDS = [
-  ...['autel', 'xag', 'hoverair', 'antigravity', 'fimi', 'hubsan', 'potensic', 'iflight', 'geprc'],
-  ...['betafpv', 'jouav', 'yuneec', 'ryze', 'parrot', 'skydio', 'freefly', 'holybro', 'bitcraze'],
+  'autel',
+  'xag',
+  'hoverair',
+  'antigravity',
+  'fimi',
+  'hubsan',
+  'potensic',
+  'iflight',
+  'geprc',
+  'betafpv',
+  'jouav',
+  'yuneec',
+  'ryze',
+  'parrot',
+  'skydio',
+  'freefly',
+  'holybro',
+  'bitcraze',
 ];
 
 function pickOfferings(random: Random, kind: PlaceKind) {
@@ -80,7 +96,7 @@ function createCityPlaces(random: Random, city: City, kind: PlaceKind): PlaceInp
 
 /** Fictional places of each kind in every mainland capital and some other cities. */
 export function createDemoPlaces(): PlaceInput[] {
-  const random = createRandom(SEED);
+  const random = createRandom(RANDOM_SEED);
   const cities = CITIES.filter(
     ({ code, name }) =>
       (code.endsWith('0100') && code < FIRST_NON_MAINLAND_CODE) ||

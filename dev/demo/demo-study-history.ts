@@ -21,12 +21,13 @@ import { appendStudyRecords } from '../../backend/src/exam/append-study-records'
 import { QuestionEntity } from '../../backend/src/exam/question.entity';
 import type { DemoContext } from './seed-demo-data';
 
+const RANDOM_SEED = 8;
 /** The share of correct answers on each day, up to yesterday. Every second day has a mock exam. */
 const DAILY_CORRECT_PERCENTS = [68, 70, 78, 86, 86, 89, 92, 96];
 const RULE = getDefaultPaperRule(DEFAULT_CATEGORY, 'standard');
 
 function simulateStudy(bank: Question[], nowMs: number): StudyRecord[] {
-  const random = createRandom(8);
+  const random = createRandom(RANDOM_SEED);
   const records: StudyRecord[] = [];
   const progressById = new Map<string, QuestionProgress>();
   const getProgress = (id: string) => progressById.get(id) ?? EMPTY_PROGRESS;
@@ -44,16 +45,16 @@ function simulateStudy(bank: Question[], nowMs: number): StudyRecord[] {
     return { id: randomUUID(), timeMs, logicalTime: timeMs };
   }
 
-  function chooseSelection({ answer, options }: Question, correctPercent: number): number[] {
+  function pickSelection({ answer, options }: Question, correctPercent: number): number[] {
     const wrongIndex = [...options.keys()].find(index => !answer.includes(index)) ?? 0;
     return pickInteger(random, 1, 100) <= correctPercent ? answer : [wrongIndex];
   }
 
-  function practisePlan(correctPercent: number) {
+  function simulateDailyPlan(correctPercent: number) {
     const questions = listPlanQuestions(createDailyPlan(bank, getProgress, null, timeMs));
     for (const question of questions) {
       const { id: questionId, revision } = question;
-      const selection = chooseSelection(question, correctPercent);
+      const selection = pickSelection(question, correctPercent);
       const isCorrect = isCorrectSelection(question, selection);
       addRecord({ ...createStamp(), kind: 'answer', questionId, revision, selection, isCorrect });
     }
@@ -65,7 +66,7 @@ function simulateStudy(bank: Question[], nowMs: number): StudyRecord[] {
     });
   }
 
-  function sitMock(correctPercent: number) {
+  function simulateMockExam(correctPercent: number) {
     const questions = drawPaper(bank, RULE, getProgress, random)!;
     const { paper, sheet } = startAttempt(
       randomUUID(),
@@ -73,7 +74,7 @@ function simulateStudy(bank: Question[], nowMs: number): StudyRecord[] {
       timeMs,
       random,
     );
-    const answers = questions.map(question => chooseSelection(question, correctPercent));
+    const answers = questions.map(question => pickSelection(question, correctPercent));
     timeMs += 35 * MINUTE_MS + pickInteger(random, 0, 900) * SECOND_MS;
     addRecord(
       finishAttempt(
@@ -86,14 +87,14 @@ function simulateStudy(bank: Question[], nowMs: number): StudyRecord[] {
 
   DAILY_CORRECT_PERCENTS.forEach((correctPercent, dayIndex) => {
     timeMs = nowMs - (DAILY_CORRECT_PERCENTS.length - dayIndex) * DAY_MS;
-    practisePlan(correctPercent);
-    if (dayIndex % 2 === 1) sitMock(correctPercent);
+    simulateDailyPlan(correctPercent);
+    if (dayIndex % 2 === 1) simulateMockExam(correctPercent);
   });
   return records;
 }
 
 /** Eight days of study for the first test login. */
-export async function seedStudyHistory({ manager, nowMs, users }: DemoContext): Promise<void> {
+export async function seedDemoStudyHistory({ manager, nowMs, users }: DemoContext): Promise<void> {
   const rows = await manager.find(QuestionEntity, {
     where: { status: 'published' },
     order: { sortOrder: 'ASC' },

@@ -5,9 +5,26 @@ import { UserEntity } from '../../backend/src/account/user.entity';
 import { TEST_LOGINS } from '../test-logins';
 
 const FICTIONAL_NICKNAMES = [
-  ...['云端阿杰', '追光的小鹿', '海风航拍', '八字练习生', '山野飞手', '穿越机老K', '植保小周'],
-  ...['夜航星', '巡线员大刘', '低空慢慢飞', '橘子汽水', '三桨叶', '湾区追云人', '悬停一下'],
-  ...['Skyline Sam', 'Nora Aerial', 'Ridge Runner', '风向袋', '南山飞友', '小满的镜头'],
+  '云端阿杰',
+  '追光的小鹿',
+  '海风航拍',
+  '八字练习生',
+  '山野飞手',
+  '穿越机老K',
+  '植保小周',
+  '夜航星',
+  '巡线员大刘',
+  '低空慢慢飞',
+  '橘子汽水',
+  '三桨叶',
+  '湾区追云人',
+  '悬停一下',
+  'Skyline Sam',
+  'Nora Aerial',
+  'Ridge Runner',
+  '风向袋',
+  '南山飞友',
+  '小满的镜头',
 ];
 
 /** Inserts the test logins, then fictional members that fill lists and feeds. */

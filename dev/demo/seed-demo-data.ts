@@ -7,7 +7,7 @@ import { refreshDemoLocations, seedDemoPilots } from './demo-pilots';
 import { seedDemoEditorQueues } from './demo-editor-queues';
 import { seedDemoCatalog } from './demo-catalog';
 import { seedDemoPlaces } from './demo-places';
-import { seedStudyHistory } from './demo-study-history';
+import { seedDemoStudyHistory } from './demo-study-history';
 import { insertDemoUsers } from './demo-users';
 
 export interface DemoContext {
@@ -26,7 +26,7 @@ const DEMO_SEEDERS: ((context: DemoContext) => Promise<void>)[] = [
   seedDemoEditorQueues,
   seedDemoPilots,
   seedDemoInvitations,
-  seedStudyHistory,
+  seedDemoStudyHistory,
 ];
 
 async function insertDemoData(manager: EntityManager, mediaDirectory: string): Promise<void> {

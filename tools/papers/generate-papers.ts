@@ -6,7 +6,9 @@ import {
   type LicenceCategory,
   splitCategory,
 } from '@hoverbook/core/exam/categories';
+import { getLatestYear } from '@hoverbook/core/exam/practice';
 import type { Question } from '@hoverbook/core/exam/question';
+import { createFirstRevision } from '@hoverbook/core/exam/question-revision';
 import { dump as formatYaml } from 'js-yaml';
 import * as z from 'zod';
 import { CONTENT_DIRECTORY, readYamlFile } from '../../backend/src/content/content-files';
@@ -39,18 +41,14 @@ function groupIntoSections(idsByCategory: Map<LicenceCategory, string[]>): Secti
 }
 
 const content = await readExamContent(CONTENT_DIRECTORY);
-const questions = content.questions.map((question, order) => ({
-  order,
-  ...question,
-  revision: 1,
-  keyRevision: 1,
-  isPredicted: false,
-}));
+const questions = content.questions.map((question, order) =>
+  createFirstRevision(question.id, question, order),
+);
 const topicWeights = await readYamlFile(
   path.join(CONTENT_DIRECTORY, 'exam/topics.yaml'),
   z.record(z.string(), z.number()),
 );
-const latestYear = Math.max(...questions.map(question => question.yearTag));
+const latestYear = getLatestYear(questions);
 const usedIds = new Set<string>();
 
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });

@@ -19,7 +19,7 @@ function isLevelSpecific({ categories }: Question): boolean {
 }
 
 function getWeight(question: Question, criteria: SelectionCriteria): number {
-  const topicWeight = criteria.topicWeights[question.topic ?? ''] ?? UNLISTED_TOPIC_WEIGHT;
+  const topicWeight = criteria.topicWeights[question.topic] ?? UNLISTED_TOPIC_WEIGHT;
   const focusFactor = criteria.isInFocus(question) ? FOCUS_FACTOR : 1;
   const levelFactor = isLevelSpecific(question) ? LEVEL_SPECIFIC_FACTOR : 1;
   return topicWeight * focusFactor * levelFactor;

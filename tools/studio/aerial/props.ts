@@ -22,13 +22,13 @@ export interface Prop {
 const WHITE = '#f2f2f0';
 
 /** Restarts three's seeded generator, so that a scene is the same on every run. */
-function createRandom(seed: number) {
+function createRangeSampler(seed: number) {
   MathUtils.seededRandom(seed);
   return (min: number, max: number) => MathUtils.lerp(min, max, MathUtils.seededRandom());
 }
 
 function createCrownGeometry(): BufferGeometry {
-  const getRandom = createRandom(1);
+  const getRandom = createRangeSampler(1);
   const clumps = divideRange([0, 1], 11).map((fraction, index) => {
     const spread = 0.38 * Math.sqrt(fraction);
     return new SphereGeometry(getRandom(0.15, 0.25), 6, 4)
@@ -65,7 +65,7 @@ export function scatterTrees({
   crownSize,
   colors = ['#2f5a28', '#44722c', '#628535'],
 }: Woodland): Prop[] {
-  const getRandom = createRandom(count);
+  const getRandom = createRangeSampler(count);
   return colors.flatMap(color =>
     Array.from({ length: count / colors.length }, (): Prop => {
       const size = crownSize * getRandom(0.6, 1.3);
@@ -82,10 +82,10 @@ export function scatterTrees({
 
 /** Four lots to each 120 m block, with the towers rising toward the centre of town. */
 export function createCityBlocks(): Prop[] {
-  const getRandom = createRandom(8);
+  const getRandom = createRangeSampler(8);
   const createBuilding = (x: number, z: number): Prop[] => {
-    const centrality = Math.exp(-((Math.hypot(x + 800, z + 1500) / 620) ** 2));
-    const height = getRandom(14, 52) + (50 + 330 * centrality) * getRandom(0, 1) ** 4;
+    const centerWeight = Math.exp(-((Math.hypot(x + 800, z + 1500) / 620) ** 2));
+    const height = getRandom(14, 52) + (50 + 330 * centerWeight) * getRandom(0, 1) ** 4;
     const [width, depth] = [getRandom(26, 44), getRandom(26, 44)];
     const color = getRandom(0, 1) > 0.5 ? '#56627a' : '#77737a';
     return [

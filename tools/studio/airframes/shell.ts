@@ -30,16 +30,16 @@ const ROTOR = { radius: 0.44, motorRadius: 0.058, color: SHELL_COLOR, motorColor
 /** Two opposite arms as one smooth moulding that swells into the body. */
 function createArmPair(side: number): Mesh {
   const rings = divideRange([-MOTOR_DISTANCE, MOTOR_DISTANCE], 60).map(z => {
-    const swell = Math.exp(-((z / 0.3) ** 2));
-    const halfWidth = MathUtils.lerp(0.048, 0.2, swell);
-    const halfHeight = MathUtils.lerp(0.038, 0.11, swell);
+    const blendFactor = Math.exp(-((z / 0.3) ** 2));
+    const halfWidth = MathUtils.lerp(0.048, 0.2, blendFactor);
+    const halfHeight = MathUtils.lerp(0.038, 0.11, blendFactor);
     return divideRange([0, FULL_TURN], 40)
       .slice(1)
       .map(
         angle =>
           new Vector3(
             Math.cos(angle) * halfWidth,
-            Math.sin(angle) * halfHeight + 0.04 * (1 - swell),
+            Math.sin(angle) * halfHeight + 0.04 * (1 - blendFactor),
             z,
           ),
       );
