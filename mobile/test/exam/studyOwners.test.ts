@@ -84,3 +84,15 @@ test('a mock that is restored after another member has signed in is hidden', asy
 
   expect(phone.getMock()).toBeNull();
 });
+
+test("a visitor's attempt is synced once after a move that was interrupted and repeated", async () => {
+  const { storage } = phone.device;
+  await phone.sitShortMock();
+  jest.spyOn(storage, 'removeMany').mockRejectedValueOnce(new Error('disk I/O error'));
+  await phone.signIn();
+  await phone.syncLog();
+  await phone.restartApp();
+  await phone.syncLog();
+
+  expect(phone.getAttempts().map(attempt => attempt.syncState)).toEqual(['synced']);
+});

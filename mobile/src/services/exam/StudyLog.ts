@@ -128,21 +128,23 @@ export class StudyLog {
     });
   }
 
-  /** Removes the first `recordCount` records of the outbox. Refused ones stay in the log. */
+  /** Removes `records` from the start of the outbox. Refused ones stay in the log. */
   acknowledgeOutbox(
     ownerId: string,
-    recordCount: number,
+    records: StudyRecord[],
     refusedIds: Set<string | null>,
   ): Promise<LogUpdate> {
     return this.queue.runTask(async () => {
       const previousHead = await this.readHead(ownerId);
-      const head = { ...previousHead, outboxStart: previousHead.outboxStart + recordCount };
+      const head = { ...previousHead, outboxStart: previousHead.outboxStart + records.length };
       const values: Record<string, unknown> = { [getHeadKey(ownerId)]: head };
+      const attemptIds = records.filter(record => record.kind === 'attempt').map(({ id }) => id);
       let attempts: AttemptSummary[] | undefined;
-      if (refusedIds.size > 0) {
-        attempts = (await this.readSummaries(ownerId)).map(summary =>
-          refusedIds.has(summary.id) ? { ...summary, syncState: 'refused' } : summary,
-        );
+      if (attemptIds.length > 0) {
+        attempts = (await this.readSummaries(ownerId)).map(summary => {
+          if (!attemptIds.includes(summary.id)) return summary;
+          return { ...summary, syncState: refusedIds.has(summary.id) ? 'refused' : 'synced' };
+        });
         values[getSummariesKey(ownerId)] = attempts;
       }
       await this.storage.writeValues(values);

@@ -50,7 +50,7 @@ export class StudySync {
         // of the server would go unnoticed.
         await this.downloadRecords(target);
         const refusedIds = new Set(refused.map(item => item.id));
-        target.onUpdate(await this.log.acknowledgeOutbox(target.userId, batch.length, refusedIds));
+        target.onUpdate(await this.log.acknowledgeOutbox(target.userId, batch, refusedIds));
         batch = await this.readBatch(target);
       }
     });
