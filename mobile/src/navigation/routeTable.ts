@@ -11,4 +11,4 @@ export interface RouteDefinition {
   defersPrompts?: boolean;
 }
 
-export type RouteTable<ParamList> = Partial<Record<keyof ParamList, RouteDefinition>>;
+export type RouteTable<ParamList> = Record<keyof ParamList, RouteDefinition>;

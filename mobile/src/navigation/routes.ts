@@ -12,7 +12,7 @@ import { type MeParamList, meRoutes } from '../screens/me/routes';
 import { type NearbyParamList, nearbyRoutes } from '../screens/nearby/routes';
 import { type PlacesParamList, placesRoutes } from '../screens/places/routes';
 import { type StudyParamList, studyRoutes } from '../screens/study/routes';
-import type { RouteDefinition, RouteTable } from './routeTable';
+import type { RouteTable } from './routeTable';
 
 export type TabParamList = {
   Catalog: undefined;
@@ -47,7 +47,7 @@ export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenPro
   ScreenProps<'Tabs'>
 >;
 
-export const TAB_ROUTES: Record<keyof TabParamList, RouteDefinition> = {
+export const TAB_ROUTES: RouteTable<TabParamList> = {
   Catalog: { path: '', load: () => import('../screens/catalog/CatalogHomeScreen') },
   Exam: { path: 'exam', load: () => import('../screens/exam/ExamHomeScreen') },
   Nearby: { path: 'nearby', load: () => import('../screens/nearby/NearbyScreen') },
