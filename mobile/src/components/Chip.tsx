@@ -1,6 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { PropsWithChildren } from 'react';
-import { ScrollView } from 'react-native';
 import { createStyles } from '../theme/ThemeContext';
 import { radius, size, space } from '../theme/tokens';
 import { Icon } from './Icon';
@@ -41,22 +39,6 @@ export function Chip(props: ChipProps) {
   );
 }
 
-/** One line of chips or cards that scrolls sideways, through the screen's gutters. */
-export function HorizontalScroller({ children }: PropsWithChildren) {
-  const styles = useStyles();
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.scrollerContent}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const useStyles = createStyles(({ colors }) => ({
   target: {
     minHeight: size.touchTarget,
@@ -74,6 +56,4 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
-  scrollerContent: { gap: space.sm, paddingHorizontal: space.lg },
 }));

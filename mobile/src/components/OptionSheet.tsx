@@ -1,14 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import { Icon } from './Icon';
 import { ListGroup, ListRow } from './ListRow';
+import type { Option } from './options';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
-
-export interface Option<Value> {
-  value: Value;
-  label: string;
-  description?: string;
-}
 
 interface OptionSheetProps<Value> {
   title: string;

@@ -1,5 +1,5 @@
 import { AppMark } from '../../components/AppMark';
-import { HorizontalScroller } from '../../components/Chip';
+import { HorizontalScroller } from '../../components/HorizontalScroller';
 import { Column, Row } from '../../components/Layout';
 import { ListGroup } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';

@@ -2,7 +2,9 @@ import { type Scenario, SCENARIO_NAMES, SCENARIOS } from '@hoverbook/core/catalo
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
 import { Card } from '../../components/Card';
+import { ChipFilter } from '../../components/ChipFilter';
 import { EmptyState } from '../../components/EmptyState';
+import { createOptions } from '../../components/options';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -10,7 +12,7 @@ import { catalogStrings } from '../../i18n/catalogStrings';
 import { useLanguage, useStrings } from '../../i18n/strings';
 import { useListModelsInfiniteQuery } from '../../store/catalog/catalogApi';
 import { useOfflineCopy } from '../../store/useOfflineCopy';
-import { ChipFilter, ListControls } from './ListControls';
+import { ListControls } from './ListControls';
 import { RankedModelRow } from './RankedModelRow';
 
 type RankingSort = 'views' | 'viewsTotal';
@@ -34,9 +36,8 @@ export default function RankingsScreen() {
           ]}
         />
         <ChipFilter
-          values={SCENARIOS}
-          getLabel={value => SCENARIO_NAMES[value][language]}
-          selectedValue={scenario}
+          options={createOptions(SCENARIOS, SCENARIO_NAMES, language)}
+          value={scenario}
           onChange={setScenario}
         />
       </ListControls>

@@ -2,40 +2,11 @@ import type { RecordFilters } from '@hoverbook/core/editor/records';
 import { CHAPTER_NAMES, CHAPTERS } from '@hoverbook/core/exam/chapters';
 import { QUESTION_STATUSES } from '@hoverbook/core/exam/question';
 import { PLACE_KIND_NAMES, PLACE_KINDS } from '@hoverbook/core/places/place';
-import { Chip, HorizontalScroller } from '../../components/Chip';
-import type { Option } from '../../components/OptionSheet';
+import { ChipFilter } from '../../components/ChipFilter';
+import { createOptions } from '../../components/options';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { commonStrings } from '../../i18n/commonStrings';
 import { editorStrings } from '../../i18n/editorStrings';
 import { useLanguage, useStrings } from '../../i18n/strings';
-import { createOptions } from './fields/options';
-
-interface FilterChipsProps<Value> {
-  options: Option<Value>[];
-  selectedValue: Value | undefined;
-  onChange(value: Value | undefined): void;
-}
-
-function FilterChips<Value extends string>({
-  options,
-  selectedValue,
-  onChange,
-}: FilterChipsProps<Value>) {
-  const t = useStrings(commonStrings);
-  return (
-    <HorizontalScroller>
-      <Chip label={t('all')} selected={!selectedValue} onPress={() => onChange(undefined)} />
-      {options.map(({ value, label }) => (
-        <Chip
-          key={value}
-          label={label}
-          selected={value === selectedValue}
-          onPress={() => onChange(value)}
-        />
-      ))}
-    </HorizontalScroller>
-  );
-}
 
 interface RecordFilterBarProps {
   filterNames?: (keyof RecordFilters)[];
@@ -56,16 +27,16 @@ export function RecordFilterBar({ filterNames = [], filters, onChange }: RecordF
         />
       )}
       {filterNames.includes('chapter') && (
-        <FilterChips
+        <ChipFilter
           options={createOptions(CHAPTERS, CHAPTER_NAMES, language)}
-          selectedValue={filters.chapter}
+          value={filters.chapter}
           onChange={chapter => onChange({ ...filters, chapter })}
         />
       )}
       {filterNames.includes('kind') && (
-        <FilterChips
+        <ChipFilter
           options={createOptions(PLACE_KINDS, PLACE_KIND_NAMES, language)}
-          selectedValue={filters.kind}
+          value={filters.kind}
           onChange={kind => onChange({ ...filters, kind })}
         />
       )}

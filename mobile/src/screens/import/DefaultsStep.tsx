@@ -10,13 +10,13 @@ import {
 import { Button } from '../../components/Button';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { Notice } from '../../components/Notice';
+import { createOptions } from '../../components/options';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { importKindStrings, importStrings } from '../../i18n/importStrings';
 import { useLanguage, useStrings } from '../../i18n/strings';
 import { useIsOnline } from '../../store/hooks';
 import { CategoriesField } from '../editor/fields/CategoriesField';
 import { FormSection } from '../editor/fields/FormSection';
-import { createOptions } from '../editor/fields/options';
 import { SelectField } from '../editor/fields/SelectField';
 
 interface DefaultsStepProps {

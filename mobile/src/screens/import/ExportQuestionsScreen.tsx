@@ -1,10 +1,10 @@
-import { getCategoryName, LICENCE_CATEGORIES } from '@hoverbook/core/exam/categories';
 import { CHAPTER_NAMES, CHAPTERS } from '@hoverbook/core/exam/chapters';
 import { type ExportQuery, exportQuerySchema, TABLE_FORMATS } from '@hoverbook/core/import/export';
 import FileDown from 'lucide-react-native/icons/file-down';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { createCategoryOptions, createOptions } from '../../components/options';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { useToast } from '../../components/useToast';
 import { commonStrings } from '../../i18n/commonStrings';
@@ -13,7 +13,6 @@ import { useLanguage, useStrings } from '../../i18n/strings';
 import { useAppDispatch, useIsOnline } from '../../store/hooks';
 import { shareQuestionExport } from '../../store/import/importThunks';
 import { EditorGate } from '../editor/EditorGate';
-import { createOptions } from '../editor/fields/options';
 import { SelectField } from '../editor/fields/SelectField';
 import { IntroCard } from './IntroCard';
 
@@ -29,10 +28,6 @@ function ExportForm() {
     category: null,
     chapter: null,
   });
-  const categoryOptions = LICENCE_CATEGORIES.map(value => ({
-    value,
-    label: getCategoryName(value)[language],
-  }));
   const allOption = { value: null, label: tCommon('all') };
   const exportQuestions = (query: ExportQuery) =>
     dispatch(shareQuestionExport(query)).catch(toast.showError);
@@ -62,7 +57,7 @@ function ExportForm() {
             control={control}
             name="category"
             label={t('category')}
-            options={[allOption, ...categoryOptions]}
+            options={[allOption, ...createCategoryOptions(language)]}
           />
           <SelectField
             control={control}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Field } from '../../components/form/Field';
 import { Row } from '../../components/Layout';
+import { toggleValue } from '../../components/options';
 import { meStrings } from '../../i18n/meStrings';
 import { useLanguage, useStrings } from '../../i18n/strings';
 import { space } from '../../theme/tokens';
@@ -16,11 +17,6 @@ export function InterestsField({ interests, onChange }: InterestsFieldProps) {
   const t = useStrings(meStrings);
   const language = useLanguage();
 
-  function toggleInterest(scenario: Scenario) {
-    if (interests.includes(scenario)) onChange(interests.filter(interest => interest !== scenario));
-    else onChange([...interests, scenario]);
-  }
-
   return (
     <Field label={t('interests')}>
       <Row wrap style={styles.chips}>
@@ -29,7 +25,7 @@ export function InterestsField({ interests, onChange }: InterestsFieldProps) {
             key={scenario}
             label={SCENARIO_NAMES[scenario][language]}
             selected={interests.includes(scenario)}
-            onPress={() => toggleInterest(scenario)}
+            onPress={() => onChange(toggleValue(interests, scenario))}
           />
         ))}
       </Row>

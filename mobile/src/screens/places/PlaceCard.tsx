@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { TintedIcon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
-import type { Option } from '../../components/OptionSheet';
+import type { Option } from '../../components/options';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatDistance } from '../../i18n/formatDistance';

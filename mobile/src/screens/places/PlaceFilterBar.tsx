@@ -1,13 +1,14 @@
-import { getCategoryName, LICENCE_CATEGORIES } from '@hoverbook/core/exam/categories';
 import type { Province } from '@hoverbook/core/geo/regions';
 import { PLACE_KINDS } from '@hoverbook/core/places/place';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chip, HorizontalScroller } from '../../components/Chip';
+import { Chip } from '../../components/Chip';
+import { HorizontalScroller } from '../../components/HorizontalScroller';
 import { Column } from '../../components/Layout';
-import { type Option, OptionSheet } from '../../components/OptionSheet';
+import { createCategoryOptions, type Option } from '../../components/options';
+import { OptionSheet } from '../../components/OptionSheet';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { commonStrings } from '../../i18n/commonStrings';
 import { mapStrings } from '../../i18n/mapStrings';
@@ -87,10 +88,7 @@ export function PlaceFilterBar(props: PlaceFilterBarProps) {
         {params.kind === 'school' ? (
           <OptionChip
             title={t('licence')}
-            options={LICENCE_CATEGORIES.map(value => ({
-              value,
-              label: getCategoryName(value)[language],
-            }))}
+            options={createCategoryOptions(language)}
             value={params.licenceCategory}
             onChange={licenceCategory => onChangeParams({ licenceCategory })}
           />

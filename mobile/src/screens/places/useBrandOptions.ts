@@ -1,5 +1,5 @@
 import { localizeResource } from '@hoverbook/core/common/language';
-import type { Option } from '../../components/OptionSheet';
+import type { Option } from '../../components/options';
 import { useLanguage } from '../../i18n/strings';
 import { useListBrandsQuery } from '../../store/catalog/catalogApi';
 import { useOfflineCopy } from '../../store/useOfflineCopy';

@@ -19,7 +19,7 @@ export default function ChapterSummariesScreen({ navigation }: ScreenProps<'Chap
   const t = useStrings(studyStrings);
   const language = useLanguage();
   const summaries = useAppSelector(selectCategorySummaries);
-  const [selectedChapter, setSelectedChapter] = useState<Chapter | null>(null);
+  const [selectedChapter, setSelectedChapter] = useState<Chapter>();
   return (
     <StudyGate title={t('summaries')}>
       <Screen title={t('summaries')}>

@@ -64,12 +64,12 @@ export default function KeyPointsScreen() {
   const keyPoints = useAppSelector(selectCategoryKeyPoints);
   const masteryById = useKeyPointMastery();
   const [query, setQuery] = useState('');
-  const [selectedChapter, setSelectedChapter] = useState<Chapter | null>(null);
+  const [selectedChapter, setSelectedChapter] = useState<Chapter>();
   const matches = useMemo(() => searchKeyPoints(keyPoints, query), [keyPoints, query]);
 
   function clearFilters() {
     setQuery('');
-    setSelectedChapter(null);
+    setSelectedChapter(undefined);
   }
 
   return (

@@ -20,7 +20,7 @@ export default function NumbersSheetScreen({ navigation }: ScreenProps<'NumbersS
   const t = useStrings(studyStrings);
   const language = useLanguage();
   const keyPoints = useAppSelector(selectCategoryKeyPoints);
-  const [selectedChapter, setSelectedChapter] = useState<Chapter | null>(null);
+  const [selectedChapter, setSelectedChapter] = useState<Chapter>();
   const [isSelfTest, setIsSelfTest] = useState(false);
   const [revealedById, setRevealedById] = useState<Record<string, boolean>>({});
   const rows = keyPoints.flatMap(({ id: keyPointId, chapter, numbers }) =>

@@ -1,6 +1,7 @@
 import { ARTICLE_TYPES, type ArticleType } from '@hoverbook/core/catalog/article';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useState } from 'react';
+import { ChipFilter } from '../../../components/ChipFilter';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
@@ -8,7 +9,7 @@ import { catalogStrings } from '../../../i18n/catalogStrings';
 import { useStrings } from '../../../i18n/strings';
 import { useListArticlesInfiniteQuery } from '../../../store/catalog/catalogApi';
 import { useOfflineCopy } from '../../../store/useOfflineCopy';
-import { ChipFilter, ListControls } from '../ListControls';
+import { ListControls } from '../ListControls';
 import { ArticleCard } from './ArticleCard';
 
 export default function ArticlesScreen() {
@@ -19,9 +20,8 @@ export default function ArticlesScreen() {
     <Screen title={t('articles')}>
       <ListControls>
         <ChipFilter
-          values={ARTICLE_TYPES}
-          getLabel={value => t(value)}
-          selectedValue={type}
+          options={ARTICLE_TYPES.map(value => ({ value, label: t(value) }))}
+          value={type}
           onChange={setType}
         />
       </ListControls>

@@ -1,6 +1,6 @@
 import { describeCategories } from '@hoverbook/core/editor/describe-categories';
-import { getCategoryName, LICENCE_CATEGORIES } from '@hoverbook/core/exam/categories';
 import type { FieldValues } from 'react-hook-form';
+import { createCategoryOptions } from '../../../components/options';
 import { useLanguage } from '../../../i18n/strings';
 import type { BoundFieldProps } from './fieldProps';
 import { MultiSelectField } from './MultiSelectField';
@@ -12,10 +12,7 @@ export function CategoriesField<Values extends FieldValues, Output>(
   return (
     <MultiSelectField
       {...props}
-      options={LICENCE_CATEGORIES.map(value => ({
-        value,
-        label: getCategoryName(value)[language],
-      }))}
+      options={createCategoryOptions(language)}
       describeValues={categories => describeCategories(categories, language)}
     />
   );

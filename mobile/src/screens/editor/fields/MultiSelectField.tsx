@@ -3,14 +3,13 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { PickerField } from '../../../components/form/PickerField';
 import { ListGroup } from '../../../components/ListRow';
-import type { Option } from '../../../components/OptionSheet';
+import { type Option, toggleValue } from '../../../components/options';
 import { Sheet } from '../../../components/Sheet';
 import { commonStrings } from '../../../i18n/commonStrings';
 import { editorFieldStrings } from '../../../i18n/editorFieldStrings';
 import { useStrings } from '../../../i18n/strings';
 import { CheckRow } from './CheckRow';
 import type { BoundFieldProps } from './fieldProps';
-import { toggleValue } from './options';
 
 interface MultiSelectProps {
   options: Option<string>[];

@@ -9,13 +9,13 @@ import { PickerField } from '../../../components/form/PickerField';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { ListGroup } from '../../../components/ListRow';
+import { toggleValue } from '../../../components/options';
 import { Text } from '../../../components/Text';
 import { editorFieldStrings } from '../../../i18n/editorFieldStrings';
 import { useLanguage, useStrings } from '../../../i18n/strings';
 import { useBank } from '../../../store/exam/examHooks';
 import { CheckRow } from './CheckRow';
 import type { BoundFieldProps } from './fieldProps';
-import { toggleValue } from './options';
 import { SearchSheet } from './SearchSheet';
 
 export function QuestionsField<Values extends FieldValues, Output>({

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { PickerField } from '../../../components/form/PickerField';
-import { type Option, OptionSheet } from '../../../components/OptionSheet';
+import type { Option } from '../../../components/options';
+import { OptionSheet } from '../../../components/OptionSheet';
 import { editorFieldStrings } from '../../../i18n/editorFieldStrings';
 import { useStrings } from '../../../i18n/strings';
 import type { BoundFieldProps } from './fieldProps';

@@ -16,9 +16,9 @@ import * as z from 'zod';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { Grid } from '../../../components/Grid';
 import { PinField } from '../../../components/map/PinField';
+import { createOptions } from '../../../components/options';
 import { editorFieldStrings } from '../../../i18n/editorFieldStrings';
 import { useLanguage, useStrings } from '../../../i18n/strings';
-import { createOptions } from '../fields/options';
 import { SelectField } from '../fields/SelectField';
 
 const typedCoordinateSchema = z.object({ lat: typedDegreesSchema, lng: typedDegreesSchema });

@@ -7,6 +7,7 @@ import {
 } from '@hoverbook/core/exam/categories';
 import { GUIDE_ANIMATIONS } from '@hoverbook/core/exam/guide';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { createOptions } from '../../../components/options';
 import { editorFieldStrings } from '../../../i18n/editorFieldStrings';
 import { useLanguage, useStrings } from '../../../i18n/strings';
 import { useBank } from '../../../store/exam/examHooks';
@@ -17,7 +18,6 @@ import { FigureField } from '../fields/FigureField';
 import { FormSection } from '../fields/FormSection';
 import { MultiSelectField } from '../fields/MultiSelectField';
 import { NumberField } from '../fields/NumberField';
-import { createOptions } from '../fields/options';
 import { SelectField } from '../fields/SelectField';
 import { BLANK_TEXT, LocalizedField } from '../fields/TranslatedField';
 import { RecordForm } from '../RecordForm';

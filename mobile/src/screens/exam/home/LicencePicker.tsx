@@ -14,6 +14,7 @@ import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { Field } from '../../../components/form/Field';
 import { Grid } from '../../../components/Grid';
+import { createOptions } from '../../../components/options';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
 import { commonStrings } from '../../../i18n/commonStrings';
@@ -62,10 +63,7 @@ export function LicencePicker() {
           </Field>
           <Field label={t('level')} hint={t('licenceHint', { count: questionCount })}>
             <SegmentedControl
-              options={LICENCE_LEVELS.map(value => ({
-                value,
-                label: LEVEL_NAMES[value][language],
-              }))}
+              options={createOptions(LICENCE_LEVELS, LEVEL_NAMES, language)}
               value={level}
               onChange={value => chooseCategory(joinCategory(aircraft, value))}
             />

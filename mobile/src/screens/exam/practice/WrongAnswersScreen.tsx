@@ -4,7 +4,7 @@ import { listWrongAnswers, type WrongAnswerSort } from '@hoverbook/core/exam/wro
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo, useState } from 'react';
 import { Button } from '../../../components/Button';
-import { Chip, HorizontalScroller } from '../../../components/Chip';
+import { ChipFilter } from '../../../components/ChipFilter';
 import { EmptyState } from '../../../components/EmptyState';
 import { Column } from '../../../components/Layout';
 import { List } from '../../../components/List';
@@ -23,16 +23,16 @@ export default function WrongAnswersScreen({ navigation }: ScreenProps<'WrongAns
   const questions = useCategoryQuestions();
   const getProgress = useGetProgress();
   const [sort, setSort] = useState<WrongAnswerSort>('most-missed');
-  const [chosenChapter, setChosenChapter] = useState<Chapter | null>(null);
+  const [chosenChapter, setChosenChapter] = useState<Chapter>();
 
-  const book = useMemo(
+  const wrongQuestions = useMemo(
     () => listWrongAnswers(questions, getProgress, sort),
     [questions, getProgress, sort],
   );
-  const chapters = groupByChapter(book);
+  const chapters = groupByChapter(wrongQuestions);
   // A drill may have emptied the chosen chapter.
-  const chapter = chosenChapter && chapters.has(chosenChapter) ? chosenChapter : null;
-  const shownQuestions = (chapter && chapters.get(chapter)) ?? book;
+  const chapter = chosenChapter && chapters.has(chosenChapter) ? chosenChapter : undefined;
+  const shownQuestions = (chapter && chapters.get(chapter)) ?? wrongQuestions;
   const scope = { mode: 'wrong', ...(chapter && { chapter }) } as const;
 
   const header = (
@@ -45,27 +45,21 @@ export default function WrongAnswersScreen({ navigation }: ScreenProps<'WrongAns
         value={sort}
         onChange={setSort}
       />
-      <HorizontalScroller>
-        <Chip
-          label={`${t('allChapters')} ${book.length}`}
-          selected={!chapter}
-          onPress={() => setChosenChapter(null)}
-        />
-        {[...chapters].map(([value, { length }]) => (
-          <Chip
-            key={value}
-            label={`${CHAPTER_NAMES[value][language]} ${length}`}
-            selected={value === chapter}
-            onPress={() => setChosenChapter(value)}
-          />
-        ))}
-      </HorizontalScroller>
+      <ChipFilter
+        allLabel={`${t('allChapters')} ${wrongQuestions.length}`}
+        options={[...chapters].map(([value, { length }]) => ({
+          value,
+          label: `${CHAPTER_NAMES[value][language]} ${length}`,
+        }))}
+        value={chapter}
+        onChange={setChosenChapter}
+      />
     </Column>
   );
 
   const footer = (
     <>
-      {!chapter && book.length > MOST_MISSED_COUNT && (
+      {!chapter && wrongQuestions.length > MOST_MISSED_COUNT && (
         <Button
           label={t('drillTop', { count: MOST_MISSED_COUNT })}
           variant="secondary"
@@ -83,10 +77,10 @@ export default function WrongAnswersScreen({ navigation }: ScreenProps<'WrongAns
 
   return (
     <StudyGate title={t('wrongBook')}>
-      <Screen title={t('wrongBook')} footer={book.length > 0 && footer}>
+      <Screen title={t('wrongBook')} footer={wrongQuestions.length > 0 && footer}>
         <List
           items={shownQuestions}
-          header={book.length > 0 ? header : undefined}
+          header={wrongQuestions.length > 0 ? header : undefined}
           getKey={question => question.id}
           renderItem={question => (
             <WrongAnswerCard
