@@ -1,4 +1,5 @@
 import { type KeyValueStorage, MAX_KEYS_PER_STORAGE_CALL } from '../device/Device';
+import { SerialQueue } from './SerialQueue';
 import { CACHE_KEY_PREFIX } from './storageKeys';
 
 function splitIntoBatches(keys: string[]): string[][] {
@@ -11,12 +12,12 @@ function splitIntoBatches(keys: string[]): string[][] {
 
 /** JSON values in the device's storage. Operations run in the order in which they were called. */
 export class JsonStorage {
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly writeQueue = new SerialQueue();
 
   constructor(private readonly storage: KeyValueStorage) {}
 
   async readValues<Value>(keys: string[]): Promise<(Value | undefined)[]> {
-    await this.lastWrite;
+    await this.writeQueue.waitForTasks();
     const reads = splitIntoBatches(keys).map(batch => this.readBatch<Value>(batch));
     return (await Promise.all(reads)).flat();
   }
@@ -27,7 +28,7 @@ export class JsonStorage {
   }
 
   async listKeys(prefix: string): Promise<string[]> {
-    await this.lastWrite;
+    await this.writeQueue.waitForTasks();
     return this.findKeys(prefix);
   }
 
@@ -39,7 +40,7 @@ export class JsonStorage {
     const entries = Object.fromEntries(
       Object.entries(values).map(([key, value]) => [key, JSON.stringify(value)]),
     );
-    return this.enqueueWrite(async () => {
+    return this.writeQueue.runTask(async () => {
       try {
         await this.storage.setMany(entries);
       } catch {
@@ -57,11 +58,11 @@ export class JsonStorage {
   }
 
   removeKeys(keys: string[]): Promise<void> {
-    return this.enqueueWrite(() => this.removeInBatches(keys));
+    return this.writeQueue.runTask(() => this.removeInBatches(keys));
   }
 
   removeByPrefix(prefix: string): Promise<void> {
-    return this.enqueueWrite(async () => this.removeInBatches(await this.findKeys(prefix)));
+    return this.writeQueue.runTask(async () => this.removeInBatches(await this.findKeys(prefix)));
   }
 
   private async readBatch<Value>(keys: string[]): Promise<(Value | undefined)[]> {
@@ -79,12 +80,5 @@ export class JsonStorage {
   private async findKeys(prefix: string): Promise<string[]> {
     const keys = await this.storage.getAllKeys();
     return keys.filter(key => key.startsWith(prefix));
-  }
-
-  private enqueueWrite(runWrite: () => Promise<void>): Promise<void> {
-    const result = this.lastWrite.then(runWrite);
-    // The caller handles a failure; later operations must still run.
-    this.lastWrite = result.catch(() => undefined);
-    return result;
   }
 }

@@ -1,4 +1,5 @@
 import type { JsonStorage } from './JsonStorage';
+import { SerialQueue } from './SerialQueue';
 import { CACHE_KEY_PREFIX } from './storageKeys';
 
 const INDEX_KEY = `${CACHE_KEY_PREFIX}index`;
@@ -13,7 +14,7 @@ interface IndexEntry {
 
 /** Stored copies of responses, bounded in size. The least recently written are evicted first. */
 export class ResponseCache {
-  private lastWrite = Promise.resolve();
+  private readonly writeQueue = new SerialQueue();
 
   constructor(private readonly storage: JsonStorage) {}
 
@@ -40,9 +41,9 @@ export class ResponseCache {
     });
   }
 
+  /** A cache is optional, so a failed write is ignored. */
   private enqueueWrite(runWrite: () => Promise<void>): Promise<void> {
-    this.lastWrite = this.lastWrite.then(runWrite).catch(() => undefined);
-    return this.lastWrite;
+    return this.writeQueue.runTask(runWrite).catch(() => undefined);
   }
 
   private async storeAndEvict(key: string, data: unknown): Promise<void> {

@@ -7,10 +7,10 @@ import {
 import type { StudyChange } from '@hoverbook/core/exam/study-content';
 import type { AxiosInstance } from 'axios';
 import type { JsonStorage } from '../JsonStorage';
+import { SerialQueue } from '../SerialQueue';
 import { getDeviceKey } from '../storageKeys';
 import { Bank } from './Bank';
 import { type BankChunk, planChunkUpdate } from './bankChunks';
-import { SerialQueue } from './SerialQueue';
 
 const MANIFEST_KEY = getDeviceKey('bank/manifest');
 const getChunkKey = (slot: number) => getDeviceKey(`bank/chunk/${slot}`);

@@ -1,8 +1,8 @@
 import type { QuestionReportInput } from '@hoverbook/core/exam/question-report';
 import type { AxiosInstance } from 'axios';
 import type { JsonStorage } from '../JsonStorage';
+import { SerialQueue } from '../SerialQueue';
 import { getOwnerKey } from '../storageKeys';
-import { SerialQueue } from './SerialQueue';
 
 const getReportsKey = (ownerId: string) => getOwnerKey(ownerId, 'question-reports');
 

@@ -2,6 +2,7 @@ import { type Attempt, listAttemptAnswers } from '@hoverbook/core/exam/attempt';
 import type { StudyEvent } from '@hoverbook/core/exam/study-event';
 import type { StudyRecord } from '@hoverbook/core/exam/study-upload';
 import type { JsonStorage } from '../JsonStorage';
+import { SerialQueue } from '../SerialQueue';
 import { VISITOR_ID } from '../storageKeys';
 import {
   type AttemptSummary,
@@ -13,7 +14,6 @@ import { prepareEventWrites, readAllEvents, readProgress } from './eventHistorie
 import { copyPracticeSessions } from './practiceStorage';
 import type { ProgressEntry } from './ProgressIndex';
 import { MAX_EVENTS_PER_WRITE, splitRecords } from './recordBatches';
-import { SerialQueue } from './SerialQueue';
 import { getStudyKey, listRange } from './studyKeys';
 
 interface LogHead {

@@ -5,7 +5,7 @@ import {
   type UploadResult,
 } from '@hoverbook/core/exam/study-upload';
 import { type AxiosInstance, type AxiosRequestConfig, CanceledError } from 'axios';
-import { SerialQueue } from './SerialQueue';
+import { SerialQueue } from '../SerialQueue';
 import type { LogUpdate, StudyLog } from './StudyLog';
 
 const UPLOAD_BATCH_SIZE = 500;

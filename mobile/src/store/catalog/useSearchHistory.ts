@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
+import { SerialQueue } from '../../services/SerialQueue';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import { selectOwnerId } from '../sessionSlice';
 import {
@@ -12,14 +13,13 @@ export function useSearchHistory() {
   const dispatch = useAppDispatch();
   const ownerId = useAppSelector(selectOwnerId);
   const [queries, setQueries] = useState<string[]>([]);
-  const lastSyncRef = useRef(Promise.resolve());
+  const [syncQueue] = useState(() => new SerialQueue());
 
   const refreshQueries = useCallback(async () => {
     setQueries(await dispatch(readSearchHistory()));
-    lastSyncRef.current = lastSyncRef.current.then(() => dispatch(syncSearchHistory()));
-    await lastSyncRef.current;
+    await syncQueue.runTask(() => dispatch(syncSearchHistory()));
     setQueries(await dispatch(readSearchHistory()));
-  }, [dispatch]);
+  }, [dispatch, syncQueue]);
 
   useEffect(() => void refreshQueries(), [refreshQueries, ownerId]);
 
@@ -31,7 +31,7 @@ export function useSearchHistory() {
     },
     async clearQueries() {
       // An upload that finished after the deletion would bring its query back.
-      await lastSyncRef.current;
+      await syncQueue.waitForTasks();
       await dispatch(clearSearchHistory());
       setQueries([]);
     },

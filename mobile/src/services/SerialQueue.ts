@@ -8,4 +8,9 @@ export class SerialQueue {
     this.lastTask = result.catch(() => undefined);
     return result;
   }
+
+  /** Resolves when the tasks added so far have settled. */
+  waitForTasks(): Promise<unknown> {
+    return this.lastTask;
+  }
 }
