@@ -1,6 +1,13 @@
 import type { Language } from '@hoverbook/core/common/language';
-import axios, { type AxiosError, type AxiosInstance, isCancel } from 'axios';
+import axios, {
+  type AxiosError,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  isCancel,
+} from 'axios';
 import axiosRetry from 'axios-retry';
+import { convertToApiError } from './apiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const RETRY_DELAY_MS = 300;
@@ -57,4 +64,18 @@ export function createHttpClient(apiUrl: string, hooks: HttpClientHooks): AxiosI
     },
   );
   return client;
+}
+
+/** Sends a request with `token`, whichever member is signed in by the time it is sent. */
+export function createTokenConfig(token: string | null): AxiosRequestConfig {
+  return { headers: { Authorization: `Bearer ${token}` } };
+}
+
+/** Rejects with an `ApiError` when `request` fails. */
+export async function getResponseData<Data>(request: Promise<AxiosResponse<Data>>): Promise<Data> {
+  try {
+    return (await request).data;
+  } catch (error) {
+    throw convertToApiError(error);
+  }
 }

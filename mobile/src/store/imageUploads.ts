@@ -1,6 +1,6 @@
 import type { Upload } from '@hoverbook/core/community/upload';
 import type { LocalFile } from '../device/Device';
-import { convertToApiError } from '../services/apiError';
+import { getResponseData } from '../services/httpClient';
 import type { AppThunk } from './createAppStore';
 
 /** A picture in a form. It is plain data, so a draft can store it. */
@@ -30,14 +30,12 @@ export function uploadImage(file: LocalFile, options: UploadOptions): AppThunk<P
   return async (_dispatch, _getState, { device, http }) => {
     const form = new FormData();
     await device.appendFormFile(form, 'file', file);
-    try {
-      const response = await http.postForm<Upload>('/uploads', form, {
+    const upload = await getResponseData(
+      http.postForm<Upload>('/uploads', form, {
         signal: options.signal,
         onUploadProgress: event => options.onProgress(event.progress ?? 0),
-      });
-      return response.data.url;
-    } catch (error) {
-      throw convertToApiError(error);
-    }
+      }),
+    );
+    return upload.url;
   };
 }

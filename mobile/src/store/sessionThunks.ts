@@ -1,5 +1,6 @@
 import type { LoginResponse } from '@hoverbook/core/account/sign-in';
 import type { User } from '@hoverbook/core/account/user';
+import { createTokenConfig } from '../services/httpClient';
 import { getCacheKey, getDeviceKey } from '../services/storageKeys';
 import { api } from './api';
 import type { AppThunk } from './createAppStore';
@@ -56,9 +57,9 @@ export function clearSession({ needsSignInPrompt = false } = {}): AppThunk<Promi
 export function signOut(): AppThunk<Promise<void>> {
   return (dispatch, getState, { http }) => {
     // The client reads the token asynchronously, by which time the session has been cleared.
-    const headers = { Authorization: `Bearer ${getState().session.token}` };
+    const config = createTokenConfig(getState().session.token);
     // Signing out must also work offline; the only copy of the token is erased either way.
-    http.post('/auth/logout', {}, { headers }).catch(() => null);
+    http.post('/auth/logout', {}, config).catch(() => null);
     return dispatch(clearSession());
   };
 }

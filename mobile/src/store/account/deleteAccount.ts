@@ -1,6 +1,7 @@
 import { isAxiosError } from 'axios';
 import { convertToApiError } from '../../services/apiError';
 import { getExamServices } from '../../services/exam/ExamServices';
+import { createTokenConfig } from '../../services/httpClient';
 import { getOwnerKey } from '../../services/storageKeys';
 import type { AppThunk } from '../createAppStore';
 import { discardOwnedMock } from '../exam/mockThunks';
@@ -10,7 +11,7 @@ import { clearSession } from '../sessionThunks';
 /** When the response is lost, a 401 for the same token shows that the deletion was committed. */
 function requestDeletion(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { http }) => {
-    const config = { headers: { Authorization: `Bearer ${getState().session.token}` } };
+    const config = createTokenConfig(getState().session.token);
     const checkTokenRevoked = () =>
       http.get('/me', config).then(
         () => false,

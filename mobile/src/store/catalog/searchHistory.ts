@@ -2,7 +2,7 @@ import type { SearchHistory } from '@hoverbook/core/catalog/member-data';
 import { SEARCH_MAX_LENGTH } from '@hoverbook/core/catalog/search';
 import { trimSearchHistory } from '@hoverbook/core/catalog/search-history';
 import { countCharacters } from '@hoverbook/core/common/characters';
-import { convertToApiError } from '../../services/apiError';
+import { createTokenConfig, getResponseData } from '../../services/httpClient';
 import { getOwnerKey, VISITOR_ID } from '../../services/storageKeys';
 import type { AppThunk } from '../createAppStore';
 import { saveValues } from '../saveValues';
@@ -50,7 +50,7 @@ export function syncSearchHistory(): AppThunk<Promise<void>> {
     if (!user) return;
     const key = getHistoryKey(user.id);
     // The explicit token keeps these requests with this member if another signs in meanwhile.
-    const config = { headers: { Authorization: `Bearer ${token}` } };
+    const config = createTokenConfig(token);
     const { localQueries: sentQueries } = await dispatch(readStoredHistory(key));
 
     async function exchangeQueries(): Promise<string[]> {
@@ -76,7 +76,7 @@ export function clearSearchHistory(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { http, storage }) => {
     const keys = [selectOwnerId(getState()), VISITOR_ID].map(getHistoryKey);
     if (selectUser(getState())) {
-      await http.delete('/search-history').catch(error => Promise.reject(convertToApiError(error)));
+      await getResponseData(http.delete('/search-history'));
     }
     await storage.removeKeys(keys);
   };

@@ -5,20 +5,11 @@ import {
   type TemplateQuery,
 } from '@hoverbook/core/import/export';
 import type { ImportJob, ImportOptions, PastedImport } from '@hoverbook/core/import/import-job';
-import type { AxiosResponse } from 'axios';
 import { fromByteArray as encodeBase64 } from 'base64-js';
 import type { LocalFile } from '../../device/Device';
-import { convertToApiError } from '../../services/apiError';
+import { getResponseData } from '../../services/httpClient';
 import type { AppThunk } from '../createAppStore';
 import { IMPORT_TIMEOUT_MS } from './importApi';
-
-async function getResponseData<Data>(request: Promise<AxiosResponse<Data>>): Promise<Data> {
-  try {
-    return (await request).data;
-  } catch (error) {
-    throw convertToApiError(error);
-  }
-}
 
 export function previewFile(
   file: LocalFile,
