@@ -1,7 +1,6 @@
 import type { Unsubscribe } from '../device/Device';
 import type { Services } from '../services/Services';
 import { api } from './api';
-import { startHiddenPostService } from './circle/hiddenPostService';
 import { startCompareTrayService } from './catalog/compareTrayService';
 import type { AppStore } from './createAppStore';
 import { startDiagnosticsService } from './diagnosticsService';
@@ -22,7 +21,6 @@ const BACKGROUND_SERVICES: BackgroundService[] = [
   startCompareTrayService,
   startEnvironmentService,
   startDeferredExamService,
-  startHiddenPostService,
   startProfileService,
   startRealtimeService,
 ];

@@ -1,9 +1,9 @@
 import type { Unsubscribe } from '../device/Device';
 import { connectRealtime } from '../services/realtimeConnection';
 import type { BackgroundService } from './backgroundServices';
+import { hideCachedPost } from './circle/hideCachedPost';
 import { selectIsForeground, selectIsOnline } from './environmentSlice';
 import { refetchInvitations } from './nearby/invitationApi';
-import { realtimeEventReceived } from './realtimeSlice';
 import type { RootState } from './rootReducer';
 import { combineSubscriptions, observeStore } from './subscriptions';
 
@@ -12,7 +12,7 @@ function selectSocketToken(state: RootState): string | null {
   return selectIsOnline(state) && selectIsForeground(state) ? state.session.token : null;
 }
 
-/** Receives the server's events for a signed-in member, and keeps the inbox current. */
+/** Receives the server's events for a signed-in member, and keeps the inbox and feeds current. */
 export const startRealtimeService: BackgroundService = (store, { device, http }) => {
   let disconnect: Unsubscribe | undefined;
 
@@ -24,7 +24,7 @@ export const startRealtimeService: BackgroundService = (store, { device, http })
       onReady: () => store.dispatch(refetchInvitations()),
       onEvent(event) {
         if (event.event.startsWith('invitation.')) store.dispatch(refetchInvitations());
-        store.dispatch(realtimeEventReceived(event));
+        if (event.event === 'post.hidden') store.dispatch(hideCachedPost(event.data.id));
       },
       // The HTTP client ends the session when this request gets a 401.
       onTokenRefused: () => void http.get('/me').catch(() => null),

@@ -10,7 +10,6 @@ import { mockSlice } from './exam/mockSlice';
 import { studyPreferencesSlice } from './exam/studyPreferencesSlice';
 import { studySlice } from './exam/studySlice';
 import { preferencesSlice } from './preferencesSlice';
-import { realtimeSlice } from './realtimeSlice';
 import { sessionSlice } from './sessionSlice';
 import { toastSlice } from './toastSlice';
 
@@ -25,7 +24,6 @@ export const rootReducer = combineSlices(
   positionSlice,
   mockSlice,
   preferencesSlice,
-  realtimeSlice,
   sessionSlice,
   studyPreferencesSlice,
   studySlice,
