@@ -16,12 +16,12 @@ let device;
 beforeEach(async () => {
   server = await startInMemoryServer();
   device = createFakeDevice(server.url);
-  answerPosition({ status: 'found', coordinate: POSITION, accuracyMeters: 20 });
+  stubPositionResult({ status: 'found', coordinate: POSITION, accuracyMeters: 20 });
   await storeSession(server, device);
 });
 afterEach(() => server.close());
 
-const answerPosition = result => device.positioning.getPosition.mockResolvedValue(result);
+const stubPositionResult = result => device.positioning.getPosition.mockResolvedValue(result);
 
 function addPilot(nickname: string, position = POSITION, profile = {}) {
   const { user } = server.createSession(`${nickname}@example.test`, {
@@ -66,7 +66,7 @@ test('an empty radius offers the next larger one', async () => {
 });
 
 test('an approximate position gives results by distance (scenario 27)', async () => {
-  answerPosition({ status: 'found', coordinate: POSITION, accuracyMeters: 3000 });
+  stubPositionResult({ status: 'found', coordinate: POSITION, accuracyMeters: 3000 });
   addPilot('Owl', offsetCoordinate(POSITION, 3, 0));
   await searchAroundPosition();
   expect(await screen.findByText('3 km')).toBeVisible();
@@ -80,7 +80,7 @@ test.each([
 ])(
   'a %s position has its own message and a city picker (scenario 27)',
   async (status, expectedMessage) => {
-    answerPosition({ status });
+    stubPositionResult({ status });
     addPilot('Owl', findCityByName('Chengdu').center);
     await searchAroundPosition();
     expect(await screen.findByText(expectedMessage)).toBeVisible();

@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 afterEach(() => server.close());
 
-async function passTime(durationMs) {
+async function advanceMockClock(durationMs) {
   phone.advanceTime(durationMs);
   await phone.dispatch(tickMock());
 }
@@ -41,14 +41,14 @@ test('a restart restores the paper, option order, answers, flags, position and d
 });
 
 test('twenty minutes in the background cost twenty minutes (scenario 2)', async () => {
-  await passTime(20 * MINUTE_MS);
+  await advanceMockClock(20 * MINUTE_MS);
   expect(phone.getRemainingMs()).toBe(40 * MINUTE_MS);
 });
 
 test('a mock left past its deadline is expired and scored once (scenario 2)', async () => {
   const { deadlineMs } = phone.getMock().sheet.clock;
   await phone.answerMockQuestions(0, 12);
-  await passTime(3 * HOUR_MS);
+  await advanceMockClock(3 * HOUR_MS);
   await phone.restartApp();
 
   expect(phone.getAttempts()).toMatchObject([
@@ -64,19 +64,19 @@ test('a tap after the deadline does not count', async () => {
 
 test('setting the clock back while in the background does not stop the countdown (scenario 3)', async () => {
   phone.clocks.wallMs -= HOUR_MS;
-  await passTime(10 * MINUTE_MS);
+  await advanceMockClock(10 * MINUTE_MS);
   expect(phone.getRemainingMs()).toBe(50 * MINUTE_MS);
 });
 
 test('setting the clock back while the app is closed adds no time (scenario 3)', async () => {
-  await passTime(10 * MINUTE_MS);
+  await advanceMockClock(10 * MINUTE_MS);
   phone.clocks.wallMs -= HOUR_MS;
   await phone.restartApp();
   expect(phone.getRemainingMs()).toBe(50 * MINUTE_MS);
 });
 
 test('an expired mock stays expired when the clock is set back (scenario 3)', async () => {
-  await passTime(2 * HOUR_MS);
+  await advanceMockClock(2 * HOUR_MS);
   phone.clocks.wallMs -= 2 * HOUR_MS;
   await phone.restartApp();
   expect([phone.getMock(), phone.getAttempts()[0].status]).toEqual([null, 'expired']);

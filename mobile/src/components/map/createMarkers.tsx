@@ -5,10 +5,10 @@ import type { MapMarker } from '../../device/mapSurface';
 import { formatDistance } from '../../i18n/formatDistance';
 import { mapStrings } from '../../i18n/mapStrings';
 import { mapSize, typography } from '../../theme/tokens';
-import type { Ring } from './guides';
 import { PinSymbol, PlaceName, PositionSymbol, RingLabel } from './MapSymbols';
 import { groupPins, type MapPin, type PinGroup } from './pinGroups';
 import { areOverlapping, layOutLabels, type PositionedLabel, type Rectangle } from './placeLabels';
+import type { Ring } from './ringsAndGrid';
 
 export const PIN_MARKER_SIZE = {
   width: mapSize.selectedPin,

@@ -45,6 +45,7 @@ function decodeTiles(tileKeys: string[]) {
 export function useWaterShapes(viewport: Viewport): MapShape[] {
   const { land, water } = useMapColors();
   const tiles = viewport.zoom < VECTOR_ZOOM ? [] : listTiles(getVisibleBox(viewport), VECTOR_ZOOM);
+  // A string, so that useMemo compares the keys by value.
   const joinedTileKeys = tiles.map(getVectorTileKey).join();
   const outlines = useMemo(() => decodeTiles(joinedTileKeys.split(',')), [joinedTileKeys]);
 

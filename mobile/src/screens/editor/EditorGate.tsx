@@ -12,10 +12,10 @@ export function EditorGate({ children }: PropsWithChildren) {
   const t = useStrings(editorStrings);
   const user = useUser();
   const isEditor = user?.role === 'editor';
-  const [isAdmitted, setIsAdmitted] = useState(isEditor);
-  if (user && isAdmitted !== isEditor) setIsAdmitted(isEditor);
+  const [hasAccess, setHasAccess] = useState(isEditor);
+  if (user && hasAccess !== isEditor) setHasAccess(isEditor);
 
-  if (isAdmitted) return children;
+  if (hasAccess) return children;
   return (
     <MemberGate title={t('title')}>
       {() => (

@@ -11,11 +11,12 @@ import { createStyles } from '../../theme/ThemeContext';
 import { radius, space } from '../../theme/tokens';
 
 export function InboxButton() {
-  const label = useStrings(invitationStrings)('inboxTitle');
+  const t = useStrings(invitationStrings);
   const tCommon = useStrings(commonStrings);
   const navigation = useAppNavigation();
   const styles = useStyles();
   const count = usePendingInvitationCount();
+  const label = t('inboxTitle');
   return (
     <View>
       <IconButton

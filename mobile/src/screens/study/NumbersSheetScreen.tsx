@@ -32,7 +32,7 @@ export default function NumbersSheetScreen({ navigation }: ScreenProps<'NumbersS
     setRevealedById({});
   }
 
-  function pressRow(id: string, keyPointId: string) {
+  function handleRowPress(id: string, keyPointId: string) {
     if (isSelfTest) setRevealedById(current => ({ ...current, [id]: !current[id] }));
     else navigation.navigate('KeyPoint', { id: keyPointId });
   }
@@ -64,7 +64,7 @@ export default function NumbersSheetScreen({ navigation }: ScreenProps<'NumbersS
                     key={id}
                     fact={fact}
                     isValueHidden={isSelfTest && !revealedById[id]}
-                    onPress={() => pressRow(id, keyPointId)}
+                    onPress={() => handleRowPress(id, keyPointId)}
                   />
                 ))}
               </ListGroup>

@@ -10,7 +10,9 @@ import { Stars } from './Stars';
 
 export function RatingSummary({ model }: { model: Model }) {
   const t = useStrings(modelStrings);
-  const spread = model.starCounts.map((count, index) => ({ stars: index + 1, count })).reverse();
+  const distribution = model.starCounts
+    .map((count, index) => ({ stars: index + 1, count }))
+    .reverse();
   return (
     <Row gap="xl" padding="lg">
       <Column gap="xxs" align="center">
@@ -21,7 +23,7 @@ export function RatingSummary({ model }: { model: Model }) {
         </Text>
       </Column>
       <Column flex>
-        {spread.map(({ stars, count }) => (
+        {distribution.map(({ stars, count }) => (
           <Row
             key={stars}
             accessible

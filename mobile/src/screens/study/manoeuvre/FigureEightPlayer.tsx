@@ -21,7 +21,7 @@ import { manoeuvreStrings } from '../../../i18n/manoeuvreStrings';
 import { useStrings } from '../../../i18n/strings';
 import { useTheme } from '../../../theme/ThemeContext';
 import { AircraftGlyph } from './AircraftGlyph';
-import { BAND_OPACITY, FieldLabel } from './Field';
+import { BAND_OPACITY, FieldLabel } from './FlyingField';
 import { ManoeuvrePlayer } from './ManoeuvrePlayer';
 import { createSectorPath } from './svgGeometry';
 
@@ -32,12 +32,15 @@ const SECTOR_RADIUS = 42;
 const SECTOR_OPACITY = 0.4;
 const TRACK_STEP_DEGREES = 4;
 
-const toSvgPoint = ({ x, y }: Position) => ({ x: x * UNITS_PER_METRE, y: -y * UNITS_PER_METRE });
+const convertToSvgPoint = ({ x, y }: Position) => ({
+  x: x * UNITS_PER_METRE,
+  y: -y * UNITS_PER_METRE,
+});
 const getArcLength = (degrees: number) => toRadians(degrees) * RADIUS;
 
 function createTrackPath(direction: TravelDirection): string {
   const points = Array.from({ length: TOTAL_DEGREES / TRACK_STEP_DEGREES + 1 }, (_, index) =>
-    toSvgPoint(getTrackPosition(index * TRACK_STEP_DEGREES, direction)),
+    convertToSvgPoint(getTrackPosition(index * TRACK_STEP_DEGREES, direction)),
   );
   return `M${points.map(({ x, y }) => `${x.toFixed(2)} ${y.toFixed(2)}`).join('L')}`;
 }
@@ -56,7 +59,7 @@ const Course = memo(function Course({ trackPath, toleranceDegrees }: CourseProps
         <Path d={trackPath} strokeWidth={BAND_WIDTH} strokeOpacity={BAND_OPACITY} />
         <Path d={trackPath} strokeDasharray={[4, 4]} strokeOpacity={0.7} />
       </G>
-      {CONE_POSITIONS.map(toSvgPoint).map(({ x, y }, index) => (
+      {CONE_POSITIONS.map(convertToSvgPoint).map(({ x, y }, index) => (
         <Circle key={index} cx={x} cy={y} r={3.5} fill={colors.rating} stroke={colors.onHero} />
       ))}
       <FieldLabel
@@ -87,7 +90,7 @@ export function FigureEightPlayer({ category }: { category: LicenceCategory }) {
   const trackPath = useMemo(() => createTrackPath(direction), [direction]);
 
   function renderScene({ position, headingDegrees, turnedDegrees }: FlightState) {
-    const { x, y } = toSvgPoint(position);
+    const { x, y } = convertToSvgPoint(position);
     return (
       <>
         <Course trackPath={trackPath} toleranceDegrees={toleranceDegrees} />

@@ -8,7 +8,7 @@ import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { Column } from '../../../components/Layout';
 import type { Caption } from '../../../i18n/manoeuvreCaptions';
-import { Field } from './Field';
+import { FlyingField } from './FlyingField';
 import { PhaseCaption } from './PhaseCaption';
 import { PlaybackControls } from './PlaybackControls';
 import { StickModeControl, Sticks } from './Sticks';
@@ -32,9 +32,9 @@ export function ManoeuvrePlayer<PhaseId extends string>(props: ManoeuvrePlayerPr
   );
   return (
     <Card flush>
-      <Field seconds={playback.seconds} headingDegrees={state.headingDegrees}>
+      <FlyingField seconds={playback.seconds} headingDegrees={state.headingDegrees}>
         {renderScene(state)}
-      </Field>
+      </FlyingField>
       <Column padding="md" gap="md">
         <Sticks controls={state.controls} />
         <PhaseCaption

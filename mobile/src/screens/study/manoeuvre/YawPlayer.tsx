@@ -10,7 +10,7 @@ import { manoeuvreStrings } from '../../../i18n/manoeuvreStrings';
 import { useStrings } from '../../../i18n/strings';
 import { useTheme } from '../../../theme/ThemeContext';
 import { AircraftGlyph } from './AircraftGlyph';
-import { BAND_OPACITY, FieldLabel } from './Field';
+import { BAND_OPACITY, FieldLabel } from './FlyingField';
 import { ManoeuvrePlayer } from './ManoeuvrePlayer';
 import { getPolarPoint } from './svgGeometry';
 

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@hoverbook/core/common/time';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { selectIsForeground } from '../../../store/environmentSlice';
@@ -26,7 +27,7 @@ export function usePlayback(durationSeconds: number): Playback {
     let frameId = requestAnimationFrame(advanceFrame);
 
     function advanceFrame(timeMs: number) {
-      const elapsedSeconds = (timeMs - (previousTimeMs ?? timeMs)) / 1000;
+      const elapsedSeconds = (timeMs - (previousTimeMs ?? timeMs)) / SECOND_MS;
       previousTimeMs = timeMs;
       setSeconds(current => Math.min(durationSeconds, current + elapsedSeconds));
       frameId = requestAnimationFrame(advanceFrame);

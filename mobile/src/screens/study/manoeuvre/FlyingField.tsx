@@ -1,18 +1,9 @@
 import { formatBearing } from '@hoverbook/core/common/angles';
 import { HORIZONTAL_TOLERANCE_METRES } from '@hoverbook/core/exam/manoeuvres/manoeuvre';
-import { memo, type PropsWithChildren, useId } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, {
-  Circle,
-  Defs,
-  G,
-  LinearGradient,
-  Path,
-  Rect,
-  Stop,
-  Text as SvgText,
-  type TextProps,
-} from 'react-native-svg';
+import Svg, { Circle, G, Path, Rect, Text as SvgText, type TextProps } from 'react-native-svg';
+import { HeroGradient } from '../../../components/HeroGradient';
 import { manoeuvreStrings } from '../../../i18n/manoeuvreStrings';
 import { useStrings } from '../../../i18n/strings';
 import { useTheme } from '../../../theme/ThemeContext';
@@ -44,16 +35,9 @@ export function FieldLabel(props: TextProps) {
 const Ground = memo(function Ground() {
   const t = useStrings(manoeuvreStrings);
   const { colors } = useTheme();
-  const gradientId = useId();
   return (
     <G>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
-          <Stop offset="0" stopColor={colors.heroStart} />
-          <Stop offset="1" stopColor={colors.heroEnd} />
-        </LinearGradient>
-      </Defs>
-      <Rect {...BOUNDS} fill={`url(#${gradientId})`} />
+      <HeroGradient {...BOUNDS} />
       <Path d={GRID_PATH} stroke={colors.onHero} strokeOpacity={0.05} />
       <Circle cy={101} r={3.5} fill={colors.onHero} />
       <Path d="M-7 113Q-7 106 0 106Q7 106 7 113Z" fill={colors.onHero} />
@@ -80,13 +64,13 @@ const Ground = memo(function Ground() {
   );
 });
 
-interface FieldProps extends PropsWithChildren {
+interface FlyingFieldProps extends PropsWithChildren {
   seconds: number;
   headingDegrees: number;
 }
 
 /** The flying field from above, with the pilot at the bottom. Children are SVG elements. */
-export function Field({ seconds, headingDegrees, children }: FieldProps) {
+export function FlyingField({ seconds, headingDegrees, children }: FlyingFieldProps) {
   const t = useStrings(manoeuvreStrings);
   const heading = formatBearing(headingDegrees);
   const { colors } = useTheme();
