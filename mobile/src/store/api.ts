@@ -46,3 +46,8 @@ export const CURSOR_OPTIONS = {
   initialPageParam: null,
   getNextPageParam: (lastPage: CursorPage<unknown>) => lastPage.nextCursor,
 };
+
+/** The items of every loaded page of an infinite query. */
+export function listLoadedItems<Item>(data: { pages: { items: Item[] }[] } | undefined): Item[] {
+  return data?.pages.flatMap(page => page.items) ?? [];
+}

@@ -7,7 +7,7 @@ import { useLanguage } from '../../i18n/strings';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
 
-interface DateFieldProps
+export interface DateFieldProps
   extends FieldProps, Pick<DatePickerProps, 'mode' | 'minimumDate' | 'maximumDate'> {
   value: Date | null;
   onChange(value: Date): void;

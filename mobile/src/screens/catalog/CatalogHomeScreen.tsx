@@ -9,11 +9,12 @@ import { catalogStrings } from '../../i18n/catalogStrings';
 import { commonStrings } from '../../i18n/commonStrings';
 import { useStrings } from '../../i18n/strings';
 import type { TabScreenProps } from '../../navigation/routes';
+import { listLoadedItems } from '../../store/api';
 import {
   useListArticlesInfiniteQuery,
   useListModelsInfiniteQuery,
 } from '../../store/catalog/catalogApi';
-import { listLoadedItems, useBrands, useFavourites } from '../../store/catalog/catalogQueries';
+import { useBrands, useFavourites } from '../../store/catalog/catalogQueries';
 import { useOfflineCopy } from '../../store/useOfflineCopy';
 import { ArticleCard } from './articles/ArticleCard';
 import { CompareButton } from './compare/CompareButton';

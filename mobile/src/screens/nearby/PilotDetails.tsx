@@ -1,5 +1,4 @@
 import { localizeResource } from '@hoverbook/core/common/language';
-import { findCityByName } from '@hoverbook/core/geo/regions';
 import type { PilotProfile } from '@hoverbook/core/nearby/pilot';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { Avatar } from '../../components/Avatar';
@@ -12,6 +11,7 @@ import { Column, Row } from '../../components/Layout';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { formatCity } from '../../i18n/formatCity';
 import { formatDate } from '../../i18n/formatDates';
 import { formatInterest, formatPilotDistance } from '../../i18n/formatPilot';
 import { nearbyStrings } from '../../i18n/nearbyStrings';
@@ -27,7 +27,7 @@ interface PilotDetailsProps {
 function PilotHero({ pilot, distanceKm }: PilotDetailsProps) {
   const t = useStrings(nearbyStrings);
   const language = useLanguage();
-  const cityName = pilot.city && (findCityByName(pilot.city)?.name[language] ?? pilot.city);
+  const cityName = pilot.city && formatCity(pilot.city, language);
   const joinedText = t('joined', { month: formatDate(pilot.createdAt, language, 'month') });
   return (
     <Hero>

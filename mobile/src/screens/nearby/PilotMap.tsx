@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { MapView } from '../../components/map/MapView';
 import { nearbyStrings } from '../../i18n/nearbyStrings';
 import { useStrings } from '../../i18n/strings';
+import { listLoadedItems } from '../../store/api';
 import { PilotCard } from './PilotCard';
 import type { NearbySearch } from './useNearbySearch';
 
@@ -21,7 +22,7 @@ export function PilotMap({ search, cell, onOpenPilot }: PilotMapProps) {
   const [selectedId, setSelectedId] = useState<string>();
 
   const center = getCellCenter(cell);
-  const pilots = query.currentData?.pages.flatMap(page => page.items) ?? [];
+  const pilots = listLoadedItems(query.currentData);
   const selectedPilot = pilots.find(pilot => pilot.userId === selectedId);
   const pins = pilots.flatMap(({ userId, pin, nickname }) =>
     pin ? [{ id: userId, coordinate: pin, label: nickname, icon: Drone }] : [],

@@ -1,12 +1,9 @@
 import { isApiError } from '../../services/apiError';
+import { listLoadedItems } from '../api';
 import { useUser } from '../hooks';
 import { useOfflineCopy } from '../useOfflineCopy';
 import { useGetOwnModelDataQuery, useListFavouritesInfiniteQuery } from './activityApi';
 import { useGetModelQuery, useListBrandsQuery } from './catalogApi';
-
-export function listLoadedItems<Item>(data: { pages: { items: Item[] }[] } | undefined): Item[] {
-  return data?.pages.flatMap(page => page.items) ?? [];
-}
 
 export function useBrands() {
   return useOfflineCopy(useListBrandsQuery());

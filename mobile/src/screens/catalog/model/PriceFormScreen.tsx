@@ -8,7 +8,7 @@ import dayjs from 'dayjs';
 import { useController } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { DateField } from '../../../components/form/DateField';
+import { CalendarDateField } from '../../../components/form/CalendarDateField';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Screen, ScrollContent } from '../../../components/Screen';
@@ -103,14 +103,13 @@ function PriceForm({ model, purchasePrice }: ModelFormData) {
             inputMode="decimal"
             autoFocus={!purchasePrice}
           />
-          <DateField
+          <CalendarDateField
             label={t('purchaseDate')}
             hint={t('purchaseDateHint', { count: MAX_PRICE_REPORT_AGE_DAYS })}
             error={purchaseDate.fieldState.error?.message}
-            mode="date"
             maximumDate={dayjs(today).endOf('day').toDate()}
-            value={dayjs(purchaseDate.field.value).toDate()}
-            onChange={date => purchaseDate.field.onChange(dayjs(date).format('YYYY-MM-DD'))}
+            value={purchaseDate.field.value}
+            onChange={purchaseDate.field.onChange}
           />
         </Card>
       </ScrollContent>

@@ -3,8 +3,8 @@ import { Section } from '../../../components/Section';
 import { commonStrings } from '../../../i18n/commonStrings';
 import { modelStrings } from '../../../i18n/modelStrings';
 import { useStrings } from '../../../i18n/strings';
+import { listLoadedItems } from '../../../store/api';
 import { useListArticlesInfiniteQuery } from '../../../store/catalog/catalogApi';
-import { listLoadedItems } from '../../../store/catalog/catalogQueries';
 import { useOfflineCopy } from '../../../store/useOfflineCopy';
 import { ArticleCard } from '../articles/ArticleCard';
 

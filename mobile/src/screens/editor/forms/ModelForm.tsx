@@ -8,9 +8,8 @@ import {
 import { SCENARIO_NAMES, SCENARIOS } from '@hoverbook/core/catalog/scenarios';
 import { SPEC_KEYS } from '@hoverbook/core/catalog/spec-dictionary';
 import { getChinaDate } from '@hoverbook/core/common/time';
-import dayjs from 'dayjs';
 import { Controller } from 'react-hook-form';
-import { DateField } from '../../../components/form/DateField';
+import { CalendarDateField } from '../../../components/form/CalendarDateField';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { createOptions } from '../../../components/options';
@@ -109,11 +108,10 @@ export function ModelForm({ session }: ResourceFormProps<'models'>) {
           control={control}
           name="figuresAsOf"
           render={({ field, fieldState }) => (
-            <DateField
+            <CalendarDateField
               label={t('figuresAsOf')}
-              mode="date"
-              value={dayjs(field.value).toDate()}
-              onChange={date => field.onChange(dayjs(date).format('YYYY-MM-DD'))}
+              value={field.value}
+              onChange={field.onChange}
               error={fieldState.error?.message}
             />
           )}

@@ -14,7 +14,9 @@ import { practiceStrings } from '../../../i18n/practiceStrings';
 import { useStrings } from '../../../i18n/strings';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useBank, useCategory } from '../../../store/exam/examHooks';
+import { selectCategoryKeyPoints } from '../../../store/exam/noteSelectors';
 import { useStudyOverview } from '../../../store/exam/studyOverview';
+import { useAppSelector } from '../../../store/hooks';
 
 export function ExamTiles({ wrongCount }: { wrongCount: number }) {
   const t = useStrings(examHomeStrings);
@@ -25,7 +27,7 @@ export function ExamTiles({ wrongCount }: { wrongCount: number }) {
   const category = useCategory();
   const { newQuestions } = useStudyOverview();
   const rule = bank.getPaperRule(category, 'standard');
-  const keyPoints = bank.keyPoints.filter(keyPoint => keyPoint.categories.includes(category));
+  const keyPoints = useAppSelector(selectCategoryKeyPoints);
   return (
     <Grid>
       <ShortcutTile

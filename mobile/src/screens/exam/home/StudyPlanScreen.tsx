@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
-import { DateField } from '../../../components/form/DateField';
+import { CalendarDateField } from '../../../components/form/CalendarDateField';
 import { Screen, ScrollContent } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useDevice } from '../../../device/DeviceContext';
@@ -26,13 +26,12 @@ function ExamDateField() {
   const examDate = useAppSelector(selectExamDate);
   return (
     <>
-      <DateField
-        mode="date"
+      <CalendarDateField
         label={t('examDate')}
         hint={t('examDateHint')}
         minimumDate={dayjs(device.getTimeMs()).startOf('day').toDate()}
-        value={examDate ? dayjs(examDate).toDate() : null}
-        onChange={date => dispatch(saveExamDate(dayjs(date).format('YYYY-MM-DD')))}
+        value={examDate}
+        onChange={date => dispatch(saveExamDate(date))}
       />
       {examDate !== null && (
         <Button
