@@ -1,8 +1,16 @@
 import sharp from 'sharp';
 import { createPost, reportPost } from '../backend/test/community';
 import { createImage, uploadImage } from '../backend/test/upload-image';
-import { findButton, findText, goOffline, openTab, signIn, submitSignInForm } from './support/app';
-import { choosePictures, createPostText, findPost, findPosts, openFeed } from './support/circle';
+import {
+  chooseFiles,
+  findButton,
+  findText,
+  goOffline,
+  openTab,
+  signIn,
+  submitSignInForm,
+} from './support/app';
+import { createPostText, findPost, findPosts, openFeed } from './support/circle';
 import { createMember, getStack, runSql } from './support/stack';
 import { expect, test } from './support/test';
 
@@ -168,7 +176,7 @@ test('a posted sideways photo is upright, at 1600 px, without GPS (scenario 23)'
   await signIn(page, member);
   await page.goto('/circle/compose');
   await findTextField(page).fill(createPostText());
-  await choosePictures(page, 'Add pictures', { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseFiles(page, 'Add pictures', { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
   await expect(findButton(page, 'Remove picture 1')).toBeVisible();
   await findButton(page, 'Publish').click();
   await expect(findText(page, /^Published$/)).toBeVisible();

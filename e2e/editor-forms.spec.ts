@@ -1,5 +1,5 @@
-import { findButton, findText } from './support/app';
-import { addPicture, chooseOption, createName, findInput, saveForm, test } from './support/editor';
+import { chooseOption, findButton, findInput, findText } from './support/app';
+import { addPicture, createName, saveForm, test } from './support/editor';
 import { expect } from './support/test';
 
 test('the key of a new question follows its option when options are moved and removed', async ({

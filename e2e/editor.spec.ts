@@ -1,6 +1,14 @@
 import { updateRecord } from '../backend/test/editor-records';
-import { findButton, findText, goOffline, openTab, signIn, submitSignInForm } from './support/app';
-import { createName, findInput, openSearchResult, saveForm, test } from './support/editor';
+import {
+  findButton,
+  findInput,
+  findText,
+  goOffline,
+  openTab,
+  signIn,
+  submitSignInForm,
+} from './support/app';
+import { createName, openSearchResult, saveForm, test } from './support/editor';
 import { createMember, runSql } from './support/stack';
 import { expect } from './support/test';
 

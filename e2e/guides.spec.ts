@@ -1,9 +1,8 @@
-import { findButton, goOffline, signIn } from './support/app';
+import { findButton, findHeading, goOffline, signIn } from './support/app';
 import { createMember } from './support/stack';
 import { advancePhases, findRow, openGuides } from './support/study';
 import { expect, test } from './support/test';
 
-const findHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 const findImage = (page, name) => page.getByRole('img', { name });
 const findTailInItem = page => page.getByRole('checkbox', { name: 'I hold tail-in' });
 

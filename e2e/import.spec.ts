@@ -1,12 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { findButton, findText, signIn } from './support/app';
-import {
-  chooseOption,
-  chooseQuestionScope,
-  chooseSample,
-  openAsEditor,
-  pasteText,
-} from './support/import';
+import { chooseOption, findButton, findText, signIn } from './support/app';
+import { chooseQuestionScope, chooseSample, openAsEditor, pasteText } from './support/import';
 import { createMember } from './support/stack';
 import { expect, test } from './support/test';
 

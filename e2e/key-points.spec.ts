@@ -1,10 +1,8 @@
-import { findButton, findText, goOffline } from './support/app';
+import { findButton, findHeading, findText, goOffline } from './support/app';
 import { findRow } from './support/study';
 import { expect, test } from './support/test';
 
 const NOTE_TITLE = 'Training, exams and logged experience';
-
-const findHeading = (page, name) => page.getByRole('heading', { name });
 
 test("answering a key point's question raises its mastery", async ({ page }) => {
   await page.goto('/key-points');

@@ -1,6 +1,5 @@
 import { createImage } from '../backend/test/upload-image';
-import { findButton, findText, signIn } from './support/app';
-import { choosePictures } from './support/circle';
+import { chooseFiles, findButton, findText, signIn } from './support/app';
 import { createMember } from './support/stack';
 import { expect, test } from './support/test';
 
@@ -10,7 +9,7 @@ test('a member edits every field of the profile', async ({ page }) => {
   await page.goto('/me');
   await findButton(page, 'Edit profile').click();
   const buffer = await createImage().png().toBuffer();
-  await choosePictures(page, 'Change picture', { name: 'me.png', mimeType: 'image/png', buffer });
+  await chooseFiles(page, 'Change picture', { name: 'me.png', mimeType: 'image/png', buffer });
   await page.getByRole('textbox', { name: 'Nickname' }).fill('Night Owl');
   await findButton(page, 'City: Choose').click();
   await page.getByRole('dialog').locator('input').fill('chengdu');

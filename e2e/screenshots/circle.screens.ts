@@ -1,7 +1,7 @@
 import { createPost, reportPost } from '../../backend/test/community';
-import { findButton, findText, goOffline, signIn } from '../support/app';
+import { chooseFiles, findButton, findText, goOffline, signIn } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
-import { choosePictures, findPosts, openFeed } from '../support/circle';
+import { findPosts, openFeed } from '../support/circle';
 import { createMember } from '../support/stack';
 import { test } from '../support/test';
 
@@ -37,7 +37,7 @@ test('compose', async ({ page }) => {
   await captureScreen(page, 'circle-my-posts-empty');
   await findButton(page, 'New post').click();
   await page.getByRole('textbox', { name: 'Text' }).fill('周末去了趟茶山，雾散得刚刚好。');
-  await choosePictures(
+  await chooseFiles(
     page,
     'Add pictures',
     ['tea-hills', 'rice-terraces', 'river-bend'].map(getPicturePath),
@@ -47,7 +47,7 @@ test('compose', async ({ page }) => {
   await findButton(page, /^Done/).click();
   await findButton(page, 'Publish').waitFor();
   await goOffline(page);
-  await choosePictures(page, 'Add pictures', getPicturePath('snow-peaks'));
+  await chooseFiles(page, 'Add pictures', getPicturePath('snow-peaks'));
   await findButton(page, 'Retry picture 4').waitFor();
   await captureScreen(page, 'circle-compose-offline');
   await page.context().setOffline(false);

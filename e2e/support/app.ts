@@ -8,7 +8,25 @@ export const findText = (page: Page, text: string | RegExp) =>
 export const findButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
+export const findInput = (page: Page, name: string) =>
+  page.getByRole('textbox', { name, exact: true });
+
+export const findHeading = (page: Page, name: string | RegExp) =>
+  page.getByRole('heading', { name });
+
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+export async function chooseOption(page: Page, fieldLabel: string, optionName: string) {
+  await findButton(page, new RegExp(`^${fieldLabel}:`)).click();
+  await page.getByRole('dialog').getByRole('radio', { name: optionName }).click();
+}
+
+/** Clicks the button that opens the file chooser, and picks `files` in it. */
+export async function chooseFiles(page: Page, buttonName: string | RegExp, files) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await findButton(page, buttonName).click();
+  await (await fileChooser).setFiles(files);
+}
 
 /** Completes the sign-in form, which must be open, with the code from the mail inbox. */
 export async function submitSignInForm(page: Page, email: string) {

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
-import { findButton } from './app';
 
 /** Tests share one feed, so each post's text is unique. */
 export const createPostText = () => `Flight ${randomUUID().slice(0, 8)}`;
@@ -12,10 +11,4 @@ export const findPost = (page: Page, text: string) => findPosts(page).filter({ h
 export async function openFeed(page: Page) {
   await page.goto('/circle');
   await expect(findPosts(page).first()).toBeVisible();
-}
-
-export async function choosePictures(page: Page, buttonName: string, files) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await findButton(page, buttonName).click();
-  await (await fileChooser).setFiles(files);
 }

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { createRecord } from '../../backend/test/editor-records';
 import { createImage } from '../../backend/test/upload-image';
-import { findButton, findText, signIn } from './app';
+import { chooseFiles, findButton, findText, signIn } from './app';
 import { createMember } from './stack';
 import { test as baseTest, expect } from './test';
 
 export const createName = () => `Sample ${randomUUID().slice(0, 8)}`;
-export const findInput = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 /** Saves the open form and returns the record that the server stored. */
 export async function saveForm(page, resource) {
@@ -21,21 +20,18 @@ export async function saveForm(page, resource) {
   return record;
 }
 
-export async function chooseOption(page, fieldLabel, optionName) {
-  await page.getByRole('button', { name: `${fieldLabel}:` }).click();
-  await page.getByRole('dialog').getByRole('radio', { name: optionName }).click();
-}
-
 export async function openSearchResult(page, text) {
   await page.getByRole('searchbox').fill(text);
   await findText(page, text).click();
 }
 
 export async function addPicture(page) {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /^Add (a )?picture/ }).click();
   const buffer = await createImage().jpeg().toBuffer();
-  await (await chooserPromise).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseFiles(page, /^Add (a )?picture/, {
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
 }
 
 /** An editor's API client that remembers its records, because all tests share one database. */

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getSamplePath } from '../../backend/test/import-files';
-import { findButton, signIn } from './app';
+import { chooseFiles, chooseOption, findButton, signIn } from './app';
 import { createMember } from './stack';
 
 export async function openAsEditor(page: Page, path: string) {
@@ -13,10 +13,8 @@ const waitForPreviewResponse = (page: Page) =>
   page.waitForResponse(/\/imports(\?|\/text)/, { timeout: 0 });
 
 export async function chooseSample(page: Page, fileName: string) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await findButton(page, 'Choose a file').click();
   const response = waitForPreviewResponse(page);
-  await (await fileChooser).setFiles(getSamplePath(fileName));
+  await chooseFiles(page, 'Choose a file', getSamplePath(fileName));
   await response;
 }
 
@@ -26,11 +24,6 @@ export async function pasteText(page: Page, text: string) {
   const response = waitForPreviewResponse(page);
   await findButton(page, 'Preview').click();
   await response;
-}
-
-export async function chooseOption(page: Page, label: string, optionName: string) {
-  await findButton(page, new RegExp(`^${label}:`)).click();
-  await page.getByRole('radio', { name: optionName }).click();
 }
 
 /** No other test studies this category, so the imported questions do not disturb them. */
