@@ -180,19 +180,19 @@ questions:
     figureId: helicopter-eight-headings
     stem: 图示为视距内等级考生飞水平8字时直升机的三个位置，蓝色箭头表示机头指向。哪一处的航向不符合要求？
     options:
-      - 位置③
       - 位置②
+      - 位置③
       - 位置①
     answer: [1]
-    explanation: 航向与航迹切线的偏差不得超过30°。②处的切线沿图的竖直方向，机头却偏了约60°；①处与切线一致，③处只偏约10°，仍在容差之内。
+    explanation: 航向与航迹切线的偏差不得超过30°。③处的切线沿图的竖直方向，机头却偏了约60°；①处与切线一致，②处只偏约10°，仍在容差之内。
     source: 《民用无人驾驶航空器操控员执照考试管理办法》附件2
     en:
       stem: The figure shows a visual-level candidate's helicopter at three points of the figure-8; blue arrows show where the nose points. Where is the heading out of tolerance?
       options:
-        - Position ③
         - Position ②
+        - Position ③
         - Position ①
-      explanation: Heading must be within 30° of the tangent. At ② the tangent runs up the page but the nose is about 60° off; ① is on the tangent and ③ only about 10° off, which is allowed.
+      explanation: Heading must be within 30° of the tangent. At ③ the tangent runs up the page but the nose is about 60° off; ① is on the tangent and ② only about 10° off, which is allowed.
       source: Licence Exam Measures, annex 2
   - id: helicopter-flight-test-07
     type: single

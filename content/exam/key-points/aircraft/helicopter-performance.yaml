@@ -156,17 +156,17 @@ questions:
     stem: 图示为某直升机平飞的需用功率和可用功率。以哪一点的速度爬升，爬升率最大？
     options:
       - R点
-      - P点
       - Q点
+      - P点
     answer: [2]
-    explanation: 爬升率取决于可用功率与需用功率之差，Q点的剩余功率最大。P点是悬停，需用功率很大，所以垂直上升并不是最快的爬升方式。
+    explanation: 爬升率取决于可用功率与需用功率之差，P点的剩余功率最大。Q点是悬停，需用功率很大，所以垂直上升并不是最快的爬升方式。
     en:
       stem: The figure shows a helicopter's power required for level flight and its power available. At which point's speed is the rate of climb greatest?
       options:
         - Point R
-        - Point P
         - Point Q
-      explanation: Climb rate depends on the gap between power available and required, which is widest at Q. P is the hover, where much power is already used, so straight up is not the fastest way to climb.
+        - Point P
+      explanation: Climb rate depends on the gap between power available and required, which is widest at P. Q is the hover, where much power is already used, so straight up is not the fastest way to climb.
   - id: helicopter-performance-08
     type: single
     topic: 直升机性能

@@ -85,19 +85,19 @@ questions:
     figureId: law-airspace-section
     stem: 如图，三架轻型无人机所标高度均为真高，附近没有其他管制因素。位于适飞空域的是（　）。
     options:
-      - 无人机②
       - 无人机①
+      - 无人机②
       - 无人机③
     answer: [0]
-    explanation: ②在普通农田上方90米，属于适飞空域。①虽只有40米，却在变电站上方；③在草地上方但真高150米，两者都在管制空域内。
+    explanation: ①在普通农田上方90米，属于适飞空域。②虽只有40米，却在变电站上方；③在草地上方但真高150米，两者都在管制空域内。
     source: 《无人驾驶航空器飞行管理暂行条例》第19条
     en:
       stem: The figure gives the heights AGL of three light drones, and no other restriction applies nearby. Which is in flyable airspace?
       options:
-        - Drone ②
         - Drone ①
+        - Drone ②
         - Drone ③
-      explanation: Drone ② is 90 m over ordinary farmland, which is flyable. Drone ① is only 40 m up but over a substation, and ③ is at 150 m, so both are in controlled airspace.
+      explanation: Drone ① is 90 m over ordinary farmland, which is flyable. Drone ② is only 40 m up but over a substation, and ③ is at 150 m, so both are in controlled airspace.
       source: Interim Regulation on Unmanned Aircraft Flight, art. 19
   - id: law-airspace-03
     type: single

@@ -225,18 +225,18 @@ questions:
     figureId: planning-link-terrain
     stem: 图中地面站用无线电直连无人机，三个航点都在电台的标称距离内。哪个航点最需要安排中继？
     options:
-      - 航点P
-      - 航点R
       - 航点Q
+      - 航点R
+      - 航点P
     answer: [2]
-    explanation: 地面站到Q的连线被山体挡住，信号会严重衰减。R虽然最远，但位置高，连线从山顶上方通过，仍可通视。
+    explanation: 地面站到P的连线被山体挡住，信号会严重衰减。R虽然最远，但位置高，连线从山顶上方通过，仍可通视。
     en:
       stem: The ground station shown has a direct radio link, and all three waypoints are within its rated range. Which most needs a relay?
       options:
-        - Waypoint P
-        - Waypoint R
         - Waypoint Q
-      explanation: The hill blocks the straight line to Q, so the signal there is badly weakened. R is furthest, but high enough for its line to clear the summit.
+        - Waypoint R
+        - Waypoint P
+      explanation: The hill blocks the straight line to P, so the signal there is badly weakened. R is furthest, but high enough for its line to clear the summit.
   - id: planning-constraints-allocation-12
     type: judge
     topic: 载荷、通信与目标规划

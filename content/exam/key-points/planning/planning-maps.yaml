@@ -174,17 +174,17 @@ questions:
     stem: 图为等高线地形图（单位：米）。无人机以相同地速沿三条航线仿地飞向山顶，哪条要求的爬升率最大？
     options:
       - 航线①
-      - 航线②
       - 航线③
+      - 航线②
     answer: [1]
-    explanation: 航线②经过的等高线最密，同样的高差要在最短的距离内爬完。航线①最长，但坡度最缓，所需爬升率最小。
+    explanation: 航线③经过的等高线最密，同样的高差要在最短的距离内爬完。航线①最长，但坡度最缓，所需爬升率最小。
     en:
       stem: The contours are in metres. A drone follows the terrain to the summit at the same ground speed on each route. Which needs the highest climb rate?
       options:
         - Route ①
-        - Route ②
         - Route ③
-      explanation: Route ② crosses the closest contours, so the same height is gained in the shortest distance. Route ① is longest but gentlest and needs the least climb rate.
+        - Route ②
+      explanation: Route ③ crosses the closest contours, so the same height is gained in the shortest distance. Route ① is longest but gentlest and needs the least climb rate.
   - id: planning-maps-09
     type: judge
     topic: 电子地图

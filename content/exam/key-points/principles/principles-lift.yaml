@@ -58,18 +58,18 @@ questions:
     figureId: principles-wing-angles
     stem: 图示机翼在无风条件下沿航迹爬升，哪个角是迎角？
     options:
-      - 角②
-      - 角③
       - 角①
+      - 角③
+      - 角②
     answer: [0]
-    explanation: 无风时相对气流沿航迹迎面吹来，所以翼弦与航迹之间的角②是迎角。角①是航迹与水平线之间的爬升角，角③是翼弦相对水平线的倾角。
+    explanation: 无风时相对气流沿航迹迎面吹来，所以翼弦与航迹之间的角①是迎角。角②是航迹与水平线之间的爬升角，角③是翼弦相对水平线的倾角。
     en:
       stem: The wing shown is climbing along its flight path in still air. Which angle is the angle of attack?
       options:
-        - Angle ②
-        - Angle ③
         - Angle ①
-      explanation: In still air the relative airflow comes straight down the flight path, so angle ②, between chord and path, is the angle of attack. Angle ① is the climb angle, and ③ is the chord's slope to the horizontal.
+        - Angle ③
+        - Angle ②
+      explanation: In still air the relative airflow comes straight down the flight path, so angle ①, between chord and path, is the angle of attack. Angle ② is the climb angle, and ③ is the chord's slope to the horizontal.
   - id: principles-lift-02
     type: single
     topic: 迎角概念

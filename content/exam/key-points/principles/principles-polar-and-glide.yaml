@@ -56,18 +56,18 @@ questions:
     figureId: principles-polar-points
     stem: 图示极曲线上，升阻比最大的是哪一点？
     options:
-      - R点
-      - P点
       - Q点
+      - P点
+      - R点
     answer: [2]
-    explanation: 原点到曲线上某点连线的斜率就是升阻比，在切点Q处斜率最大。R点只是升力系数最大，P点只是阻力系数最小。
+    explanation: 原点到曲线上某点连线的斜率就是升阻比，在切点R处斜率最大。Q点只是升力系数最大，P点只是阻力系数最小。
     en:
       stem: At which point on the polar shown is the lift-to-drag ratio greatest?
       options:
-        - Point R
-        - Point P
         - Point Q
-      explanation: The slope of a line from the origin to the curve is L/D, and it is steepest at the tangent point Q. Point R merely has the most lift, and P the least drag.
+        - Point P
+        - Point R
+      explanation: The slope of a line from the origin to the curve is L/D, and it is steepest at the tangent point R. Point Q merely has the most lift, and P the least drag.
   - id: principles-polar-and-glide-02
     type: single
     topic: 升阻比与极曲线
