@@ -11,7 +11,7 @@ export interface RenderedPicture {
 export type PictureKind = 'models' | 'covers' | 'scenes';
 
 /** `pixelRatio` is 1 for a final picture and less for a draft. */
-export type RenderPictures = (id: string, pixelRatio: number) => RenderedPicture[];
+type RenderPictures = (id: string, pixelRatio: number) => RenderedPicture[];
 
 declare global {
   interface Window {

@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../platform/clock';
 import { FavouriteEntity } from './favourite.entity';
-import { refuseMissingModel } from './missing-model';
 
 @Injectable()
 export class FavouriteService {
@@ -22,8 +21,7 @@ export class FavouriteService {
       .into(FavouriteEntity)
       .values({ userId, modelId, createdAt: this.clock.getDate() })
       .orIgnore()
-      .execute()
-      .catch(refuseMissingModel);
+      .execute();
   }
 
   async removeFavourite(userId: string, modelId: string): Promise<void> {

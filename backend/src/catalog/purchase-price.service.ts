@@ -6,7 +6,6 @@ import { DataSource } from 'typeorm';
 import type { Member } from '../http/request-values';
 import { Clock } from '../platform/clock';
 import { deleteOwnedRecord } from './delete-owned-record';
-import { refuseMissingModel } from './missing-model';
 import { ModelService } from './model.service';
 import { PurchasePriceEntity } from './purchase-price.entity';
 
@@ -40,16 +39,14 @@ export class PurchasePriceService {
     if (refusal) throw refusal;
 
     const priceFen = convertToFen(priceCny);
-    const [{ id, createdAt }] = await this.dataSource
-      .query<[{ id: string; createdAt: Date }]>(
-        `INSERT INTO purchase_prices (user_id, model_id, price_fen, purchased_on, created_at)
+    const [{ id, createdAt }] = await this.dataSource.query<[{ id: string; createdAt: Date }]>(
+      `INSERT INTO purchase_prices (user_id, model_id, price_fen, purchased_on, created_at)
          VALUES ($1, $2, $3, $4, $5)
          ON CONFLICT (user_id, model_id)
            DO UPDATE SET price_fen = excluded.price_fen, purchased_on = excluded.purchased_on
          RETURNING id, created_at AS "createdAt"`,
-        [userId, modelId, priceFen, purchasedOn, this.clock.getDate()],
-      )
-      .catch(refuseMissingModel);
+      [userId, modelId, priceFen, purchasedOn, this.clock.getDate()],
+    );
     return convertToPurchasePrice({ id, modelId, userId, priceFen, purchasedOn, createdAt });
   }
 

@@ -14,7 +14,6 @@ import type { Member } from '../http/request-values';
 import { createBlockedSql } from '../nearby/block-sql';
 import { Clock } from '../platform/clock';
 import { deleteOwnedRecord } from './delete-owned-record';
-import { refuseMissingModel } from './missing-model';
 import { ReviewEntity } from './review.entity';
 
 const REVIEW_COLUMNS = `id, model_id AS "modelId", user_id AS "userId", stars, text,
@@ -64,14 +63,12 @@ export class ReviewService {
 
   /** Creates the member's review of the model, or edits the existing one. */
   async saveReview(userId: string, { modelId, stars, text }: ReviewInput): Promise<Review> {
-    const [review] = await this.dataSource
-      .query<[Review]>(
-        `INSERT INTO reviews (user_id, model_id, stars, text, created_at) VALUES ($1, $2, $3, $4, $5)
+    const [review] = await this.dataSource.query<[Review]>(
+      `INSERT INTO reviews (user_id, model_id, stars, text, created_at) VALUES ($1, $2, $3, $4, $5)
          ON CONFLICT (user_id, model_id) DO UPDATE SET stars = excluded.stars, text = excluded.text
          RETURNING ${REVIEW_COLUMNS}`,
-        [userId, modelId, stars, text, this.clock.getDate()],
-      )
-      .catch(refuseMissingModel);
+      [userId, modelId, stars, text, this.clock.getDate()],
+    );
     return review;
   }
 

@@ -5,7 +5,6 @@ import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { acquireAdvisoryLock } from '../database/advisory-locks';
 import { Clock } from '../platform/clock';
-import { refuseMissingModel } from './missing-model';
 
 interface Viewer {
   userId?: string;
@@ -48,10 +47,10 @@ export class ViewService {
     await this.expireViews(today);
 
     const parameters = [modelId, today, userId, deviceId];
-    await this.dataSource.query(COUNT_VIEW_SQL, parameters).catch(refuseMissingModel);
+    await this.dataSource.query(COUNT_VIEW_SQL, parameters);
     if (userId && deviceId) {
       // When only one of the two identities was known, the other must not count later.
-      await this.dataSource.query(RECORD_IDENTITIES_SQL, parameters).catch(refuseMissingModel);
+      await this.dataSource.query(RECORD_IDENTITIES_SQL, parameters);
     }
     const [counts] = await this.dataSource.query<[ViewCounts]>(
       'SELECT views_total AS "viewsTotal", views_30d AS "views30d" FROM models WHERE id = $1',

@@ -8,7 +8,7 @@ import {
 } from '../common/schemas';
 import { imageUrlSchema } from '../community/upload';
 
-export const NICKNAME_MIN_LENGTH = 2;
+const NICKNAME_MIN_LENGTH = 2;
 export const NICKNAME_MAX_LENGTH = 20;
 export const MAX_OWNED_MODELS = 20;
 

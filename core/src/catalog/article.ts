@@ -13,7 +13,7 @@ import { modelFiltersSchema } from './model-query';
 export const ARTICLE_TYPES = ['review', 'news', 'comparison', 'hands-on', 'launch'] as const;
 export type ArticleType = (typeof ARTICLE_TYPES)[number];
 
-export const ARTICLE_TITLE_MAX_LENGTH = 120;
+const ARTICLE_TITLE_MAX_LENGTH = 120;
 export const ARTICLE_SUMMARY_MAX_LENGTH = 300;
 export const ARTICLE_BODY_MAX_LENGTH = 30_000;
 export const MAX_ARTICLE_MODELS = 12;

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { createOptionalTextSchema, createTextSchema } from '../common/schemas';
 import { aliasesSchema, mediaUrlSchema, typedNumberSchema } from './input-fields';
 
-export const BRAND_NAME_MAX_LENGTH = 30;
+const BRAND_NAME_MAX_LENGTH = 30;
 export const MAX_BRAND_SORT_ORDER = 9999;
 
 export const brandInputSchema = z.object({

@@ -31,7 +31,6 @@ const brandContentSchema = z.strictObject({
   aliases: aliasesSchema,
   en: z.strictObject({ name: textSchema }),
 });
-export type BrandContent = z.output<typeof brandContentSchema>;
 
 /** `content/catalog/brands.yaml`, in display order. */
 export const brandsFileSchema = z.array(brandContentSchema);
@@ -63,7 +62,6 @@ const modelContentSchema = z.strictObject({
     specNote: z.string().default(''),
   }),
 });
-export type ModelContent = z.output<typeof modelContentSchema>;
 
 /** `content/catalog/models/BRAND.yaml`. */
 export const modelsFileSchema = z.array(modelContentSchema);
@@ -80,4 +78,3 @@ export const articleFileSchema = z.strictObject({
   bodyMarkdown: textSchema,
   en: z.strictObject({ title: textSchema, summary: textSchema, bodyMarkdown: textSchema }),
 });
-export type ArticleContent = z.output<typeof articleFileSchema>;

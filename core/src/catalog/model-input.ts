@@ -17,7 +17,7 @@ import { getReleaseStartDate } from './release';
 import { SCENARIOS } from './scenarios';
 import { SPEC_DICTIONARY, SPEC_KEYS, type SpecValues } from './spec-dictionary';
 
-export const MODEL_NAME_MAX_LENGTH = 60;
+const MODEL_NAME_MAX_LENGTH = 60;
 export const MODEL_DESCRIPTION_MAX_LENGTH = 300;
 export const SPEC_NOTE_MAX_LENGTH = 500;
 export const MAX_MODEL_IMAGES = 9;

@@ -6,7 +6,7 @@ import { SCENARIOS } from './scenarios';
 import { SEARCH_MAX_LENGTH } from './search';
 
 /** `views` covers the last 30 days. Models without a price or a release date sort last. */
-export const MODEL_SORTS = ['views', 'viewsTotal', 'price', 'priceDesc', 'releaseDate'] as const;
+const MODEL_SORTS = ['views', 'viewsTotal', 'price', 'priceDesc', 'releaseDate'] as const;
 export type ModelSort = (typeof MODEL_SORTS)[number];
 
 /** An inclusive bound. A blank one is no bound. */

@@ -5,7 +5,7 @@ import { convertToFen, convertToYuan } from './prices';
 import { catalogRefusals } from './refusals';
 
 export const MAX_PRICE_REPORT_AGE_DAYS = 180;
-export const MIN_PRICE_REPORTS = 3;
+const MIN_PRICE_REPORTS = 3;
 const MIN_RETAIL_PERCENT = 30;
 const MAX_RETAIL_PERCENT = 300;
 

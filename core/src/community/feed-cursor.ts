@@ -24,7 +24,7 @@ export interface TimeCursor {
 }
 
 /** The scores as of one version. Every page after the first reads the first page's snapshot. */
-export interface HotSnapshot {
+interface HotSnapshot {
   version: number;
   takenAtMs: number;
 }

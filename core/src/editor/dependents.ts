@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { LocalizedText } from '../common/language';
 import { localizedTextSchema } from '../common/schemas';
 
-export const MAX_NAMED_DEPENDENTS = 5;
+const MAX_NAMED_DEPENDENTS = 5;
 
 const DEPENDENT_KINDS = [
   'models',

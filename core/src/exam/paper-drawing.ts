@@ -25,7 +25,7 @@ export interface ChapterQuota {
   drawCount: number;
 }
 
-export function getChapterShares({
+function getChapterShares({
   category,
   format,
 }: Pick<PaperRule, 'category' | 'format'>): ChapterShares {

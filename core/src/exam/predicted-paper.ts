@@ -4,7 +4,7 @@ import { LICENCE_CATEGORIES, type LicenceCategory } from './categories';
 import { categoriesSchema } from './category-schemas';
 import { MAX_PAPER_QUESTION_COUNT } from './paper-rule';
 
-export const paperSectionSchema = z.object({
+const paperSectionSchema = z.object({
   categories: categoriesSchema,
   questionIds: z.array(contentIdSchema).min(1).max(MAX_PAPER_QUESTION_COUNT),
 });

@@ -27,7 +27,7 @@ export const JUDGE_OPTIONS = { zh: ['正确', '错误'], en: ['True', 'False'] }
 export const OPTION_LETTERS = 'ABCDEFGH';
 export const MAX_OPTION_COUNT = OPTION_LETTERS.length;
 export const MAX_STEM_LENGTH = 1000;
-export const MAX_OPTION_LENGTH = 300;
+const MAX_OPTION_LENGTH = 300;
 export const MAX_EXPLANATION_LENGTH = 2000;
 const MAX_SOURCE_LENGTH = 300;
 

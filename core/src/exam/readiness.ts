@@ -33,7 +33,7 @@ interface MissForecast {
   variance: number;
 }
 
-export interface ChapterForecast {
+interface ChapterForecast {
   chapter: Chapter;
   /** The expected percentage of the chapter's questions answered correctly. */
   score: number;

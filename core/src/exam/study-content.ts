@@ -12,7 +12,7 @@ import {
 } from './study-notes';
 
 /** Everything that a phone downloads in order to study offline, by kind. */
-export const STUDY_CONTENT_SCHEMAS = {
+const STUDY_CONTENT_SCHEMAS = {
   question: questionSchema,
   'key-point': keyPointSchema,
   summary: chapterSummarySchema,

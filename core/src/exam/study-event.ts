@@ -26,19 +26,19 @@ export const answerEventSchema = eventBaseSchema.extend({
 export type AnswerEvent = z.infer<typeof answerEventSchema>;
 
 /** The candidate saw the answer without answering, as in read-through mode. */
-export const readEventSchema = eventBaseSchema.extend({
+const readEventSchema = eventBaseSchema.extend({
   kind: z.literal('read'),
   questionId: contentIdSchema,
   revision: revisionSchema,
 });
 
-export const bookmarkEventSchema = eventBaseSchema.extend({
+const bookmarkEventSchema = eventBaseSchema.extend({
   kind: z.literal('bookmark'),
   questionId: contentIdSchema,
   isBookmarked: z.boolean(),
 });
 
-export const drillEventSchema = eventBaseSchema.extend({
+const drillEventSchema = eventBaseSchema.extend({
   kind: z.literal('drill'),
   drillKind: z.enum(DRILL_KINDS),
   seed: z.uint32(),

@@ -41,7 +41,7 @@ export const CITIES: readonly City[] = (regionData.cities as CityRow[]).map(
 const provincesByCode = new Map(PROVINCES.map(province => [province.code, province]));
 const citiesByCode = new Map(CITIES.map(city => [city.code, city]));
 
-export const findProvince = (code: string) => provincesByCode.get(code);
+const findProvince = (code: string) => provincesByCode.get(code);
 export const findCity = (code: string) => citiesByCode.get(code);
 
 export const cityCodeSchema = z

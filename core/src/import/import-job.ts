@@ -57,7 +57,7 @@ const importedPlaceSchema = placeSchema
   .extend({ datum: z.enum(DATUMS).optional() });
 export type ImportedPlace = z.infer<typeof importedPlaceSchema>;
 
-export const importEntrySchema = z.object({
+const importEntrySchema = z.object({
   line: z.int(),
   /** Given when the workbook has several sheets. */
   sheet: z.string().optional(),

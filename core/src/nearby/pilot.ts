@@ -17,12 +17,10 @@ export const AUTO_CITY = 'auto';
 /** A search has at most this many results, the nearest ones, which bounds its cost in a dense city. */
 export const MAX_LISTED_PILOTS = 200;
 
-export const pilotSchema = userSchema
-  .pick({ nickname: true, avatarUrl: true, interests: true })
-  .extend({
-    userId: z.uuid(),
-    models: z.array(modelTagSchema),
-  });
+const pilotSchema = userSchema.pick({ nickname: true, avatarUrl: true, interests: true }).extend({
+  userId: z.uuid(),
+  models: z.array(modelTagSchema),
+});
 export type Pilot = z.infer<typeof pilotSchema>;
 export type PilotUser = Pick<User, 'id' | 'nickname' | 'avatarUrl' | 'interests' | 'ownedModelIds'>;
 
@@ -39,7 +37,7 @@ export const pilotProfileSchema = pilotSchema.extend(
 export type PilotProfile = z.infer<typeof pilotProfileSchema>;
 
 /** `distanceKm` and `pin` are null in a city's list. */
-export const nearbyPilotSchema = pilotSchema.extend({
+const nearbyPilotSchema = pilotSchema.extend({
   distanceKm: z.number().nullable(),
   /** The centre of the pilot's cell. */
   pin: coordinateSchema.nullable(),

@@ -16,9 +16,9 @@ import { phoneSchema } from './phone';
 import { type Place, PLACE_KINDS } from './place';
 import { regionNameSchema, resolveRegion } from './region-input';
 
-export const PLACE_NAME_MAX_LENGTH = 80;
-export const PLACE_ADDRESS_MAX_LENGTH = 200;
-export const MAX_PLACE_BRANDS = 50;
+const PLACE_NAME_MAX_LENGTH = 80;
+const PLACE_ADDRESS_MAX_LENGTH = 200;
+const MAX_PLACE_BRANDS = 50;
 
 // The largest prefectures reach about 800 km from their seat.
 const MAX_CITY_DISTANCE_KM = 850;

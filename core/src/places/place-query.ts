@@ -13,7 +13,7 @@ import { type Coordinate, coordinateSchema, roundCoordinate } from '../geo/coord
 import { PLACE_KINDS, type PlaceKind } from './place';
 import { regionNameSchema, resolveRegion } from './region-input';
 
-export const PLACE_SEARCH_MAX_LENGTH = 80;
+const PLACE_SEARCH_MAX_LENGTH = 80;
 
 /** The parameters of GET /places, apart from paging. With `lat` and `lng`, nearest come first. */
 export interface PlaceFilters extends Partial<Coordinate> {

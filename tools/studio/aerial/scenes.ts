@@ -50,7 +50,7 @@ const AUTUMN_COLORS = ['#d9861c', '#e3b02a', '#b8441c', '#c9661a', '#6f7d2a', '#
 const TURBINE_SITES: Point2[] = [[135, -430], [-170, -640], [260, -860], [-20, -1080], [-520, -1250], [560, -1450], [190, -1750], [-380, -2050], [900, -2300], [-1000, -2500]];
 
 /** Each key names a shader in `terrains/`. */
-export const AERIAL_SCENES: Record<string, AerialScene> = {
+const AERIAL_SCENES: Record<string, AerialScene> = {
   'misty-ridges-at-sunrise': {
     orientation: 'landscape',
     cameraPosition: [0, 950, -1650],

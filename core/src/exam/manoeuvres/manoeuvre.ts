@@ -16,7 +16,7 @@ export interface FlightState {
   controls: Controls;
 }
 
-export interface Phase<PhaseId extends string> {
+interface Phase<PhaseId extends string> {
   id: PhaseId;
   startSeconds: number;
 }
