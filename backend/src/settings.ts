@@ -41,6 +41,6 @@ export function parseSettings<Schema extends z.ZodType>(
     error: issue => (issue.input === undefined ? 'is not set' : undefined),
   });
   if (result.success) return result.data;
-  const problems = result.error.issues.map(issue => `${issue.path.join('.')} ${issue.message}`);
-  throw new OperatorError(`Invalid settings: ${problems.join('; ')}.`);
+  const messages = result.error.issues.map(issue => `${issue.path.join('.')} ${issue.message}`);
+  throw new OperatorError(`Invalid settings: ${messages.join('; ')}.`);
 }

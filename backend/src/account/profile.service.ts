@@ -2,7 +2,7 @@ import type { ProfileSummary } from '@hoverbook/core/account/profile-summary';
 import type { ProfileUpdate } from '@hoverbook/core/account/user';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { assertModelsExist, findModelTags } from '../community/model-tags';
+import { assertModelsExist, findModelTags } from '../catalog/model-tags';
 import { removeMemberLikes } from '../community/remove-member-likes';
 import { releasePendingUploads, releaseUploads, replaceUploads } from '../media/replace-uploads';
 import { UploadService } from '../media/upload.service';

@@ -1,28 +1,28 @@
 import { Module } from '@nestjs/common';
 import { ArticleService } from './article.service';
-import { ArticlesController } from './articles.controller';
+import { ArticleController } from './article.controller';
 import { BrandService } from './brand.service';
-import { BrandsController } from './brands.controller';
+import { BrandController } from './brand.controller';
 import { FavouriteService } from './favourite.service';
-import { FavouritesController } from './favourites.controller';
+import { FavouriteController } from './favourite.controller';
 import { ModelService } from './model.service';
-import { ModelsController } from './models.controller';
+import { ModelController } from './model.controller';
 import { PurchasePriceService } from './purchase-price.service';
-import { PurchasePricesController } from './purchase-prices.controller';
+import { PurchasePriceController } from './purchase-price.controller';
 import { ReviewService } from './review.service';
-import { ReviewsController } from './reviews.controller';
+import { ReviewController } from './review.controller';
 import { SearchHistoryController } from './search-history.controller';
 import { SearchHistoryService } from './search-history.service';
 import { ViewService } from './view.service';
 
 @Module({
   controllers: [
-    ArticlesController,
-    BrandsController,
-    FavouritesController,
-    ModelsController,
-    PurchasePricesController,
-    ReviewsController,
+    ArticleController,
+    BrandController,
+    FavouriteController,
+    ModelController,
+    PurchasePriceController,
+    ReviewController,
     SearchHistoryController,
   ],
   providers: [

@@ -7,7 +7,7 @@ import type {
 import type { Page, PageQuery } from '@hoverbook/core/common/paging';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { AUTHOR_SQL } from '../community/community-sql';
+import { AUTHOR_SQL } from '../account/author-sql';
 import { runPageQuery } from '../database/page-query';
 import { createIsoTimeSql } from '../database/sql-fragments';
 import type { Member } from '../http/request-values';

@@ -6,13 +6,14 @@ import type { Post } from '@hoverbook/core/community/post';
 import { canDeleteComment, canReadPost } from '@hoverbook/core/community/post-access';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
+import { AUTHOR_SQL } from '../account/author-sql';
 import { runNamedQuery } from '../database/named-query';
 import { createIsoTimeSql, createJsonRowsSql } from '../database/sql-fragments';
 import type { Member } from '../http/request-values';
 import { assertNotBlocked, createBlockedSql } from '../nearby/block-sql';
 import { Clock } from '../platform/clock';
 import { CommentEntity } from './comment.entity';
-import { AUTHOR_SQL, getTimePageParameters, TIME_PAGE_SQL } from './community-sql';
+import { getTimePageParameters, TIME_PAGE_SQL } from './time-page-sql';
 import { savePostCounts } from './hot-scores';
 import { lockPost, lockPostForReaction } from './lock-post';
 

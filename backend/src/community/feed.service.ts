@@ -12,7 +12,7 @@ import { Cron, CronExpression } from '@nestjs/schedule';
 import { DataSource } from 'typeorm';
 import { createBlockedSql } from '../nearby/block-sql';
 import { Clock } from '../platform/clock';
-import { getTimePageParameters, TIME_PAGE_SQL } from './community-sql';
+import { getTimePageParameters, TIME_PAGE_SQL } from './time-page-sql';
 import { deleteReplacedScores, getHotScoreVersion, selectHotPosts } from './hot-scores';
 import { buildPost, readPosts } from './read-posts';
 

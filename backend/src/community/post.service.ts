@@ -15,7 +15,7 @@ import { assertNotBlocked } from '../nearby/block-sql';
 import { Clock } from '../platform/clock';
 import { saveHotScores } from './hot-scores';
 import { lockPost } from './lock-post';
-import { assertModelsExist } from './model-tags';
+import { assertModelsExist } from '../catalog/model-tags';
 import { PostEntity } from './post.entity';
 import { readPost } from './read-posts';
 

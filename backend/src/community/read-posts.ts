@@ -2,11 +2,11 @@ import { commonRefusals } from '@hoverbook/core/common/refusal';
 import type { Post } from '@hoverbook/core/community/post';
 import { canReadPost } from '@hoverbook/core/community/post-access';
 import type { DataSource } from 'typeorm';
+import { AUTHOR_SQL } from '../account/author-sql';
 import { runNamedQuery } from '../database/named-query';
 import { createIsoTimeSql, createJsonRowsSql } from '../database/sql-fragments';
 import type { Member } from '../http/request-values';
-import { AUTHOR_SQL } from './community-sql';
-import { createModelTagsSql } from './model-tags';
+import { createModelTagsSql } from '../catalog/model-tags';
 
 // With EXISTS, the planner may read all of the viewer's likes instead of one row for each post.
 const IS_LIKED_SQL =

@@ -8,13 +8,13 @@ import { createRecordController } from './create-record-controller';
 import { OverviewService } from './overview.service';
 import { PriceReportService } from './price-report.service';
 import { QuestionFeedbackService } from './question-feedback.service';
-import { QueuesController } from './queues.controller';
+import { QueueController } from './queue.controller';
 import { RecordService } from './record.service';
 import { RECORD_STORES } from './stores/record-stores';
 
 @Module({
   imports: [CatalogModule, ExamModule, MediaModule, PlacesModule],
-  controllers: [QueuesController, ...RESOURCES.map(createRecordController)],
+  controllers: [QueueController, ...RESOURCES.map(createRecordController)],
   providers: [
     OverviewService,
     PriceReportService,

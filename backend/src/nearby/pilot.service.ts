@@ -13,7 +13,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { UserEntity } from '../account/user.entity';
-import { createModelTagsSql, findModelTags } from '../community/model-tags';
+import { createModelTagsSql, findModelTags } from '../catalog/model-tags';
 import { createJsonRowsSql } from '../database/sql-fragments';
 import { assertNotBlocked } from './block-sql';
 import { IpLocator } from './ip-locator';

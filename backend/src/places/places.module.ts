@@ -1,6 +1,6 @@
 import { Module } from '@nestjs/common';
 import { PlaceService } from './place.service';
-import { PlacesController } from './places.controller';
+import { PlaceController } from './place.controller';
 
-@Module({ controllers: [PlacesController], providers: [PlaceService], exports: [PlaceService] })
+@Module({ controllers: [PlaceController], providers: [PlaceService], exports: [PlaceService] })
 export class PlacesModule {}

@@ -25,7 +25,7 @@ import { PriceReportService } from './price-report.service';
 import { QuestionFeedbackService } from './question-feedback.service';
 
 @Controller()
-export class QueuesController {
+export class QueueController {
   constructor(
     private readonly overview: OverviewService,
     private readonly feedback: QuestionFeedbackService,

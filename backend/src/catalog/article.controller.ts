@@ -13,7 +13,7 @@ import { Access, Returns } from '../http/access';
 import { ArticleService } from './article.service';
 
 @Controller('articles')
-export class ArticlesController {
+export class ArticleController {
   constructor(private readonly articles: ArticleService) {}
 
   @Get()

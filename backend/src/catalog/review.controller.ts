@@ -20,7 +20,7 @@ import { CurrentMember, type Member } from '../http/request-values';
 import { ReviewService } from './review.service';
 
 @Controller()
-export class ReviewsController {
+export class ReviewController {
   constructor(private readonly reviews: ReviewService) {}
 
   @Get('reviews')

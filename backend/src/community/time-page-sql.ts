@@ -4,11 +4,6 @@ import { MAX as MAX_UUID } from 'uuid';
 
 const FIRST_PAGE_BOUND: TimeCursor = { createdAt: 'infinity', id: MAX_UUID };
 
-/** The `Author` of the current post or comment, or NULL for a deleted account. */
-export const AUTHOR_SQL = `(
-  SELECT json_build_object('id', users.id, 'nickname', nickname, 'avatarUrl', avatar_url)
-  FROM users WHERE users.id = user_id)`;
-
 /** Ends a WHERE clause with one page, newest first. `getTimePageParameters` gives its values. */
 export const TIME_PAGE_SQL = `(created_at, id) < (:cursorTime, :cursorId)
   ORDER BY created_at DESC, id DESC LIMIT :limit`;

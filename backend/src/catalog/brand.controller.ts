@@ -11,7 +11,7 @@ import { Access, Returns } from '../http/access';
 import { BrandService } from './brand.service';
 
 @Controller('brands')
-export class BrandsController {
+export class BrandController {
   constructor(private readonly brands: BrandService) {}
 
   @Get()

@@ -14,7 +14,7 @@ import { FavouriteService } from './favourite.service';
 import { ModelService } from './model.service';
 
 @Controller('favourites')
-export class FavouritesController {
+export class FavouriteController {
   constructor(
     private readonly favourites: FavouriteService,
     private readonly models: ModelService,

@@ -11,7 +11,7 @@ import { Access, Returns } from '../http/access';
 import { PlaceService } from './place.service';
 
 @Controller('places')
-export class PlacesController {
+export class PlaceController {
   constructor(private readonly places: PlaceService) {}
 
   @Get()

@@ -10,7 +10,7 @@ import { CurrentMember, type Member } from '../http/request-values';
 import { PurchasePriceService } from './purchase-price.service';
 
 @Controller('purchase-prices')
-export class PurchasePricesController {
+export class PurchasePriceController {
   constructor(private readonly prices: PurchasePriceService) {}
 
   @Post()

@@ -18,7 +18,7 @@ import { ReviewService } from './review.service';
 import { ViewService } from './view.service';
 
 @Controller('models')
-export class ModelsController {
+export class ModelController {
   constructor(
     private readonly models: ModelService,
     private readonly views: ViewService,
