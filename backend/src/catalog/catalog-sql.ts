@@ -4,6 +4,7 @@ import { convertToFen } from '@hoverbook/core/catalog/prices';
 import { splitCatalogTerms } from '@hoverbook/core/catalog/search';
 import type { DataSource } from 'typeorm';
 import { runNamedQuery } from '../database/named-query';
+import { createTermSearchSql } from '../database/search-sql';
 import { joinConditions } from '../database/sql-fragments';
 
 /** Selects a `ModelRecord`. Needs the parameter `priceWindowStart`. */
@@ -35,8 +36,9 @@ const MAX_SORTED_MATCHES = 400;
 function createFilterSql(filters: ModelFilters) {
   const { brandId, scenario, minPriceCny, maxPriceCny, minWeightG, maxWeightG } = filters;
   const terms = splitCatalogTerms(filters.q);
+  const termSearch = createTermSearchSql(terms);
   return {
-    textSql: joinConditions(terms.map((_, index) => `strpos(search_text, :term${index}) > 0`)),
+    textSql: termSearch.conditionSql,
     categorySql: joinConditions([
       brandId && 'brand_id = :brandId',
       scenario && 'scenarios @> ARRAY[:scenario]',
@@ -49,7 +51,7 @@ function createFilterSql(filters: ModelFilters) {
     ]),
     parameters: {
       ...filters,
-      ...Object.fromEntries(terms.map((term, index) => [`term${index}`, term])),
+      ...termSearch.parameters,
       grams: terms.flatMap(term => term.match(/.{1,2}/gu) ?? []),
       brandId: brandId ?? '',
       scenario: scenario ?? '',

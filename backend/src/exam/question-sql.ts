@@ -1,5 +1,6 @@
 import { splitSearchTerms } from '@hoverbook/core/common/text-search';
 import type { QuestionQuery } from '@hoverbook/core/exam/question';
+import { createTermSearchSql } from '../database/search-sql';
 import { joinConditions } from '../database/sql-fragments';
 
 /** The counterpart of `collectPredictedIds`, which would need every paper sent to the API. */
@@ -9,7 +10,7 @@ const IS_PREDICTED_SQL = `(id IN (
 
 /** Each row has a question's `content` and `isPredicted`. */
 export function createQuestionListSql(query: QuestionQuery) {
-  const terms = splitSearchTerms(query.q ?? '');
+  const termSearch = createTermSearchSql(splitSearchTerms(query.q ?? ''));
   const conditionSql = joinConditions([
     'status = :status',
     query.chapter && 'chapter = :chapter',
@@ -18,7 +19,7 @@ export function createQuestionListSql(query: QuestionQuery) {
     query.keyPointId && 'key_point_id = :keyPointId',
     query.category && 'categories ? :category',
     query.isPredicted !== undefined && `${IS_PREDICTED_SQL} = :isPredicted`,
-    ...terms.map((_, index) => `strpos(search_text, :term${index}) > 0`),
+    termSearch.conditionSql,
   ]);
   return {
     rowsSql: `SELECT content, ${IS_PREDICTED_SQL} AS "isPredicted" FROM questions
@@ -26,7 +27,7 @@ export function createQuestionListSql(query: QuestionQuery) {
     totalSql: `SELECT count(*) FROM questions WHERE ${conditionSql}`,
     parameters: {
       ...query,
-      ...Object.fromEntries(terms.map((term, index) => [`term${index}`, term])),
+      ...termSearch.parameters,
     },
   };
 }

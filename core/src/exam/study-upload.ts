@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { describeIssue } from '../common/issue-text';
-import { commonRefusals, type Refusal } from '../common/refusal';
+import { createValidationRefusal } from '../common/issue-text';
+import type { Refusal } from '../common/refusal';
 import { attemptInputSchema, attemptSchema } from './attempt';
 import { recordIdSchema, studyEventSchema } from './study-event';
 
@@ -20,12 +20,10 @@ export interface RefusedItem {
 /** Parses an invalid item into a `RefusedItem`, so that it does not fail the whole request. */
 function createItemSchema<Schema extends z.ZodType>(schema: Schema) {
   const refusedItemSchema = z.unknown().transform((item): RefusedItem => {
-    const issue = schema.safeParse(item).error!.issues[0]!;
-    const prefix = issue.path.length > 0 ? `${issue.path.join('.')}: ` : '';
-    const { zh, en } = describeIssue(issue);
+    const { issues } = schema.safeParse(item).error!;
     return {
       id: z.object({ id: recordIdSchema }).safeParse(item).data?.id ?? null,
-      refusal: commonRefusals.invalidInput({ zh: prefix + zh, en: prefix + en }),
+      refusal: createValidationRefusal(issues.slice(0, 1)),
     };
   });
   return z.union([schema, refusedItemSchema]);
