@@ -8,3 +8,10 @@ export function seedQuestions(dataSource, count: number) {
   const writes = Array.from({ length: count }, () => ({ id: randomUUID(), content }));
   return dataSource.transaction(manager => saveQuestions(manager, writes));
 }
+
+/** Saves one question and returns its new revision, or undefined if it is unchanged. */
+export async function saveQuestion(dataSource, id: string, overrides = {}) {
+  const writes = [{ id, content: createQuestionInput(overrides) }];
+  const [question] = await dataSource.transaction(manager => saveQuestions(manager, writes));
+  return question;
+}

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
-import { createAttemptInput, createQuestionInput } from '../../../core/test/exam-factories';
+import { createAttemptInput } from '../../../core/test/exam-factories';
 import { createInvitationInput } from '../../../core/test/nearby-factories';
 import { createPost, signInMembers } from '../../test/community';
 import { seedCatalog } from '../../test/seed-catalog';
+import { seedQuestions } from '../../test/seed-questions';
 import { startTestServer } from '../../test/test-server';
 import { connectTestSocket } from '../../test/test-socket';
 import { uploadImage } from '../../test/upload-image';
-import { saveQuestions } from '../exam/save-questions';
 import { hashSecret } from './hash-secret';
 
 const modelId = 'dji-mini-4-pro';
@@ -20,9 +20,7 @@ let otherMember;
 beforeAll(async () => {
   server = await startTestServer();
   await seedCatalog(server);
-  [question] = await server.dataSource.transaction(manager =>
-    saveQuestions(manager, [{ id: 'sample', content: createQuestionInput() }]),
-  );
+  [question] = await seedQuestions(server.dataSource, 1);
 });
 beforeEach(async () => {
   [member, otherMember] = await signInMembers(server, 2);

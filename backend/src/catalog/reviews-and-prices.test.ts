@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { subtractDays } from '@hoverbook/core/common/time';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { createModelInput } from '../../../core/test/catalog-factories';
+import { signInMembers } from '../../test/community';
 import { seedCatalog } from '../../test/seed-catalog';
 import { startTestServer } from '../../test/test-server';
 
@@ -15,7 +16,7 @@ beforeAll(async () => {
   server = await startTestServer();
   server.clock.setTime(`${TODAY}T01:00:00+08:00`);
   await seedCatalog(server);
-  members = await Promise.all(Array.from({ length: 10 }, () => server.signInMember()));
+  members = await signInMembers(server, 10);
 });
 beforeEach(async () => {
   modelId = randomUUID();

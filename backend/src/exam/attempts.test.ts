@@ -1,32 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import {
-  createAnswerEvent,
-  createAttemptInput,
-  createQuestionInput,
-} from '../../../core/test/exam-factories';
+import { createAnswerEvent, createAttemptInput } from '../../../core/test/exam-factories';
+import { waitForBlockedQueries } from '../../test/database-locks';
+import { saveQuestion } from '../../test/seed-questions';
 import { startTestServer } from '../../test/test-server';
 import { appendStudyRecords } from './append-study-records';
 import { QuestionReportEntity } from './question-report.entity';
-import { saveQuestions } from './save-questions';
 
 let server;
 let member;
 let question;
-
-async function saveQuestion(id, overrides = {}) {
-  const [saved] = await server.dataSource.transaction(manager =>
-    saveQuestions(manager, [{ id, content: createQuestionInput(overrides) }]),
-  );
-  return saved;
-}
-
-async function countBlockedQueries() {
-  const rows = await server.dataSource.query(
-    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-  );
-  return rows.length;
-}
 
 beforeAll(async () => {
   server = await startTestServer();
@@ -34,11 +17,11 @@ beforeAll(async () => {
 afterAll(() => server.close());
 beforeEach(async () => {
   member = await server.signInMember();
-  question = await saveQuestion(randomUUID());
+  question = await saveQuestion(server.dataSource, randomUUID());
 });
 
 test('an attempt is scored on the revision that it was sat on (scenario 15)', async () => {
-  await saveQuestion(question.id, { answer: [1] });
+  await saveQuestion(server.dataSource, question.id, { answer: [1] });
   await member.post('/attempts', { attempts: [createAttemptInput([question], [[0]])] });
   expect((await member.get('/attempts')).body.items).toMatchObject([{ score: 100 }]);
 });
@@ -49,7 +32,7 @@ test('an upload waits for an earlier uncommitted one, so the cursor cannot skip 
   await server.dataSource.transaction(async manager => {
     await appendStudyRecords(manager, member.id, [earlier]);
     laterUpload = member.post('/attempts', { events: [later] });
-    await expect.poll(countBlockedQueries, { timeout: 30_000 }).toBe(1);
+    await waitForBlockedQueries(server.dataSource);
     expect((await member.get('/attempts/changes')).body.items).toEqual([]);
   });
   await laterUpload;

@@ -2,11 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { getDefaultPaperRule } from '@hoverbook/core/exam/paper-rule';
 import { studyChangeSchema } from '@hoverbook/core/exam/study-content';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { createQuestionInput } from '../../../core/test/exam-factories';
+import { saveQuestion } from '../../test/seed-questions';
 import { startTestServer } from '../../test/test-server';
 import { CONTENT_DIRECTORY } from '../content/content-files';
 import { loadExamContent } from './content/load-exam-content';
-import { saveQuestions } from './save-questions';
 import { saveStudyContent } from './study-revisions';
 
 let server;
@@ -16,11 +15,6 @@ let loadedCounts;
 const loadContent = () =>
   server.dataSource.transaction(manager =>
     loadExamContent({ manager, contentDirectory: CONTENT_DIRECTORY }),
-  );
-
-const saveQuestion = (id, overrides = {}) =>
-  server.dataSource.transaction(manager =>
-    saveQuestions(manager, [{ id, content: createQuestionInput(overrides) }]),
   );
 
 async function downloadChanges(cursor?) {
@@ -66,17 +60,17 @@ test('the default paper rule is 100 questions, 60 minutes and a pass score of 90
 test('the feed sends only the latest revision of what changed after the cursor', async () => {
   const { nextCursor } = await downloadChanges();
   const id = randomUUID();
-  await saveQuestion(id);
-  await saveQuestion(id, { answer: [1] });
+  await saveQuestion(server.dataSource, id);
+  await saveQuestion(server.dataSource, id, { answer: [1] });
   const { items } = await downloadChanges(nextCursor);
   expect(items).toMatchObject([{ kind: 'question', id, content: { revision: 2, keyRevision: 2 } }]);
 });
 
 test.each(['draft', 'retired'])('the feed removes a question whose status is %s', async status => {
   const id = randomUUID();
-  await saveQuestion(id);
+  await saveQuestion(server.dataSource, id);
   const { nextCursor } = await downloadChanges();
-  await saveQuestion(id, { status });
+  await saveQuestion(server.dataSource, id, { status });
   expect((await downloadChanges(nextCursor)).items).toEqual([
     { kind: 'question', id, content: null },
   ]);
@@ -95,33 +89,36 @@ test('the feed removes deleted study content', async () => {
 
 test('a retired question keeps its published revision (scenario 15)', async () => {
   const id = randomUUID();
-  await saveQuestion(id);
-  await saveQuestion(id, { answer: [1], status: 'retired' });
+  await saveQuestion(server.dataSource, id);
+  await saveQuestion(server.dataSource, id, { answer: [1], status: 'retired' });
   expect((await visitor.get(`/questions/${id}/revisions/1`)).body.answer).toEqual([0]);
 });
 
 test('a draft revision cannot be fetched', async () => {
   const id = randomUUID();
-  await saveQuestion(id, { status: 'draft' });
+  await saveQuestion(server.dataSource, id, { status: 'draft' });
   expect((await visitor.get(`/questions/${id}/revisions/1`)).status).toBe(404);
 });
 
 test('an editor lists drafts', async () => {
   const id = randomUUID();
-  await saveQuestion(id, { status: 'draft', stem: id });
+  await saveQuestion(server.dataSource, id, { status: 'draft', stem: id });
   const editor = await server.signInEditor();
   expect((await editor.get(`/questions?status=draft&q=${id}`)).body.items).toMatchObject([{ id }]);
 });
 
 test('saving an unchanged question adds no revision', async () => {
   const id = randomUUID();
-  await saveQuestion(id);
-  expect(await saveQuestion(id)).toEqual([]);
+  await saveQuestion(server.dataSource, id);
+  expect(await saveQuestion(server.dataSource, id)).toBeUndefined();
 });
 
 test('reordering the options is not a change of key', async () => {
   const id = randomUUID();
-  await saveQuestion(id);
-  const saved = await saveQuestion(id, { options: ['150米', '120米', '500米'], answer: [1] });
-  expect(saved).toMatchObject([{ revision: 2, keyRevision: 1 }]);
+  await saveQuestion(server.dataSource, id);
+  const saved = await saveQuestion(server.dataSource, id, {
+    options: ['150米', '120米', '500米'],
+    answer: [1],
+  });
+  expect(saved).toMatchObject({ revision: 2, keyRevision: 1 });
 });

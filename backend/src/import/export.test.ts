@@ -1,4 +1,3 @@
-import { fileURLToPath } from 'node:url';
 import { questionInputSchema } from '@hoverbook/core/exam/question';
 import { findOutdatedRule } from '@hoverbook/core/import/questions/outdated-law';
 import ExcelJS from 'exceljs';
@@ -6,16 +5,15 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vit
 import { listQuestions } from '../../../core/test/import-sources';
 import { previewFile } from '../../test/import-files';
 import { startTestServer } from '../../test/test-server';
+import { CONTENT_DIRECTORY } from '../content/content-files';
 import { readExamContent } from '../exam/content/exam-content-files';
 import { saveQuestions } from '../exam/save-questions';
 import { parseSource } from './parse-source';
 import { writeTable } from './write-table';
 
-const CONTENT_DIRECTORY = fileURLToPath(new URL('../../../content', import.meta.url));
-
 // Every part resembles something that a spreadsheet evaluates or that the importer cleans up.
-const AWKWARD_QUESTION = {
-  id: 'awkward',
+const EDGE_CASE_QUESTION = {
+  id: 'edge-case',
   categories: ['vtol-vlos'],
   chapter: 'teaching',
   type: 'multi',
@@ -34,7 +32,7 @@ beforeAll(async () => {
   server = await startTestServer();
   editor = await server.signInEditor();
   shippedQuestions = (await readExamContent(CONTENT_DIRECTORY)).questions;
-  const writes = [...shippedQuestions, AWKWARD_QUESTION].map(question => ({
+  const writes = [...shippedQuestions, EDGE_CASE_QUESTION].map(question => ({
     id: question.id,
     content: questionInputSchema.parse(question),
   }));
@@ -101,7 +99,7 @@ describe('a cell that starts with =', () => {
 
   test('is a string in xlsx', async () => {
     const sheet = await readSheet(await downloadFile(`/exports/questions?format=xlsx&${FILTERS}`));
-    expect(sheet.getCell('B2').value).toBe(AWKWARD_QUESTION.stem);
+    expect(sheet.getCell('B2').value).toBe(EDGE_CASE_QUESTION.stem);
   });
 
   test('is escaped in csv', async () => {
