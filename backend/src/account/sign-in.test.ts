@@ -36,7 +36,7 @@ test('a code expires after five minutes', async () => {
   expect((await logIn(getCode())).body.code).toBe('expired_code');
 });
 
-test('a code survives four wrong tries', async () => {
+test('a code stays valid after four failed attempts', async () => {
   await requestCode();
   await sendWrongCodes(4);
   expect((await logIn(getCode())).status).toBe(200);

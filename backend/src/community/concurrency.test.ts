@@ -90,12 +90,12 @@ test('of two editors who decide at once, one gets 409', async () => {
 });
 
 test("members who liked each other's posts can delete their accounts at once", async () => {
-  const leavingMembers = await signInMembers(server, 4);
-  const posts = [post, ...(await Promise.all(leavingMembers.map(member => createPost(member))))];
+  const membersToDelete = await signInMembers(server, 4);
+  const posts = [post, ...(await Promise.all(membersToDelete.map(member => createPost(member))))];
   for (const { id } of posts)
-    await sendTwice(leavingMembers, member => member.put(`/posts/${id}/like`));
+    await sendTwice(membersToDelete, member => member.put(`/posts/${id}/like`));
 
-  const responses = await Promise.all(leavingMembers.map(member => member.delete('/me')));
+  const responses = await Promise.all(membersToDelete.map(member => member.delete('/me')));
   expect(listStatuses(responses)).toEqual([204]);
   expect((await getPost()).likeCount).toBe(0);
 });

@@ -42,7 +42,7 @@ test('a brand is never deleted while a place that sells it is being created', as
   ]);
 });
 
-test('the dependents of a model count the members’ data that would go with it', async () => {
+test('the dependents of a model count the members’ data that would be deleted with it', async () => {
   const { id: modelId } = await createRecord(editor, 'models');
   const member = await server.signInMember();
   await member.post('/reviews', { modelId, stars: 5 });

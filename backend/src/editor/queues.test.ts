@@ -85,7 +85,7 @@ test('option counts include answers in mock exams, but not blanks', async () => 
 });
 
 test.each([
-  ['survive a corrected key', { answer: [1] }, [0, 1, 0]],
+  ['are kept after a corrected key', { answer: [1] }, [0, 1, 0]],
   ['restart when the options change', { options: ['150米', '120米', '500米'] }, [0, 0, 0]],
 ])('option counts %s', async (_, changes, expectedCounts) => {
   const question = await createQuestion();

@@ -150,13 +150,13 @@ describe('pictures', () => {
     expect([await getStatus(model.images[0]), await getStatus(newUrl)]).toEqual([404, 200]);
   });
 
-  test('a deleted record takes its pictures with it', async () => {
+  test('deleting a record removes its pictures', async () => {
     const article = await createRecord(editor, 'articles');
     await editor.delete(`/articles/${article.id}`);
     expect(await getStatus(article.coverUrl)).toBe(404);
   });
 
-  test('an upload survives a refused save', async () => {
+  test('an upload stays usable after a refused save', async () => {
     const input = await createInput(editor, 'articles');
     await editor.post('/articles', { ...input, modelIds: ['missing'] });
     expect((await editor.post('/articles', input)).status).toBe(201);

@@ -46,7 +46,7 @@ test('load-content keeps an editor’s change', async () => {
   expect(await readRecords('questions', 1)).toMatchObject([{ explanation: '编辑改写的解析' }]);
 });
 
-test('load-content does not revive a deleted record', async () => {
+test('load-content does not restore a deleted record', async () => {
   const [article] = await readRecords('articles', 1);
   await editor.delete(`/articles/${article.id}`);
   await loadChangedContent('article');

@@ -51,7 +51,7 @@ const readBank = ({ dataSource }) =>
   dataSource.query('SELECT content FROM questions ORDER BY sort_order');
 const readSheet = async bytes => (await new ExcelJS.Workbook().xlsx.load(bytes)).worksheets[0];
 
-test('no shipped question is taken for outdated law', () => {
+test('no shipped question matches an outdated rule', () => {
   expect(shippedQuestions.filter(findOutdatedRule).map(question => question.id)).toEqual([]);
 });
 
@@ -78,7 +78,7 @@ describe.each(['xlsx', 'csv'])('%s', format => {
     });
   });
 
-  test('symbols and line breaks inside cells survive (scenario 17)', async () => {
+  test('symbols and line breaks inside cells are preserved (scenario 17)', async () => {
     const expected = {
       stem: '面积为2 m²（）\n①速度<100km/h\n②高度>50 m',
       options: ['①', '①和②\n都是'],

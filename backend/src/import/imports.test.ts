@@ -160,7 +160,7 @@ describe('importing a file again', () => {
     expect((await previewText(text)).counts).toMatchObject({ added: 0, duplicate: 2 });
   });
 
-  test('does not bring back the wording that an editor corrected', async () => {
+  test('does not restore the wording that an editor corrected', async () => {
     const { tag, text } = createBank(1);
     await commitJob(await previewText(text));
     const [question] = await findQuestions(tag);

@@ -22,7 +22,7 @@ const postInvitation = (toUserId = recipient.id) =>
 const countReceived = async status =>
   (await recipient.get(`/invitations?box=received&status=${status}`)).body.total;
 
-async function useUpQuota() {
+async function exhaustQuota() {
   for (let count = 0; count < 10; count++) await postInvitation();
 }
 
@@ -40,14 +40,14 @@ test('an expired invitation cannot be accepted', async () => {
 });
 
 test('the daily limit resets at midnight in China', async () => {
-  await useUpQuota();
+  await exhaustQuota();
   expect((await postInvitation()).status).toBe(429);
   server.clock.advanceTime(HOUR_MS);
   expect((await postInvitation()).status).toBe(201);
 });
 
 test("the daily limit holds after the recipient's account is deleted", async () => {
-  await useUpQuota();
+  await exhaustQuota();
   await recipient.delete('/me');
   expect((await postInvitation((await server.signInMember()).id)).status).toBe(429);
 });

@@ -68,22 +68,22 @@ test.each([
   expect((await pilot.get('/nearby?radius=50')).status).toBe(200);
 });
 
-test('moving inside one cell changes no reply to others (scenario 25)', async () => {
+test('moving inside one cell changes no response to others (scenario 25)', async () => {
   const neighbour = await server.signInMember();
   await neighbour.patch('/me', { shareLocation: true });
   await neighbour.put('/location', POSITION);
-  const readReplies = async () => [
+  const readResponses = async () => [
     await readSearchResults(),
     (await viewer.get(`/pilots/${pilot.id}`)).body,
   ];
-  const expectedReplies = await readReplies();
+  const expectedResponses = await readResponses();
   expect(await readTotals()).toEqual([2, 2, 2]);
 
   const { lat, lng } = getCellCenter(CELL);
   for (const latOffset of [-0.0027, 0, 0.0027]) {
     for (const lngOffset of [-0.0054, 0, 0.0054]) {
       await pilot.put('/location', { lat: lat + latOffset, lng: lng + lngOffset });
-      expect(await readReplies()).toEqual(expectedReplies);
+      expect(await readResponses()).toEqual(expectedResponses);
     }
   }
 });

@@ -79,10 +79,10 @@ test.each([
 });
 
 test("a third member receives post.hidden but not others' invitations", async () => {
-  const bystander = await connectMember();
+  const thirdMember = await connectMember();
   await sendInvitation(await server.signInMember(), await server.signInMember());
   await broadcastPostHidden();
-  expect(await bystander.readFrame()).toEqual(POST_HIDDEN);
+  expect(await thirdMember.readFrame()).toEqual(POST_HIDDEN);
 });
 
 test("logout closes that session's socket and leaves the other device connected", async () => {

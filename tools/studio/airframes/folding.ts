@@ -85,11 +85,17 @@ function createBody(design: FoldingDesign): Group {
   hull.addPanel([-0.24, -0.236], [-0.54, 0.54], seam, 2);
   hull.addVents([-0.16, 0], [0.44, 0.51], 7, RUBBER);
   hull.attachPart(createGroup(createCylinder(0.026, 0.01, seam).rotateX(QUARTER_TURN)), -0.39, 0);
-  for (const girth of [-0.075, -0.035, 0.01, 0.05]) {
-    hull.addPanel([-0.33, -0.32], [girth, girth + 0.025], createLamp('#52f09a'), 3);
+  for (const profilePosition of [-0.075, -0.035, 0.01, 0.05]) {
+    hull.addPanel(
+      [-0.33, -0.32],
+      [profilePosition, profilePosition + 0.025],
+      createLamp('#52f09a'),
+      3,
+    );
   }
   if (design.sensors === 'corner') {
-    for (const girth of [-0.1, 0.1]) hull.attachPart(createLens(0.018), -0.17, girth);
+    for (const profilePosition of [-0.1, 0.1])
+      hull.attachPart(createLens(0.018), -0.17, profilePosition);
   }
   return hull.group;
 }

@@ -46,7 +46,8 @@ function createSealedBody(color: string): Group {
   const hull = new Hull(sections, createPlastic(color), { roundness: 0.4 });
   hull.addPanel([-0.2, 0.24], [-0.16, 0.16], createPlastic(scaleColor(color, 0.6)));
   hull.addVents([0.02, 0.16], [0.26, 0.35], 6, RUBBER);
-  for (const girth of [-0.1, 0.1]) hull.attachPart(createLens(0.018), 0.3, girth);
+  for (const profilePosition of [-0.1, 0.1])
+    hull.attachPart(createLens(0.018), 0.3, profilePosition);
   return createGroup(
     hull.group,
     createBox([0.26, 0.08, 0.03], 0.014, BLACK_GLASS, [0, 0.035, 0.392]),

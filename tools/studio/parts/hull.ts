@@ -43,9 +43,9 @@ function getCorner(index: number): Vector2 {
   return new Vector2(x * Math.sign(wrappedIndex), y);
 }
 
-function getProfilePoint(girth: number, roundness: number): Vector2 {
-  const index = Math.round(girth * EDGE_COUNT);
-  const offset = girth * EDGE_COUNT - index;
+function getProfilePoint(profilePosition: number, roundness: number): Vector2 {
+  const index = Math.round(profilePosition * EDGE_COUNT);
+  const offset = profilePosition * EDGE_COUNT - index;
   const moveAlongEdge = (direction: number, fraction: number) =>
     getCorner(index).lerp(getCorner(index + direction), fraction);
   const filletSize = roundness * 0.48;
@@ -68,8 +68,8 @@ export function divideRange([start, end]: Range, stepCount: number): number[] {
 }
 
 /**
- * A sculpted body lofted along z. A point on its skin is addressed by `z` and `girth`, which is 0
- * on the spine, ±0.2 at the edge of the deck, ±0.4 at the shoulder and ±1 on the keel.
+ * A sculpted body lofted along z. A surface point is addressed by `z` and `profilePosition`, which
+ * is 0 at the top centre, ±0.2 at the edge of the top face, ±0.4 at the upper side and ±1 at the bottom.
  */
 export class Hull {
   readonly group = new Group();
@@ -93,26 +93,39 @@ export class Hull {
       const z = MathUtils.mapLinear(Math.cos(angle), 1, -1, ...this.zRange);
       return divideRange([1, -1], 2 * POINTS_PER_SIDE)
         .slice(1)
-        .map(girth => this.getPoint(z, girth));
+        .map(profilePosition => this.getPoint(z, profilePosition));
     });
     this.group.add(new Mesh(new LoftGeometry(rings, { capStart: true, capEnd: true }), material));
   }
 
   /** Covers part of the skin with another material. A higher `layer` lies over a lower one. */
-  addPanel(zRange: Range, [startGirth, endGirth]: Range, material: Material, layer = 1): void {
+  addPanel(
+    zRange: Range,
+    [startPosition, endPosition]: Range,
+    material: Material,
+    layer = 1,
+  ): void {
     const ringCount = Math.ceil((zRange[1] - zRange[0]) * 70);
-    const pointCount = Math.ceil((endGirth - startGirth) * POINTS_PER_SIDE * 1.5);
+    const pointCount = Math.ceil((endPosition - startPosition) * POINTS_PER_SIDE * 1.5);
     const rows = divideRange(zRange, ringCount).map(z =>
-      divideRange([endGirth, startGirth], pointCount).map(girth =>
-        this.getPoint(z, girth).addScaledVector(this.getNormal(z, girth), layer * 0.0012),
+      divideRange([endPosition, startPosition], pointCount).map(profilePosition =>
+        this.getPoint(z, profilePosition).addScaledVector(
+          this.getNormal(z, profilePosition),
+          layer * 0.0012,
+        ),
       ),
     );
     this.group.add(new Mesh(new LoftGeometry(rows, { closed: false }), material));
   }
 
-  addPanelPair(zRange: Range, [startGirth, endGirth]: Range, material: Material, layer = 1): void {
-    this.addPanel(zRange, [startGirth, endGirth], material, layer);
-    this.addPanel(zRange, [-endGirth, -startGirth], material, layer);
+  addPanelPair(
+    zRange: Range,
+    [startPosition, endPosition]: Range,
+    material: Material,
+    layer = 1,
+  ): void {
+    this.addPanel(zRange, [startPosition, endPosition], material, layer);
+    this.addPanel(zRange, [-endPosition, -startPosition], material, layer);
   }
 
   addVents(zRange: Range, girthRange: Range, slotCount: number, material: Material): void {
@@ -123,26 +136,30 @@ export class Hull {
   }
 
   /** Puts `part` on the skin with its z axis pointing outward. */
-  attachPart(part: Object3D, z: number, girth: number): void {
-    part.position.copy(this.getPoint(z, girth));
-    part.lookAt(this.getNormal(z, girth).add(part.position));
+  attachPart(part: Object3D, z: number, profilePosition: number): void {
+    part.position.copy(this.getPoint(z, profilePosition));
+    part.lookAt(this.getNormal(z, profilePosition).add(part.position));
     this.group.add(part);
   }
 
-  getPoint(z: number, girth: number): Vector3 {
+  getPoint(z: number, profilePosition: number): Vector3 {
     const [halfWidth, bottom, top] = this.getDimensions(z);
     const radius = Math.min(this.options.endRadius, halfWidth * 0.95, (top - bottom) * 0.475);
     const endDistance = Math.min(z - this.zRange[0], this.zRange[1] - z);
     const overlap = MathUtils.clamp(radius - endDistance, 0, radius);
     const inset = radius - Math.sqrt(radius ** 2 - overlap ** 2);
-    const { x, y } = getProfilePoint(girth, this.options.roundness);
+    const { x, y } = getProfilePoint(profilePosition, this.options.roundness);
     return new Vector3(x * (halfWidth - inset), MathUtils.lerp(bottom + inset, top - inset, y), z);
   }
 
-  private getNormal(z: number, girth: number): Vector3 {
+  private getNormal(z: number, profilePosition: number): Vector3 {
     const step = 0.002;
-    const along = this.getPoint(z + step, girth).sub(this.getPoint(z - step, girth));
-    const around = this.getPoint(z, girth + step).sub(this.getPoint(z, girth - step));
+    const along = this.getPoint(z + step, profilePosition).sub(
+      this.getPoint(z - step, profilePosition),
+    );
+    const around = this.getPoint(z, profilePosition + step).sub(
+      this.getPoint(z, profilePosition - step),
+    );
     return along.cross(around).normalize();
   }
 

@@ -26,15 +26,15 @@ test.each([
   expect(findRuleId(stem, correctOption)).toBe(expectedId);
 });
 
-test('an old value in a wrong option is harmless', () => {
+test('an old value in a wrong option matches no rule', () => {
   expect(findRuleId('无人机执照的有效期是', '6年', '2年')).toBeUndefined();
 });
 
-test('an old value picked as the false statement is harmless', () => {
+test('an old value picked as the false statement matches no rule', () => {
   expect(findRuleId('下列说法错误的是', '执照有效期为2年')).toBeUndefined();
 });
 
-test('an old statement that is marked false is harmless', () => {
+test('an old statement that is marked false matches no rule', () => {
   const question = {
     type: 'judge',
     stem: '执照的有效期是2年。',

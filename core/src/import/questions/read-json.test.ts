@@ -23,7 +23,7 @@ test('numeric answers that fit both ways are refused', () => {
   ]);
 });
 
-test('a stray number among letters is refused', () => {
+test('one numeric answer among letters is refused', () => {
   expect(parseJson(createItems(['A', 'B', 3])).map(entry => entry.outcome)).toEqual([
     'added',
     'added',

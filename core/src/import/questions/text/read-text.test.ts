@@ -157,7 +157,7 @@ describe('a malformed question', () => {
     ]);
   });
 
-  test('without a number does not vanish into the explanation above', () => {
+  test('without a number is not merged into the previous explanation', () => {
     expect(
       listOutcomes('串联使电压加倍。\n答案：对\n解析：电压相加。\n\n并联使电压加倍。'),
     ).toEqual([
@@ -166,7 +166,7 @@ describe('a malformed question', () => {
     ]);
   });
 
-  test('that lost its stem does not spoil the one before', () => {
+  test('without a stem does not affect the previous question', () => {
     expect(listOutcomes(`${PRESSURE_TEXT}\n答案：A\n\nA.伏特\nB.安培\n答案：B`)).toEqual([
       [1, 'added'],
       [7, 'refused'],
@@ -174,7 +174,7 @@ describe('a malformed question', () => {
   });
 });
 
-test('every mix of layout habits gives the same questions', () => {
+test('every combination of layout conventions gives the same questions', () => {
   const phrase = fc.string({
     unit: fc.constantFrom(...'电池桨叶航向气压高度'),
     minLength: 3,
@@ -193,17 +193,19 @@ test('every mix of layout habits gives the same questions', () => {
   });
   const bank = fc.uniqueArray(question, { minLength: 2, selector: ({ stem }) => stem });
   fc.assert(
-    fc.property(bank, layout, (questions, habits) => {
+    fc.property(bank, layout, (questions, conventions) => {
       const blocks = questions.map(({ stem, options, answer }, index) =>
         [
-          habits.number.replace('#', index + 1) + stem,
+          conventions.number.replace('#', index + 1) + stem,
           options
-            .map((text, optionIndex) => habits.label.replace('#', 'ABCDEF'[optionIndex]) + text)
-            .join(habits.optionSeparator),
-          habits.answerLabel + 'ABCDEF'[answer[0]] + habits.explanation,
+            .map(
+              (text, optionIndex) => conventions.label.replace('#', 'ABCDEF'[optionIndex]) + text,
+            )
+            .join(conventions.optionSeparator),
+          conventions.answerLabel + 'ABCDEF'[answer[0]] + conventions.explanation,
         ].join('\n'),
       );
-      expect(readQuestions(blocks.join(habits.questionSeparator))).toMatchObject(questions);
+      expect(readQuestions(blocks.join(conventions.questionSeparator))).toMatchObject(questions);
     }),
   );
 });
