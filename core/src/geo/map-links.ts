@@ -3,8 +3,7 @@ import type { Coordinate } from './coordinate';
 import { convertDatum, type Datum } from './datums';
 
 /** `system` is the geo: link, which Android offers to every installed map app. */
-const MAP_APPS = ['amap', 'baidu', 'apple', 'system'] as const;
-export type MapApp = (typeof MAP_APPS)[number];
+export type MapApp = 'amap' | 'baidu' | 'apple' | 'system';
 
 export type MapPlatform = 'android' | 'ios';
 
