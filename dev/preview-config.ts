@@ -22,6 +22,8 @@ export function createPreviewConfig(apiUrl: string): InlineConfig {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
       extensions: EXTENSIONS,
     },
+    // Compiles the app as soon as the server starts, instead of at the first request.
+    server: { warmup: { clientFiles: ['./main.tsx', '../../mobile/src/screens/**/*Screen.tsx'] } },
     optimizeDeps: {
       rolldownOptions: {
         moduleTypes: MODULE_TYPES,

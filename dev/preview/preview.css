@@ -18,6 +18,14 @@ body,
   flex-direction: column;
   overflow: hidden;
 }
+/* Shown while the dev server compiles the app. */
+#phone:empty::before {
+  content: 'Starting Hoverbook';
+  margin: auto;
+  color: #7791b1;
+  font: 15px sans-serif;
+}
+
 #panel {
   display: none;
 }
@@ -39,10 +47,27 @@ body,
 .external-app::backdrop {
   background: #000a;
 }
-.external-app a {
+.external-app :is(a, blockquote) {
   display: block;
   margin: 12px 0;
+  padding: 12px;
+  border-radius: 12px;
+  background: #edf1f7;
+  white-space: pre-line;
   overflow-wrap: anywhere;
+}
+
+.external-app button {
+  width: 100%;
+  height: 44px;
+  border: 0;
+  border-radius: 22px;
+  background: #2563eb;
+  color: #fff;
+  font:
+    13px NotoSansSC-Bold,
+    sans-serif;
+  cursor: pointer;
 }
 
 /* On a wide window the body is the phone. Its transform keeps the app's modals inside the frame. */
@@ -56,6 +81,19 @@ body,
     width: 390px;
     height: min(844px, 100vh - 48px);
     transform: translateX(-170px);
+  }
+
+  .external-app {
+    transform: translateX(-170px);
+  }
+
+  /* The bezel is drawn above the app's modals, to cover their square corners. */
+  body::after {
+    content: '';
+    position: absolute;
+    inset: 0;
+    z-index: 10000;
+    pointer-events: none;
     border-radius: 28px;
     box-shadow:
       0 0 0 10px #000,

@@ -4,7 +4,7 @@ import type { Device, Unsubscribe } from '../../../mobile/src/device/Device';
 import { openSocket } from '../../../mobile/src/device/native/socket';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { appendFormFile, pickFile, pickImages, resizeImage, shareFile } from './browserFiles';
-import { openUrl } from './browserLinks';
+import { openUrl, shareText } from './browserLinks';
 import { browserPositioning } from './browserPositioning';
 
 const TOKEN_KEY = 'hoverbook-token';
@@ -53,7 +53,7 @@ export const browserDevice: Device = {
   triggerHaptic: () => undefined,
   copyText: text => void navigator.clipboard.writeText(text),
   openUrl,
-  shareText: async (title, message) => void window.prompt(title, message),
+  shareText,
   shareFile,
 
   pickImages,
