@@ -113,7 +113,7 @@ test('a visitor who starts a review continues after signing in', async ({ page }
 test('an empty search offers to clear its filters', async ({ page }) => {
   await page.goto('/search');
   await page.getByRole('searchbox').fill('ＴＥＬＬＯ');
-  await page.getByRole('checkbox', { name: 'Weight' }).click();
+  await findButton(page, 'Weight').click();
   await page.getByRole('radio', { name: 'From 25 kg' }).click();
   await findButton(page, 'Clear filters').click();
 

@@ -146,6 +146,15 @@ test('the viewer opens at the tapped picture and pages from it', async ({ page }
   await expect(page.getByRole('img', { name: 'Picture 3' })).toBeInViewport({ ratio: 0.9 });
 });
 
+test('the viewer fits its picture to the phone frame in a wide window', async ({ page }) => {
+  const author = await createMember();
+  const post = await createPost(author, { images: [await uploadImage(author)] });
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.goto(`/posts/${post.id}`);
+  await findButton(page, 'Picture 1').click();
+  await expect(page.getByRole('img', { name: 'Picture 1' })).toHaveCSS('width', '390px');
+});
+
 test('a pinch zooms the picture in the viewer', async ({ page }) => {
   const author = await createMember();
   const post = await createPost(author, { images: [await uploadImage(author)] });

@@ -46,7 +46,7 @@ test('search', async ({ page }) => {
   await page.getByRole('searchbox').press('Enter');
   await findText(page, /^Models \d/).waitFor();
   await captureScreen(page, 'catalog-search-results');
-  await page.getByRole('checkbox', { name: 'Price' }).click();
+  await findButton(page, 'Price').click();
   await captureScreen(page, 'catalog-search-price');
   await page.getByRole('checkbox', { name: 'From ¥15,000' }).click();
   await page.getByRole('radio', { name: 'Models 0' }).click();

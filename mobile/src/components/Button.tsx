@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator } from 'react-native';
 import { createStyles, useTheme } from '../theme/ThemeContext';
 import type { ColorName } from '../theme/themes';
-import { opacity, radius, size, space } from '../theme/tokens';
+import { maxFontScale, opacity, radius, size, space } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -45,12 +45,18 @@ export function Button(props: ButtonProps) {
         styles[variant],
         compact && styles.compact,
         disabled && styles.disabled,
-        flex !== undefined && { flex },
+        flex !== undefined && { flex, paddingHorizontal: space.sm },
       ]}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
       {icon && !loading && <Icon icon={icon} color={labelColor} size={compact ? 'sm' : 'md'} />}
-      <Text variant={compact ? 'footnote' : 'body'} color={labelColor} align="center" bold>
+      <Text
+        variant={compact ? 'footnote' : 'body'}
+        color={labelColor}
+        align="center"
+        maxFontSizeMultiplier={flex === undefined ? maxFontScale.text : maxFontScale.label}
+        bold
+      >
         {label}
       </Text>
     </Touchable>
@@ -63,6 +69,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
+    maxWidth: '100%',
     minHeight: size.button,
     paddingHorizontal: space.md,
     paddingVertical: space.xxs,

@@ -39,6 +39,7 @@ export function List<Item>(props: ListProps<Item>) {
       ListEmptyComponent={empty}
       // Otherwise a row added at the top, such as one's own new post, appears above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={useContentPadding()}

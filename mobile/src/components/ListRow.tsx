@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { ToneName } from '../theme/themes';
-import { size, space } from '../theme/tokens';
+import { maxFontScale, size, space } from '../theme/tokens';
 import { Card } from './Card';
 import { Divider } from './Divider';
 import { Icon, TintedIcon } from './Icon';
@@ -25,6 +25,7 @@ export interface ListRowProps {
 
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, value, icon, tone, leading, trailing, isDestructive, onPress } = props;
+  const isValueStacked = useWindowDimensions().fontScale > maxFontScale.label;
   const content = (
     <Row gap="md" style={styles.row}>
       {leading}
@@ -36,8 +37,13 @@ export function ListRow(props: ListRowProps) {
             {subtitle}
           </Text>
         ) : null}
+        {value && isValueStacked ? (
+          <Text variant="footnote" color="hint">
+            {value}
+          </Text>
+        ) : null}
       </Column>
-      {value ? (
+      {value && !isValueStacked ? (
         <Text variant="footnote" color="hint" align="right" style={styles.value}>
           {value}
         </Text>

@@ -1,11 +1,15 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import MarkdownDisplay, { MarkdownIt, type RenderRules } from 'react-native-markdown-display';
+import { StyleSheet, Text as NativeText } from 'react-native';
+import MarkdownDisplay, {
+  hasParents,
+  MarkdownIt,
+  type RenderRules,
+} from 'react-native-markdown-display';
 import { useDevice } from '../device/DeviceContext';
 import { commonStrings } from '../i18n/commonStrings';
 import { useStrings } from '../i18n/strings';
 import { useTheme } from '../theme/ThemeContext';
-import { radius } from '../theme/tokens';
+import { maxFontScale, radius } from '../theme/tokens';
 import { createMarkdownStyles } from './markdownStyles';
 import { Picture } from './Picture';
 import { useToast } from './useToast';
@@ -15,6 +19,15 @@ const WEB_URL_PATTERN = /^https?:\/\//i;
 const parser = MarkdownIt({ html: false });
 
 const rules: RenderRules = {
+  textgroup: ({ key }, children, parents, markdownStyles) => (
+    <NativeText
+      key={key}
+      maxFontSizeMultiplier={hasParents(parents, 'table') ? maxFontScale.label : maxFontScale.text}
+      style={markdownStyles.textgroup}
+    >
+      {children}
+    </NativeText>
+  ),
   // A picture from another host would tell that host who is reading, so only our own are shown.
   image: ({ key, attributes }) =>
     String(attributes.src).startsWith('/media/') ? (

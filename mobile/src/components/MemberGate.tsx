@@ -7,7 +7,7 @@ import { useStrings } from '../i18n/strings';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useUser } from '../store/hooks';
 import { EmptyState } from './EmptyState';
-import { Screen } from './Screen';
+import { Screen, ScrollContent } from './Screen';
 
 interface MemberGateProps {
   title: string;
@@ -23,12 +23,14 @@ export function MemberGate({ title, children: renderScreen }: MemberGateProps) {
   if (user) return renderScreen(user);
   return (
     <Screen title={title}>
-      <EmptyState
-        icon={LogIn}
-        title={t('membersOnlyTitle')}
-        message={t('membersOnlyMessage')}
-        action={{ label: tCommon('signIn'), onPress: () => navigation.navigate('SignIn') }}
-      />
+      <ScrollContent>
+        <EmptyState
+          icon={LogIn}
+          title={t('membersOnlyTitle')}
+          message={t('membersOnlyMessage')}
+          action={{ label: tCommon('signIn'), onPress: () => navigation.navigate('SignIn') }}
+        />
+      </ScrollContent>
     </Screen>
   );
 }

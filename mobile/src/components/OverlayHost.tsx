@@ -6,6 +6,7 @@ import {
   useEffect,
   useId,
   useMemo,
+  useRef,
   useState,
 } from 'react';
 import { createStyles } from '../theme/ThemeContext';
@@ -63,13 +64,18 @@ export function ModalOverlays() {
 export function OverlayHost({ children }: PropsWithChildren) {
   const [requests, setRequests] = useState<ConfirmRequest[]>([]);
   const [modalIds, setModalIds] = useState<string[]>([]);
+  const pendingTitlesRef = useRef(new Set<string>());
 
   const confirm = useCallback(
     (options: ConfirmOptions) =>
       new Promise<boolean>(resolve => {
+        // A double tap requests the same dialog twice.
+        if (pendingTitlesRef.current.has(options.title)) return resolve(false);
+        pendingTitlesRef.current.add(options.title);
         const request: ConfirmRequest = {
           ...options,
           onAnswer(isConfirmed) {
+            pendingTitlesRef.current.delete(options.title);
             setRequests(queue => queue.filter(queued => queued !== request));
             resolve(isConfirmed);
           },

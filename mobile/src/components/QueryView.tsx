@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { isApiError } from '../services/apiError';
+import { isNotFoundError } from '../services/apiError';
 import { ErrorState } from './ErrorState';
 import { Skeleton } from './Skeleton';
 
@@ -18,7 +18,7 @@ interface QueryViewProps<Data> {
 /** Renders a query's data, or its loading or failed state. Earlier data outlasts a failed refetch. */
 export function QueryView<Data>({ query, children: renderData }: QueryViewProps<Data>) {
   const { currentData, error, isFetching, refetch } = query;
-  const isDeleted = isApiError(error) && error.status === 404;
+  const isDeleted = isNotFoundError(error);
   if (currentData !== undefined && !isDeleted) return renderData(currentData);
   if (error && !isFetching) return <ErrorState error={error} onRetry={refetch} />;
   return <Skeleton />;

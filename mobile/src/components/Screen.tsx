@@ -21,7 +21,12 @@ export function Screen({ children, footer, ...headerProps }: ScreenProps) {
   const hasBottomBar = headerProps.isTab || Boolean(footer);
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home indicator, so it may cover the footer's inset too.
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
       <ScreenHeader {...headerProps} />
       <OfflineBanner />
       <SafeAreaInsetsContext value={hasBottomBar ? NO_INSETS : insets}>

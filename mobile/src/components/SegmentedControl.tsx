@@ -1,5 +1,5 @@
 import { createStyles } from '../theme/ThemeContext';
-import { radius, size, space } from '../theme/tokens';
+import { maxFontScale, radius, size, space } from '../theme/tokens';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -30,6 +30,7 @@ export function SegmentedControl<Value extends string | number>(
               variant="footnote"
               color={isSelected ? 'accent' : 'secondary'}
               align="center"
+              maxFontSizeMultiplier={maxFontScale.label}
               bold
             >
               {label}
@@ -53,7 +54,7 @@ const useStyles = createStyles(({ colors }) => ({
     flex: 1,
     minHeight: size.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.xxs,
     borderRadius: radius.md,
   },
   selected: { backgroundColor: colors.accentTint },

@@ -25,7 +25,11 @@ function SheetPanel({ title, onClose, footer, fullHeight, children }: SheetProps
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.scrim}
+    >
       <Pressable
         aria-hidden
         tabIndex={-1}

@@ -3,9 +3,7 @@ import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } fro
 import { createStyleLookup } from '../theme/createStyleLookup';
 import { useTheme } from '../theme/ThemeContext';
 import type { ColorName, ToneName } from '../theme/themes';
-import { fontFamily, type TextVariant, typography } from '../theme/tokens';
-
-const MAX_FONT_SCALE = 2;
+import { fontFamily, maxFontScale, type TextVariant, typography } from '../theme/tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,7 +21,7 @@ export const Text = memo(function Text(props: TextProps) {
   const { colors, tones } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale.text}
       {...textProps}
       style={[
         styles.base,

@@ -6,7 +6,7 @@ import { fontFamily, radius, size, space, typography } from '../theme/tokens';
 export function createMarkdownStyles({ colors }: Theme): Record<string, TextStyle> {
   const headingMargins = { marginTop: space.lg, marginBottom: space.xs };
   const code = { backgroundColor: colors.well, borderWidth: 0 };
-  const cell = { ...typography.footnote, padding: space.sm };
+  const cell = { ...typography.footnote, padding: space.sm, paddingRight: space.xxs };
   return {
     body: { ...typography.body, lineHeight: typography.heading.lineHeight, color: colors.text },
     paragraph: { marginTop: space.xs, marginBottom: space.sm },

@@ -2,6 +2,7 @@ import { defineStrings } from './strings';
 
 export const catalogStrings = defineStrings('catalog', {
   searchCatalog: { zh: '搜索机型或文章', en: 'Search drones' },
+  photographyShort: { zh: '日常航拍', en: 'Photo' },
   newReleases: { zh: '新品上市', en: 'New releases' },
   brands: { zh: '品牌', en: 'Brands' },
   rankings: { zh: '人气榜', en: 'Rankings' },

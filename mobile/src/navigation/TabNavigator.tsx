@@ -60,6 +60,8 @@ export function TabNavigator() {
       screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
       screenOptions={{
         headerShown: false,
+        // The bar's height is fixed, so Android would clip scaled labels.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.hint,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { ...typography.badge, fontWeight: 'normal' },

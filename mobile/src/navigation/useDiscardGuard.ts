@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useConfirmDiscard } from '../components/form/useConfirmDiscard';
 import { useAppNavigation } from './useAppNavigation';
 
-/** Asks before the screen closes with unsaved changes. Call `allowLeaving` after a save. */
+/** Asks before the screen closes with unsaved changes. Call `leaveScreen` after a save. */
 export function useDiscardGuard(hasUnsavedChanges: boolean) {
   const navigation = useAppNavigation();
   const confirmDiscard = useConfirmDiscard();
@@ -14,8 +14,10 @@ export function useDiscardGuard(hasUnsavedChanges: boolean) {
   });
 
   return {
-    allowLeaving() {
+    /** Navigates without asking. Does nothing if the user left the screen during the save. */
+    leaveScreen(navigateAway: () => void = navigation.goBack) {
       isLeavingAllowedRef.current = true;
+      if (navigation.isFocused()) navigateAway();
     },
   };
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { isApiError } from '../services/apiError';
+import { isNotFoundError } from '../services/apiError';
 import { getCacheKey } from '../services/storageKeys';
 import { useAppDispatch, useAppSelector } from './hooks';
 import { selectOwnerId } from './sessionSlice';
@@ -22,7 +22,7 @@ export function useOfflineCopy<Query extends CacheableQuery>(query: Query): Quer
   const [storedCopy, setStoredCopy] = useState<{ key: string; data: unknown }>();
   const key =
     endpointName && getCacheKey(ownerId, `${endpointName}/${JSON.stringify(originalArgs)}`);
-  const isDeleted = isApiError(error) && error.status === 404;
+  const isDeleted = isNotFoundError(error);
 
   useEffect(() => {
     if (!key) return;

@@ -3,7 +3,7 @@ export const COVER_PICTURE_RATIO = 16 / 9;
 
 export const thumbnailWidth = { sm: 64, md: 80, lg: 104, shelf: 196, row: '31%' } as const;
 
-export const catalogSize = { rankMedal: 24, countBadge: 18 } as const;
+export const catalogSize = { rankMedal: 24, countBadge: 18, brandInitial: 84 } as const;
 
-/** The mean width that a column of scenario labels needs, by language. */
-export const scenarioColumnWidth = { zh: 56, en: 65 } as const;
+/** The width that a column of scenario labels needs, by language. */
+export const scenarioColumnWidth = { zh: 56, en: 68 } as const;

@@ -27,9 +27,14 @@ export const mapSize = {
   card: 150,
 } as const;
 
+export const minColumnWidth = { smallTile: 88, shortcutTile: 108, price: 124 } as const;
+
 export const iconSize = { xs: 12, sm: 16, md: 20, lg: 24, xl: 36 } as const;
 export const avatarSize = { sm: 32, md: 44, lg: 72 } as const;
-export const opacity = { pressed: 0.7, disabled: 0.45 } as const;
+/** `label` is for text in a fixed share of a row's width, where a larger scale would split words. */
+export const maxFontScale = { text: 2, label: 1.3 } as const;
+
+export const opacity = { pressed: 0.7, disabled: 0.45, watermark: 0.08 } as const;
 
 /** Each name is both the file name, which Android uses, and the PostScript name, which iOS uses. */
 export const fontFamily = { regular: 'NotoSansSC-Regular', bold: 'NotoSansSC-Bold' } as const;

@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { createStyles } from '../../theme/ThemeContext';
 import { radius, size, space } from '../../theme/tokens';
 import { Column, Row } from '../Layout';
@@ -13,6 +14,10 @@ export interface FieldProps {
 /** The label, hint and error around any input. */
 export function Field(props: PropsWithChildren<FieldProps & { counter?: ReactNode }>) {
   const { label, hint, error, counter, children } = props;
+  useEffect(() => {
+    // VoiceOver has no live regions.
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
   return (
     <Column gap="xs">
       <Row>
@@ -23,7 +28,7 @@ export function Field(props: PropsWithChildren<FieldProps & { counter?: ReactNod
       </Row>
       {children}
       {error ? (
-        <Text variant="footnote" color="danger" role="alert" aria-live="polite">
+        <Text variant="footnote" color="danger" role="alert">
           {error}
         </Text>
       ) : null}

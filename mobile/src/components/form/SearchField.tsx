@@ -9,9 +9,6 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Row } from '../Layout';
 
-/** How long typing must pause before a search is sent to the server. */
-export const SEARCH_DEBOUNCE_MS = 250;
-
 interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
   placeholder: string;
   value: string;

@@ -14,7 +14,7 @@ import { ScrollView } from 'react-native';
 import { mapStrings } from '../../i18n/mapStrings';
 import { useLanguage, useStrings } from '../../i18n/strings';
 import { createStyles } from '../../theme/ThemeContext';
-import { size, space } from '../../theme/tokens';
+import { maxFontScale, size, space } from '../../theme/tokens';
 import { EmptyState } from '../EmptyState';
 import { SearchField } from '../form/SearchField';
 import { Icon } from '../Icon';
@@ -44,7 +44,12 @@ function ProvinceTab({ label, isSelected, onPress }: OptionProps) {
       onPress={onPress}
       style={[styles.tab, isSelected && styles.selectedTab]}
     >
-      <Text variant="footnote" color={isSelected ? 'accent' : 'secondary'} bold={isSelected}>
+      <Text
+        variant="footnote"
+        color={isSelected ? 'accent' : 'secondary'}
+        bold={isSelected}
+        maxFontSizeMultiplier={maxFontScale.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -150,8 +155,7 @@ const useStyles = createStyles(({ colors }) => ({
   tab: {
     minHeight: size.button,
     justifyContent: 'center',
-    paddingLeft: space.xl,
-    paddingRight: space.xs,
+    paddingLeft: space.lg,
   },
   selectedTab: { backgroundColor: colors.card },
 }));

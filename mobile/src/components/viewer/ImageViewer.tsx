@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useRef, useState } from 'react';
-import { Modal, Pressable, ScrollView, StatusBar, useWindowDimensions, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StatusBar, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { commonStrings } from '../../i18n/commonStrings';
 import { imageStrings } from '../../i18n/imageStrings';
@@ -17,6 +17,7 @@ import { ModalOverlays } from '../OverlayHost';
 import { Picture } from '../Picture';
 import { Text } from '../Text';
 import { useZoomGestures } from './useZoomGestures';
+import type { Viewport } from './zoom';
 
 const SCROLL_EVENT_INTERVAL_MS = 32;
 
@@ -26,11 +27,15 @@ interface ImageViewerProps {
   onClose(): void;
 }
 
-function ImagePager({ urls, initialIndex, onClose }: ImageViewerProps) {
+function ImagePager({
+  urls,
+  initialIndex,
+  onClose,
+  viewport,
+}: ImageViewerProps & { viewport: Viewport }) {
   const t = useStrings(imageStrings);
   const tCommon = useStrings(commonStrings);
   const styles = useStyles();
-  const viewport = useWindowDimensions();
   const { width, height } = viewport;
   const scrollViewRef = useRef<ScrollView>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
@@ -119,6 +124,9 @@ function ImagePager({ urls, initialIndex, onClose }: ImageViewerProps) {
 /** Pictures at full screen, with paging and zoom. It is open while it is mounted. */
 export function ImageViewer(props: ImageViewerProps) {
   const t = useStrings(imageStrings);
+  const styles = useStyles();
+  // Measured, because a modal's size can differ from the window's.
+  const [viewport, setViewport] = useState<Viewport>();
   return (
     <Modal
       transparent
@@ -129,7 +137,9 @@ export function ImageViewer(props: ImageViewerProps) {
     >
       <SafeAreaProvider>
         <StatusBar barStyle="light-content" />
-        <ImagePager {...props} />
+        <View style={styles.backdrop} onLayout={event => setViewport(event.nativeEvent.layout)}>
+          {viewport && <ImagePager {...props} viewport={viewport} />}
+        </View>
         <ModalOverlays />
       </SafeAreaProvider>
     </Modal>

@@ -33,7 +33,7 @@ export function CodeForm() {
   const waitSeconds = useResendCountdown(delivery?.sentAtMs);
 
   async function sendCode() {
-    if (waitSeconds > 0 || !(await form.trigger('email'))) return;
+    if (waitSeconds > 0 || codeRequest.isLoading || !(await form.trigger('email'))) return;
     try {
       await requestCode({ email }).unwrap();
       setLastDelivery({ email, sentAtMs: device.getTimeMs() });
@@ -75,7 +75,7 @@ export function CodeForm() {
           hint={delivery && t('codeSent', { email })}
           inputMode="numeric"
           autoComplete="one-time-code"
-          onSubmitEditing={() => submitCode()}
+          onSubmitEditing={form.formState.isSubmitting ? undefined : () => submitCode()}
           trailing={
             <Button
               label={waitSeconds > 0 ? t('resendIn', { count: waitSeconds }) : t('sendCode')}

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { AppMark } from '../../components/AppMark';
 import { Column } from '../../components/Layout';
 import { Screen, ScrollContent } from '../../components/Screen';
@@ -16,9 +17,12 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const needsNickname = user?.needsNickname === true;
   const isComplete = user !== null && !needsNickname;
 
-  useEffect(() => {
-    if (isComplete) navigation.goBack();
-  }, [isComplete, navigation]);
+  // Waits for focus, because `goBack` would otherwise close the privacy page above this screen.
+  useFocusEffect(
+    useCallback(() => {
+      if (isComplete) navigation.goBack();
+    }, [isComplete, navigation]),
+  );
 
   return (
     <Screen title={null}>

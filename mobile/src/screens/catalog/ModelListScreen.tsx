@@ -17,10 +17,18 @@ import { ListControls } from './ListControls';
 import { ModelCard } from './ModelCard';
 import { FilterBar } from './search/FilterBar';
 
+const SORT_OPTIONS = [
+  { value: 'views', labelKey: 'sortViews' },
+  { value: 'releaseDate', labelKey: 'sortReleaseDate' },
+  { value: 'price', labelKey: 'sortPrice' },
+  { value: 'priceDesc', labelKey: 'sortPriceDesc' },
+] as const;
+
 export default function ModelListScreen({ route }: ScreenProps<'ModelList'>) {
   const t = useStrings(catalogStrings);
   const language = useLanguage();
-  const [sort, setSort] = useState<ModelSort>(route.params?.sort ?? 'views');
+  const initialSortOption = SORT_OPTIONS.find(option => option.value === route.params?.sort);
+  const [sort, setSort] = useState<ModelSort>(initialSortOption?.value ?? 'views');
   const [filters, setFilters] = useState<ModelFilters>({
     brandId: route.params?.brandId,
     scenario: route.params?.scenario,
@@ -37,12 +45,7 @@ export default function ModelListScreen({ route }: ScreenProps<'ModelList'>) {
         <SegmentedControl<ModelSort>
           value={sort}
           onChange={setSort}
-          options={[
-            { value: 'views', label: t('sortViews') },
-            { value: 'releaseDate', label: t('sortReleaseDate') },
-            { value: 'price', label: t('sortPrice') },
-            { value: 'priceDesc', label: t('sortPriceDesc') },
-          ]}
+          options={SORT_OPTIONS.map(({ value, labelKey }) => ({ value, label: t(labelKey) }))}
         />
         <FilterBar filters={filters} onChange={setFilters} />
       </ListControls>

@@ -56,16 +56,18 @@ export default function PostScreen({ route, navigation }: ScreenProps<'Post'>) {
       {post && <PostThread post={post} onChangeLike={changeLike} onRefresh={query.refetch} />}
       {post && isMenuOpen && <PostMenu post={post} onClose={() => setIsMenuOpen(false)} />}
       {isUnavailable && (
-        <EmptyState
-          icon={EyeOff}
-          tone="grey"
-          title={t('unavailableTitle')}
-          message={t('unavailableMessage')}
-          action={{
-            label: t('backToCircle'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Circle' }),
-          }}
-        />
+        <ScrollContent>
+          <EmptyState
+            icon={EyeOff}
+            tone="grey"
+            title={t('unavailableTitle')}
+            message={t('unavailableMessage')}
+            action={{
+              label: t('backToCircle'),
+              onPress: () => navigation.popTo('Tabs', { screen: 'Circle' }),
+            }}
+          />
+        </ScrollContent>
       )}
       {!post && !isUnavailable && (
         <ScrollContent>

@@ -5,11 +5,11 @@ import { isCreatable } from '@hoverbook/core/editor/resources';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
 import { Card } from '../../components/Card';
 import { ModelThumbnail } from '../../components/catalog/ModelThumbnail';
 import { EmptyState } from '../../components/EmptyState';
-import { SEARCH_DEBOUNCE_MS, SearchField } from '../../components/form/SearchField';
+import { SearchField } from '../../components/form/SearchField';
+import { useSearchQuery } from '../../components/form/useSearchQuery';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
@@ -57,7 +57,7 @@ function RecordList({ route, navigation }: ScreenProps<'Records'>) {
   const t = useStrings(editorStrings);
   const [filters, setFilters] = useState<RecordFilters>({ status });
   const [searchText, setSearchText] = useState('');
-  const [q] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const q = useSearchQuery(searchText);
   const query = useListRecordsInfiniteQuery(
     { resource, q, ...filters },
     { refetchOnMountOrArgChange: true },

@@ -6,7 +6,6 @@ import { v4 as createUuid } from 'uuid';
 import { useToast } from '../../components/useToast';
 import { commonStrings } from '../../i18n/commonStrings';
 import { useStrings } from '../../i18n/strings';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { isApiError } from '../../services/apiError';
 import { useCreateRecordMutation, useUpdateRecordMutation } from '../../store/editor/editorApi';
@@ -22,9 +21,8 @@ export function useRecordWrites<Name extends Resource>(
   const { resource, record } = session;
   const t = useStrings(commonStrings);
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const toast = useToast();
-  const { allowLeaving } = useDiscardGuard(isDirty || session.isMerged);
+  const { leaveScreen } = useDiscardGuard(isDirty || session.isMerged);
   const [idempotencyKey] = useState(() => createUuid());
   const [createRecord] = useCreateRecordMutation();
   const [updateRecord] = useUpdateRecordMutation();
@@ -32,8 +30,7 @@ export function useRecordWrites<Name extends Resource>(
   function finishEditing(successMessage: string) {
     if (RESOURCE_DEFINITIONS[resource].group === 'examBank') void dispatch(updateBank());
     toast.showSuccess(successMessage);
-    allowLeaving();
-    if (navigation.isFocused()) navigation.goBack();
+    leaveScreen();
   }
 
   async function saveInput(input: RecordInputs[Name]) {

@@ -1,29 +1,37 @@
 import type { User } from '@hoverbook/core/account/user';
+import type { ModelTag } from '@hoverbook/core/community/model-tag';
+import { useState } from 'react';
 import { MemberGate } from '../../components/MemberGate';
 import { QueryView } from '../../components/QueryView';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { meStrings } from '../../i18n/meStrings';
 import { useStrings } from '../../i18n/strings';
 import { useGetProfileSummaryQuery } from '../../store/account/accountApi';
+import { useUser } from '../../store/hooks';
 import { ProfileForm } from './ProfileForm';
-
-function ProfileLoader({ title, user }: { title: string; user: User }) {
-  const query = useGetProfileSummaryQuery();
-  const summary = query.currentData;
-  if (summary) return <ProfileForm title={title} user={user} ownedModels={summary.ownedModels} />;
-  return (
-    <Screen title={title}>
-      <ScrollContent>
-        <QueryView query={query}>{() => null}</QueryView>
-      </ScrollContent>
-    </Screen>
-  );
-}
 
 export default function EditProfileScreen() {
   const t = useStrings(meStrings);
   const title = t('editProfile');
+  const user = useUser();
+  const query = useGetProfileSummaryQuery(undefined, { skip: !user });
+  // Kept in state because an expired session resets every query, which would unmount the form.
+  const [profile, setProfile] = useState<{ user: User; ownedModels: ModelTag[] }>();
+
+  const hasAccountChanged = profile && user && user.id !== profile.user.id;
+  if (profile && !hasAccountChanged)
+    return <ProfileForm key={profile.user.id} title={title} {...profile} />;
+  if (user && query.currentData) setProfile({ user, ownedModels: query.currentData.ownedModels });
+
   return (
-    <MemberGate title={title}>{user => <ProfileLoader title={title} user={user} />}</MemberGate>
+    <MemberGate title={title}>
+      {() => (
+        <Screen title={title}>
+          <ScrollContent>
+            <QueryView query={query}>{() => null}</QueryView>
+          </ScrollContent>
+        </Screen>
+      )}
+    </MemberGate>
   );
 }

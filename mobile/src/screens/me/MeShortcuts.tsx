@@ -8,13 +8,14 @@ import { circleStrings } from '../../i18n/circleStrings';
 import { meStrings } from '../../i18n/meStrings';
 import { useStrings } from '../../i18n/strings';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { minColumnWidth } from '../../theme/tokens';
 
 export function MeShortcuts({ runAsMember }: { runAsMember(action: () => void): void }) {
   const t = useStrings(meStrings);
   const tCircle = useStrings(circleStrings);
   const navigation = useAppNavigation();
   return (
-    <Grid>
+    <Grid minColumnWidth={minColumnWidth.shortcutTile}>
       <ShortcutTile
         icon={Heart}
         tone="red"

@@ -18,7 +18,6 @@ import { accountStrings } from '../../i18n/accountStrings';
 import { commonStrings } from '../../i18n/commonStrings';
 import { meStrings } from '../../i18n/meStrings';
 import { useStrings } from '../../i18n/strings';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { updateProfile } from '../../store/account/accountApi';
 import { useAppDispatch, useIsOnline } from '../../store/hooks';
@@ -43,7 +42,6 @@ export function ProfileForm({ title, user, ownedModels }: ProfileFormProps) {
   const tAccount = useStrings(accountStrings);
   const tCommon = useStrings(commonStrings);
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const toast = useToast();
   const isOnline = useIsOnline();
   const { nickname, city, interests } = user;
@@ -57,7 +55,7 @@ export function ProfileForm({ title, user, ownedModels }: ProfileFormProps) {
     createFormImages(user.avatarUrl ? [user.avatarUrl] : []),
   );
   const avatarUrl = avatarImages[0]?.url ?? null;
-  const { allowLeaving } = useDiscardGuard(formState.isDirty || avatarUrl !== user.avatarUrl);
+  const { leaveScreen } = useDiscardGuard(formState.isDirty || avatarUrl !== user.avatarUrl);
 
   const submitProfile = handleSubmit(async ({ models, ...fields }) => {
     try {
@@ -65,8 +63,7 @@ export function ProfileForm({ title, user, ownedModels }: ProfileFormProps) {
         updateProfile({ ...fields, avatarUrl, ownedModelIds: models.map(model => model.id) }),
       );
       toast.showSuccess(tCommon('saved'));
-      allowLeaving();
-      if (navigation.isFocused()) navigation.goBack();
+      leaveScreen();
     } catch (error) {
       toast.showError(error);
     }

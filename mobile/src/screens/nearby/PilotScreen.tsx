@@ -13,7 +13,7 @@ import { invitationStrings } from '../../i18n/invitationStrings';
 import { nearbyStrings } from '../../i18n/nearbyStrings';
 import { useLanguage, useStrings } from '../../i18n/strings';
 import type { ScreenProps } from '../../navigation/routes';
-import { isApiError } from '../../services/apiError';
+import { isApiError, isNotFoundError } from '../../services/apiError';
 import { useIsOnline } from '../../store/hooks';
 import { useGetPilotQuery } from '../../store/nearby/pilotApi';
 import { PilotDetails } from './PilotDetails';
@@ -30,12 +30,12 @@ function PilotView({ navigation, route, memberId }: ScreenProps<'Pilot'> & { mem
   const query = useGetPilotQuery(id);
 
   // A profile fetched before a block or the account's deletion must not stay on screen.
-  const isUnavailable =
-    isApiError(query.error) && (query.error.status === 403 || query.error.status === 404);
-  const pilot = isUnavailable ? undefined : query.currentData;
+  const isForbidden = isApiError(query.error) && query.error.status === 403;
+  const pilot = isForbidden || isNotFoundError(query.error) ? undefined : query.currentData;
 
   async function blockPilot({ nickname }: PilotProfile) {
-    if (await blockMember({ id, nickname })) navigation.goBack();
+    const isBlocked = await blockMember({ id, nickname });
+    if (isBlocked && navigation.isFocused()) navigation.goBack();
   }
 
   const footer = pilot && pilot.userId !== memberId && (
@@ -60,7 +60,7 @@ function PilotView({ navigation, route, memberId }: ScreenProps<'Pilot'> & { mem
   return (
     <Screen title={t('pilotTitle')} footer={footer}>
       <ScrollContent>
-        {isUnavailable ? (
+        {isForbidden ? (
           <EmptyState
             icon={UserRoundX}
             tone="grey"

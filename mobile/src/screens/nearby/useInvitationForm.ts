@@ -46,7 +46,7 @@ export function useInvitationForm(toUserId: string) {
     theme: 'city',
     message: '',
   });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
 
   const validateAndSend = form.handleSubmit(async ({ pin, ...values }) => {
     const data = { ...values, ...pin, toUserId };
@@ -55,8 +55,7 @@ export function useInvitationForm(toUserId: string) {
     const { error } = await sendInvitation({ data, idempotencyKey });
     if (error) return toast.showError(error);
     toast.showSuccess(t('sendSucceeded'));
-    allowLeaving();
-    navigation.replace('Invitations', { box: 'sent' });
+    leaveScreen(() => navigation.replace('Invitations', { box: 'sent' }));
   });
 
   function submitForm() {

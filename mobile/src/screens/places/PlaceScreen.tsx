@@ -21,6 +21,7 @@ import { formatDistance } from '../../i18n/formatDistance';
 import { placeStrings } from '../../i18n/placeStrings';
 import { useLanguage, useStrings } from '../../i18n/strings';
 import type { ScreenProps } from '../../navigation/routes';
+import { isNotFoundError } from '../../services/apiError';
 import { useGetPlaceQuery } from '../../store/places/placesApi';
 import { usePosition } from '../../store/places/usePosition';
 import { useOfflineCopy } from '../../store/useOfflineCopy';
@@ -115,7 +116,7 @@ function PlaceDetails({ place }: { place: Place }) {
 export default function PlaceScreen({ route }: ScreenProps<'Place'>) {
   const language = useLanguage();
   const query = useOfflineCopy(useGetPlaceQuery(route.params.id));
-  const place = query.currentData;
+  const place = isNotFoundError(query.error) ? undefined : query.currentData;
   return (
     <Screen
       title={place && PLACE_KIND_NAMES[place.kind][language]}

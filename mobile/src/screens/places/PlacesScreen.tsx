@@ -5,9 +5,9 @@ import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
 import { EmptyState } from '../../components/EmptyState';
-import { SEARCH_DEBOUNCE_MS, SearchField } from '../../components/form/SearchField';
+import { SearchField } from '../../components/form/SearchField';
+import { useSearchQuery } from '../../components/form/useSearchQuery';
 import { IconButton } from '../../components/IconButton';
 import { CityPicker } from '../../components/map/CityPicker';
 import { Screen } from '../../components/Screen';
@@ -30,7 +30,7 @@ export default function PlacesScreen({ route: { params }, navigation }: ScreenPr
   const brandOptions = useBrandOptions();
   const [{ province, city }, setRegion] = useState<{ province?: Province; city?: City }>({});
   const [typedText, setTypedText] = useState('');
-  const [searchText] = useDebounce(typedText.trim(), SEARCH_DEBOUNCE_MS);
+  const searchText = useSearchQuery(typedText);
   const [isMapShown, setIsMapShown] = useState(false);
   const [isChoosingCity, setIsChoosingCity] = useState(false);
 

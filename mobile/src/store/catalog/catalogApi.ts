@@ -3,6 +3,7 @@ import type { Brand } from '@hoverbook/core/catalog/brand';
 import type { Model } from '@hoverbook/core/catalog/model';
 import type { ModelQuery } from '@hoverbook/core/catalog/model-query';
 import type { Page } from '@hoverbook/core/common/paging';
+import { convertInvalidIdError } from '../../services/apiError';
 import { api, PAGE_NUMBER_OPTIONS } from '../api';
 
 /** The API's limit. Importing it from core's paging module would load zod at start-up. */
@@ -50,6 +51,7 @@ export const catalogApi = api
       }),
       getModel: build.query<Model, string>({
         query: id => ({ url: getModelUrl(id) }),
+        transformErrorResponse: convertInvalidIdError,
         providesTags: ['Model'],
       }),
       listArticles: build.infiniteQuery<Page<ListedArticle>, ArticleListParams, number>({
@@ -62,6 +64,7 @@ export const catalogApi = api
       }),
       getArticle: build.query<Article, string>({
         query: id => ({ url: `/articles/${encodeURIComponent(id)}` }),
+        transformErrorResponse: convertInvalidIdError,
         providesTags: ['Article'],
       }),
     }),

@@ -1,4 +1,4 @@
-import { isApiError } from '../../services/apiError';
+import { isNotFoundError } from '../../services/apiError';
 import { listLoadedItems } from '../api';
 import { useUser } from '../hooks';
 import { useOfflineCopy } from '../useOfflineCopy';
@@ -18,7 +18,7 @@ export function useFavourites() {
 export function useModel(id: string) {
   const query = useOfflineCopy(useGetModelQuery(id));
   const favourite = listLoadedItems(useFavourites().currentData).find(model => model.id === id);
-  const isDeleted = isApiError(query.error) && query.error.status === 404;
+  const isDeleted = isNotFoundError(query.error);
   return {
     ...query,
     isInFavourites: favourite !== undefined,

@@ -1,6 +1,7 @@
 import type { CursorPage } from '@hoverbook/core/common/paging';
 import type { FeedSort } from '@hoverbook/core/community/feed';
 import type { LikeState, Post, PostContent } from '@hoverbook/core/community/post';
+import { convertInvalidIdError } from '../../services/apiError';
 import { PROFILE_TAG } from '../account/accountApi';
 import { api, CURSOR_OPTIONS } from '../api';
 import { BLOCKS_TAG } from '../nearby/blockApi';
@@ -24,6 +25,7 @@ export const postApi = api
       }),
       getPost: build.query<Post, string>({
         query: id => ({ url: `/posts/${encodeURIComponent(id)}` }),
+        transformErrorResponse: convertInvalidIdError,
         providesTags: (_data, _error, id) => [...AUTHOR_TAGS, { type: 'Post', id }],
       }),
       createPost: build.mutation<Post, PostContent & { idempotencyKey: string }>({

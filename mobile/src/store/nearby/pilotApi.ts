@@ -5,6 +5,7 @@ import {
   type PilotProfile,
   type RadiusKm,
 } from '@hoverbook/core/nearby/pilot';
+import { convertInvalidIdError } from '../../services/apiError';
 import { api, PAGE_NUMBER_OPTIONS } from '../api';
 import { BLOCKS_TAG } from './blockApi';
 
@@ -27,6 +28,7 @@ export const pilotApi = api.enhanceEndpoints({ addTagTypes: [BLOCKS_TAG] }).inje
     }),
     getPilot: build.query<PilotProfile, string>({
       query: id => ({ url: `/pilots/${encodeURIComponent(id)}` }),
+      transformErrorResponse: convertInvalidIdError,
       providesTags: [BLOCKS_TAG],
     }),
     saveLocation: build.mutation<void, Coordinate>({

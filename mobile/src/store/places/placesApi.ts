@@ -1,6 +1,7 @@
 import type { Page } from '@hoverbook/core/common/paging';
 import type { Place } from '@hoverbook/core/places/place';
 import type { PlaceFilters } from '@hoverbook/core/places/place-query';
+import { convertInvalidIdError } from '../../services/apiError';
 import { api, PAGE_NUMBER_OPTIONS } from '../api';
 
 export const placesApi = api.enhanceEndpoints({ addTagTypes: ['Place'] }).injectEndpoints({
@@ -15,6 +16,7 @@ export const placesApi = api.enhanceEndpoints({ addTagTypes: ['Place'] }).inject
     }),
     getPlace: build.query<Place, string>({
       query: id => ({ url: `/places/${encodeURIComponent(id)}` }),
+      transformErrorResponse: convertInvalidIdError,
       providesTags: ['Place'],
     }),
   }),

@@ -12,7 +12,7 @@ import { useLanguage, useStrings } from '../../../i18n/strings';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { thumbnailWidth } from '../../../theme/catalogTokens';
 import { createStyles } from '../../../theme/ThemeContext';
-import { radius, size, space } from '../../../theme/tokens';
+import { maxFontScale, radius, size, space } from '../../../theme/tokens';
 
 const MAX_NAME_LINES = 3;
 
@@ -39,7 +39,13 @@ export function ComparisonHeader({ models, onRemove }: ComparisonHeaderProps) {
                 style={styles.link}
               >
                 <ModelThumbnail model={model} />
-                <Text variant="caption" align="center" numberOfLines={MAX_NAME_LINES} bold>
+                <Text
+                  variant="caption"
+                  align="center"
+                  numberOfLines={MAX_NAME_LINES}
+                  maxFontSizeMultiplier={maxFontScale.label}
+                  bold
+                >
                   {name}
                 </Text>
               </Touchable>

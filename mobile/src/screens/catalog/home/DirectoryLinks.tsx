@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { catalogStrings } from '../../../i18n/catalogStrings';
 import { useStrings } from '../../../i18n/strings';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { space } from '../../../theme/tokens';
+import { maxFontScale, space } from '../../../theme/tokens';
 
 const DIRECTORIES = [
   { kind: 'dealer', labelKey: 'dealers', icon: Store, tone: 'blue' },
@@ -32,7 +32,7 @@ export function DirectoryLinks() {
             style={styles.tile}
           >
             <TintedIcon icon={icon} tone={tone} size="lg" />
-            <Text variant="footnote" align="center" bold>
+            <Text variant="footnote" align="center" maxFontSizeMultiplier={maxFontScale.label} bold>
               {t(labelKey)}
             </Text>
           </Card>

@@ -10,13 +10,14 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sprout from 'lucide-react-native/icons/sprout';
 import UtilityPole from 'lucide-react-native/icons/utility-pole';
 import Zap from 'lucide-react-native/icons/zap';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
+import { Grid } from '../../../components/Grid';
 import { TintedIcon } from '../../../components/Icon';
-import { Column } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useLanguage } from '../../../i18n/strings';
+import { catalogStrings } from '../../../i18n/catalogStrings';
+import { useLanguage, useStrings } from '../../../i18n/strings';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { scenarioColumnWidth } from '../../../theme/catalogTokens';
 import type { ToneName } from '../../../theme/themes';
@@ -35,48 +36,35 @@ const SCENARIO_ICONS: Record<Scenario, { icon: LucideIcon; tone: ToneName }> = {
   research_education: { icon: FlaskConical, tone: 'purple' },
 };
 
-const MIN_COLUMN_COUNT = 2;
-const MAX_COLUMN_COUNT = 5;
-
-/** Five columns, or fewer where the labels need more width. */
-function useScenarioColumns(): Scenario[][] {
-  const { width, fontScale } = useWindowDimensions();
-  const columnWidth = scenarioColumnWidth[useLanguage()] * fontScale;
-  const fittingCount = Math.floor((width - 2 * space.lg) / columnWidth);
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.min(MAX_COLUMN_COUNT, fittingCount));
-  return Array.from({ length: columnCount }, (_, columnIndex) =>
-    SCENARIOS.filter((_, index) => index % columnCount === columnIndex),
-  );
-}
+const COLUMN_COUNT = 5;
 
 export function ScenarioLinks() {
+  const t = useStrings(catalogStrings);
   const language = useLanguage();
   const navigation = useAppNavigation();
-  const columns = useScenarioColumns();
+  const getLabel = (scenario: Scenario) =>
+    scenario === 'aerial_photography' ? t('photographyShort') : SCENARIO_NAMES[scenario][language];
   return (
     <Card style={styles.card}>
-      {columns.map((scenarios, columnIndex) => (
-        <Column key={columnIndex} style={styles.column}>
-          {scenarios.map(scenario => (
-            <Touchable
-              key={scenario}
-              onPress={() => navigation.navigate('ModelList', { scenario })}
-              style={styles.link}
-            >
-              <TintedIcon {...SCENARIO_ICONS[scenario]} />
-              <Text variant="caption" align="center">
-                {SCENARIO_NAMES[scenario][language]}
-              </Text>
-            </Touchable>
-          ))}
-        </Column>
-      ))}
+      <Grid columnCount={COLUMN_COUNT} minColumnWidth={scenarioColumnWidth[language]} gap="xxs">
+        {SCENARIOS.map(scenario => (
+          <Touchable
+            key={scenario}
+            onPress={() => navigation.navigate('ModelList', { scenario })}
+            style={styles.link}
+          >
+            <TintedIcon {...SCENARIO_ICONS[scenario]} />
+            <Text variant="caption" align="center">
+              {getLabel(scenario)}
+            </Text>
+          </Touchable>
+        ))}
+      </Grid>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingHorizontal: space.xs, paddingVertical: space.sm },
-  column: { flexGrow: 1, flexShrink: 1 },
+  card: { paddingHorizontal: space.xxs, paddingVertical: space.sm },
   link: { alignItems: 'center', gap: space.xxs, paddingVertical: space.xs },
 });

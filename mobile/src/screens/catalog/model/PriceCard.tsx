@@ -7,6 +7,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { Grid } from '../../../components/Grid';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { formatDate } from '../../../i18n/formatDates';
@@ -21,7 +22,7 @@ function PriceColumn({
   children,
 }: PropsWithChildren<{ label: string; note: string }>) {
   return (
-    <Column flex>
+    <Column>
       <Text variant="footnote" color="secondary">
         {label}
       </Text>
@@ -47,7 +48,7 @@ export function PriceCard({ model, ownPrice, onReportPrice }: PriceCardProps) {
   const range = model.priceMinCny === model.priceMaxCny ? null : formatPriceRange(model, language);
   return (
     <Card gap="md">
-      <Row gap="md" align="flex-start">
+      <Grid columnCount={hasRetailPrice ? 2 : 1} minColumnWidth={minColumnWidth.price}>
         <PriceColumn
           label={t('retailPrice')}
           note={t('priceAsOf', { date: formatDate(model.figuresAsOf, language) })}
@@ -74,8 +75,8 @@ export function PriceCard({ model, ownPrice, onReportPrice }: PriceCardProps) {
               <Text variant="title">{formatYuan(median)}</Text>
             )}
           </PriceColumn>
-        )}
-      </Row>
+        )}{' '}
+      </Grid>
       {range !== null && (
         <Text variant="footnote" color="secondary">
           {t('kitPrices', { range })}

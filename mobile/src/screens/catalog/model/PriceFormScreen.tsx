@@ -19,7 +19,6 @@ import { describeError } from '../../../i18n/describeError';
 import { modelStrings } from '../../../i18n/modelStrings';
 import { useLanguage, useStrings } from '../../../i18n/strings';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { isApiError } from '../../../services/apiError';
 import {
@@ -40,7 +39,6 @@ function PriceForm({ model, purchasePrice }: ModelFormData) {
   const t = useStrings(modelStrings);
   const tCommon = useStrings(commonStrings);
   const language = useLanguage();
-  const navigation = useAppNavigation();
   const toast = useToast();
   const isOnline = useIsOnline();
   const today = getChinaDate(useDevice().getTimeMs());
@@ -52,18 +50,13 @@ function PriceForm({ model, purchasePrice }: ModelFormData) {
     purchasedOn: purchasePrice?.purchasedOn ?? today,
   });
   const purchaseDate = useController({ control: form.control, name: 'purchasedOn' });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
-
-  function closeForm() {
-    allowLeaving();
-    navigation.goBack();
-  }
+  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
 
   const submitPrice = form.handleSubmit(async input => {
     try {
       await savePrice(input).unwrap();
       toast.showSuccess(tCommon('saved'));
-      closeForm();
+      leaveScreen();
     } catch (error) {
       const field = isApiError(error) && FIELDS_BY_REFUSAL_CODE[error.code ?? ''];
       if (field) form.setError(field, { message: describeError(error, language) });
@@ -78,7 +71,11 @@ function PriceForm({ model, purchasePrice }: ModelFormData) {
         purchasePrice && (
           <DeleteButton
             confirmationTitle={t('deletePriceTitle')}
-            onDelete={() => deletePrice(purchasePrice.id).unwrap().then(closeForm)}
+            onDelete={() =>
+              deletePrice(purchasePrice.id)
+                .unwrap()
+                .then(() => leaveScreen())
+            }
           />
         )
       }

@@ -3,12 +3,14 @@ import Star from 'lucide-react-native/icons/star';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
 import { PagedList } from '../../../components/PagedList';
-import { Screen } from '../../../components/Screen';
+import { Screen, ScrollContent } from '../../../components/Screen';
 import { modelStrings } from '../../../i18n/modelStrings';
 import { useLanguage, useStrings } from '../../../i18n/strings';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useRunAsMember } from '../../../navigation/useRunAsMember';
+import { isNotFoundError } from '../../../services/apiError';
 import { useListReviewsInfiniteQuery } from '../../../store/catalog/activityApi';
 import { useModel, useOwnModelData } from '../../../store/catalog/catalogQueries';
 import { useOfflineCopy } from '../../../store/useOfflineCopy';
@@ -20,9 +22,19 @@ export default function ModelReviewsScreen({ route, navigation }: ScreenProps<'M
   const t = useStrings(modelStrings);
   const language = useLanguage();
   const runAsMember = useRunAsMember();
-  const model = useModel(modelId).currentData;
+  const modelQuery = useModel(modelId);
+  const model = modelQuery.currentData;
   const ownReview = useOwnModelData(modelId).currentData?.review;
   const query = useOfflineCopy(useListReviewsInfiniteQuery(modelId));
+  if (isNotFoundError(modelQuery.error)) {
+    return (
+      <Screen title={t('reviews')}>
+        <ScrollContent>
+          <ErrorState error={modelQuery.error} onRetry={modelQuery.refetch} />
+        </ScrollContent>
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={model ? localizeResource(model, language).name : t('reviews')}

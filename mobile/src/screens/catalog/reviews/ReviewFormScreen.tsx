@@ -17,7 +17,6 @@ import { commonStrings } from '../../../i18n/commonStrings';
 import { modelStrings } from '../../../i18n/modelStrings';
 import { useStrings } from '../../../i18n/strings';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { useDeleteReviewMutation, useSaveReviewMutation } from '../../../store/catalog/activityApi';
 import { useIsOnline } from '../../../store/hooks';
@@ -54,7 +53,6 @@ function StarInput({ value, onChange }: { value: number; onChange(stars: number)
 function ReviewForm({ model, review }: ModelFormData) {
   const t = useStrings(modelStrings);
   const tCommon = useStrings(commonStrings);
-  const navigation = useAppNavigation();
   const toast = useToast();
   const isOnline = useIsOnline();
   const [saveReview] = useSaveReviewMutation();
@@ -65,18 +63,13 @@ function ReviewForm({ model, review }: ModelFormData) {
     text: review?.text ?? '',
   });
   const stars = useController({ control: form.control, name: 'stars' });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
-
-  function closeForm() {
-    allowLeaving();
-    navigation.goBack();
-  }
+  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
 
   const submitReview = form.handleSubmit(async input => {
     try {
       await saveReview(input).unwrap();
       toast.showSuccess(tCommon('saved'));
-      closeForm();
+      leaveScreen();
     } catch (error) {
       toast.showError(error);
     }
@@ -89,7 +82,11 @@ function ReviewForm({ model, review }: ModelFormData) {
         review && (
           <DeleteButton
             confirmationTitle={t('deleteReviewTitle')}
-            onDelete={() => deleteReview(review.id).unwrap().then(closeForm)}
+            onDelete={() =>
+              deleteReview(review.id)
+                .unwrap()
+                .then(() => leaveScreen())
+            }
           />
         )
       }

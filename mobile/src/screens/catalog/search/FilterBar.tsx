@@ -71,7 +71,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps) {
           <Chip
             key={name}
             label={selectedLabels[name] ?? t(name)}
-            selected={selectedLabels[name] !== undefined}
+            highlighted={selectedLabels[name] !== undefined}
             trailingIcon={ChevronDown}
             onPress={() => setOpenFilter(name)}
           />

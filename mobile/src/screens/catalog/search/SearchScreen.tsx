@@ -1,7 +1,7 @@
 import type { ModelFilters } from '@hoverbook/core/catalog/model-query';
 import { useEffect, useState } from 'react';
-import { useDebounce } from 'use-debounce';
-import { SEARCH_DEBOUNCE_MS, SearchField } from '../../../components/form/SearchField';
+import { SearchField } from '../../../components/form/SearchField';
+import { useSearchQuery } from '../../../components/form/useSearchQuery';
 import { useToast } from '../../../components/useToast';
 import { catalogStrings } from '../../../i18n/catalogStrings';
 import { searchStrings } from '../../../i18n/searchStrings';
@@ -21,7 +21,7 @@ export default function SearchScreen({ navigation }: ScreenProps<'Search'>) {
   const history = useSearchHistory();
   const [text, setText] = useState('');
   const [filters, setFilters] = useState<ModelFilters>({});
-  const [q] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
+  const q = useSearchQuery(text);
   const hasFilters = Object.values(filters).some(value => value !== undefined);
 
   // Results appear while typing, so opening one counts as submitting the query.
