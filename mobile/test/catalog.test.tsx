@@ -132,6 +132,14 @@ test('a review keeps its text when the session expires during the save', async (
   expect(screen.getByDisplayValue('Steady in wind')).toBeVisible();
 });
 
+test("a search longer than the API's limit shows the empty state", async () => {
+  await renderApp(device);
+  await pressButton('Search drones');
+  fireEvent.changeText(await screen.findByPlaceholderText('Search drones'), 'x'.repeat(300));
+
+  expect(await screen.findByText('No models found')).toBeVisible();
+});
+
 test('raw HTML in an article stays text', async () => {
   await openArticle('<script>alert(1)</script>');
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getOwnerKey } from '../src/services/storageKeys';
 import { createFakeDevice } from './fakeDevice';
-import { openTab, pressButton, renderApp, storeSession } from './renderApp';
+import { openTab, pressButton, pressElement, renderApp, storeSession } from './renderApp';
 import { startInMemoryServer } from './server/inMemoryServer';
 
 let server;
@@ -53,6 +53,16 @@ test('a failed profile save shows the reason and keeps what was typed', async ()
   expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Night Owl');
 });
 
+test('the profile form keeps its text when the session expires during the save', async () => {
+  await openMeAsMember();
+  await pressButton('Edit profile');
+  fireEvent.changeText(await screen.findByLabelText('Nickname'), 'Night Owl');
+  server.sessions.clear();
+  await pressButton('Save');
+  await pressButton('Later');
+  expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Night Owl');
+});
+
 test('clearing the search history also clears it on the server', async () => {
   const user = await openMeAsMember();
   server.catalog.searchHistories.set(user.id, ['mini']);
@@ -66,7 +76,7 @@ test('signing out erases the token', async () => {
   await openMeAsMember();
   await pressButton(/pilot@example.test/);
   await screen.findByText('Sign out?');
-  fireEvent.press(screen.getAllByText('Sign out').at(-1));
+  await pressElement(screen.getAllByText('Sign out').at(-1));
   await screen.findByText('Hello, pilot');
   expect(await device.tokenStore.readToken()).toBeNull();
 });

@@ -1,9 +1,7 @@
-import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { SAMPLE_PLACES } from '../../core/test/sample-places';
 import { createFakeDevice } from './fakeDevice';
-import { App } from '../src/App';
-import { pressButton } from './renderApp';
+import { pressButton, renderAppFromLink } from './renderApp';
 import { startInMemoryServer } from './server/inMemoryServer';
 
 const BEIJING_DEALER_PATH = `places/${SAMPLE_PLACES[3].id}`;
@@ -17,10 +15,7 @@ beforeEach(async () => {
 });
 afterEach(() => server.close());
 
-function openLink(path) {
-  Linking.getInitialURL.mockResolvedValueOnce(`hoverbook://${path}`);
-  return render(<App device={device} />);
-}
+const openLink = path => renderAppFromLink(device, path);
 
 const chooseOption = async name => fireEvent.press(await screen.findByRole('radio', { name }));
 

@@ -1,4 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { App } from '../src/App';
 import { createAppStore } from '../src/store/createAppStore';
 import { startSession } from '../src/store/sessionThunks';
@@ -10,12 +11,23 @@ export async function renderApp(device) {
   return view;
 }
 
+/** Starts the whole app from the link `hoverbook://<path>`. */
+export function renderAppFromLink(device, path: string) {
+  Linking.getInitialURL.mockResolvedValueOnce(`hoverbook://${path}`);
+  return render(<App device={device} />);
+}
+
+/** The asynchronous act() scope also covers updates that the handler makes in microtasks. */
+export async function pressElement(element) {
+  await act(async () => void fireEvent.press(element));
+}
+
 export async function openTab(name: string) {
-  fireEvent.press(await screen.findByLabelText(name));
+  await pressElement(await screen.findByLabelText(name));
 }
 
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await pressElement(await screen.findByRole('button', { name }));
 }
 
 /** Leaves `device` as an earlier sign-in would have, and returns `{token, user}`. */

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createFakeDevice } from './fakeDevice';
 import { openTab, pressButton, renderApp, storeSession } from './renderApp';
 import { startInMemoryServer } from './server/inMemoryServer';
@@ -21,6 +22,16 @@ test("a refused code shows the server's message beside the field", async () => {
   await pressButton('Sign in');
 
   expect(await screen.findByText('That code is no longer valid. Ask for a new one')).toBeVisible();
+});
+
+test("a field's error is announced to screen readers", async () => {
+  await renderApp(device);
+  await openTab('Me');
+  await pressButton('Sign in');
+  await pressButton('Send code');
+  const errorText = (await screen.findByRole('alert')).props.children;
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(errorText);
 });
 
 test('a 401 clears the token and offers to sign in', async () => {

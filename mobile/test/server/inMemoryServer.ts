@@ -24,10 +24,17 @@ function sendRefusal(error, request) {
 /** The API with its data in memory, on a loopback port. e2e/contract holds it to the backend. */
 export async function startInMemoryServer() {
   const context: ServerContext = { app: new Hono(), users: new Map(), sessions: new Map() };
+  const pausedRequests = new Map<string, Promise<void>>();
   const network = {
     /** Every request so far, as "METHOD /path". */
     requests: [] as string[],
     chooseFault: (() => undefined) as (requestLine: string) => Fault | undefined,
+    /** Requests matching `requestLine` wait until the returned function is called. */
+    pauseRequests(requestLine: string) {
+      let resumeRequests;
+      pausedRequests.set(requestLine, new Promise(resolve => (resumeRequests = resolve)));
+      return resumeRequests;
+    },
   };
 
   context.app.onError(sendRefusal);
@@ -35,6 +42,7 @@ export async function startInMemoryServer() {
   context.app.use(async (request, next) => {
     const requestLine = `${request.req.method} ${request.req.path}`;
     network.requests.push(requestLine);
+    await pausedRequests.get(requestLine);
     const fault = network.chooseFault(requestLine);
     if (fault === 'dropRequest') request.env.incoming.socket.destroy();
     if (fault === 'dropRequest' || fault === 'unavailable') throw commonRefusals.unavailable();
