@@ -155,3 +155,18 @@ test('the models in the tray can be compared offline', async ({ page }) => {
 
   await expect(page.getByRole('cell', { name: 'DJI Mavic 4 Pro, 51 min' })).toBeVisible();
 });
+
+test('a picture that failed to load appears when the connection returns', async ({ page }) => {
+  await page.route('**/media/**', route => route.abort());
+  await page.goto('/models/dji-neo');
+  const galleryPage = findButton(page, /^Picture 1/);
+  await galleryPage.waitFor();
+  await goOffline(page);
+  await expect(findText(page, 'You are offline')).toBeVisible();
+  await page.unroute('**/media/**');
+  await page.context().setOffline(false);
+
+  await expect
+    .poll(() => galleryPage.locator('img').evaluate(image => image.naturalWidth))
+    .toBeGreaterThan(0);
+});

@@ -13,7 +13,7 @@ import { Text } from '../../../components/Text';
 import { formatDate } from '../../../i18n/formatDates';
 import { modelStrings } from '../../../i18n/modelStrings';
 import { useLanguage, useStrings } from '../../../i18n/strings';
-import { typography } from '../../../theme/tokens';
+import { minColumnWidth, typography } from '../../../theme/tokens';
 import { RetailPrice } from '../RetailPrice';
 
 function PriceColumn({
