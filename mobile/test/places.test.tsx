@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { SAMPLE_PLACES } from '../../core/test/sample-places';
 import { createFakeDevice } from './fakeDevice';
 import { pressButton, renderAppFromLink } from './renderApp';

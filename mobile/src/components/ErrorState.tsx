@@ -24,6 +24,7 @@ function NotFoundState() {
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }) {
   const t = useStrings(commonStrings);
+  const language = useLanguage();
   if (isNotFoundError(error)) return <NotFoundState />;
   const isOffline = isApiError(error) && error.status === null;
   return (
@@ -31,7 +32,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void
       icon={isOffline ? WifiOff : TriangleAlert}
       tone={isOffline ? 'orange' : 'red'}
       title={t(isOffline ? 'offlineTitle' : 'loadFailedTitle')}
-      message={describeError(error, useLanguage())}
+      message={describeError(error, language)}
       action={{ label: t('retry'), onPress: onRetry }}
     />
   );
