@@ -83,7 +83,7 @@ test('a draft keeps its text, pictures and models through a restart', async () =
 });
 
 test("another member does not get the first one's draft", async () => {
-  await storeSession(server, device, 'second@example.test');
+  await act(() => storeSession(server, device, 'second@example.test'));
   expect(await restartApp()).toHaveDisplayValue('');
 });
 
