@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createQuestionInput } from '../../test/exam-factories';
 import { JUDGE_OPTIONS } from '../exam/question';
+import { toggleAnswer } from '../exam/selection';
 import {
   convertAnswer,
   createQuestionFormValues,
   questionFormSchema,
   rearrangeOptions,
-  toggleAnswer,
 } from './question-form';
 
 const JUDGE_FIELDS = { type: 'judge', options: JUDGE_OPTIONS.zh };

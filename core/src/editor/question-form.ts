@@ -65,13 +65,6 @@ export function convertAnswer(answer: number[], from: QuestionType, to: Question
   return hasSameOptions && answer.length <= 1 ? answer : [];
 }
 
-export function toggleAnswer(type: QuestionType, answer: number[], optionIndex: number): number[] {
-  if (type !== 'multi') return [optionIndex];
-  return answer.includes(optionIndex)
-    ? answer.filter(index => index !== optionIndex)
-    : [...answer, optionIndex];
-}
-
 export interface OptionValues {
   options: string[];
   translations: string[];

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { contentIdSchema, createLocalizedTextSchema } from '../common/schemas';
 import { AIRCRAFT_TYPES, LICENCE_LEVELS, splitCategory, type LicenceCategory } from './categories';
+import { sortByOrder } from './sort-by-order';
 
 export const GUIDE_ANIMATIONS = ['yaw', 'figure-eight'] as const;
 export type GuideAnimation = (typeof GUIDE_ANIMATIONS)[number];
@@ -48,14 +49,11 @@ function isInScope(scope: CategoryScope, category: LicenceCategory): boolean {
 /** The guides for `category` in order, each reduced to the entries that apply to it. */
 export function getCategoryGuides(guides: readonly Guide[], category: LicenceCategory): Guide[] {
   const isApplicable = (scope: CategoryScope) => isInScope(scope, category);
-  return guides
-    .filter(isApplicable)
-    .sort((first, second) => first.order - second.order)
-    .map(guide => ({
-      ...guide,
-      tolerances: guide.tolerances.filter(isApplicable),
-      steps: guide.steps.filter(isApplicable),
-      failures: guide.failures.filter(isApplicable),
-      checklist: guide.checklist.filter(isApplicable),
-    }));
+  return sortByOrder(guides.filter(isApplicable)).map(guide => ({
+    ...guide,
+    tolerances: guide.tolerances.filter(isApplicable),
+    steps: guide.steps.filter(isApplicable),
+    failures: guide.failures.filter(isApplicable),
+    checklist: guide.checklist.filter(isApplicable),
+  }));
 }

@@ -5,6 +5,7 @@ import { createOptionOrder } from './option-order';
 import type { PaperRule } from './paper-rule';
 import type { Question } from './question';
 import { scorePaper } from './scoring';
+import { toggleAnswer } from './selection';
 
 export interface PaperDefinition {
   rule: PaperRule;
@@ -53,20 +54,12 @@ export function startAttempt(
   };
 }
 
-/** Adds `index` to the ascending `indexes`, or removes it if it is there. */
-export function toggleIndex(indexes: readonly number[], index: number): number[] {
-  if (indexes.includes(index)) return indexes.filter(other => other !== index);
-  return [...indexes, index].sort((left, right) => left - right);
-}
-
 /** Applies a tap on the stored option `optionIndex` of the current question. */
 export function selectOption({ paper, sheet }: LiveAttempt, optionIndex: number): AttemptSheet {
-  const answers = sheet.answers.map((selection, index) => {
-    if (index !== sheet.questionIndex) return selection;
-    return paper.questions[index]?.type === 'multi'
-      ? toggleIndex(selection, optionIndex)
-      : [optionIndex];
-  });
+  const { type } = paper.questions[sheet.questionIndex]!;
+  const answers = sheet.answers.map((selection, index) =>
+    index === sheet.questionIndex ? toggleAnswer(type, selection, optionIndex) : selection,
+  );
   return { ...sheet, answers };
 }
 

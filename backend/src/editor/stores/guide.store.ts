@@ -1,11 +1,12 @@
 import { summarizeGuide } from '@hoverbook/core/editor/record-summaries';
 import type { RecordInputs, RecordQuery } from '@hoverbook/core/editor/records';
+import { sortByOrder } from '@hoverbook/core/exam/sort-by-order';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { lockStudyContent, saveStudyContent } from '../../exam/study-revisions';
 import { createSummaryPage, type RecordStore } from '../record-store';
 import { assertReferencesExist } from './references';
-import { findStudyInput, listStudyItems, sortByOrder } from './study-items';
+import { findStudyInput, listStudyItems } from './study-items';
 
 type GuideInput = RecordInputs['guides'];
 

@@ -2,13 +2,14 @@ import { createDependentGroup } from '@hoverbook/core/editor/dependents';
 import { summarizeKeyPoint, summarizeQuestion } from '@hoverbook/core/editor/record-summaries';
 import type { RecordInputs, RecordQuery } from '@hoverbook/core/editor/records';
 import { groupByChapter } from '@hoverbook/core/exam/chapters';
+import { sortByOrder } from '@hoverbook/core/exam/sort-by-order';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, Not } from 'typeorm';
 import { QuestionEntity } from '../../exam/question.entity';
 import { lockStudyContent, saveStudyContent } from '../../exam/study-revisions';
 import { createSummaryPage, type RecordStore } from '../record-store';
 import { assertReferencesExist } from './references';
-import { findStudyInput, listStudyItems, sortByOrder } from './study-items';
+import { findStudyInput, listStudyItems } from './study-items';
 
 type KeyPointInput = RecordInputs['key-points'];
 

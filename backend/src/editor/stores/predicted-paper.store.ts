@@ -1,10 +1,11 @@
 import type { RecordInputs, RecordQuery } from '@hoverbook/core/editor/records';
+import { sortByOrder } from '@hoverbook/core/exam/sort-by-order';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { lockStudyContent, saveStudyContent } from '../../exam/study-revisions';
 import { createSummaryPage, type RecordStore } from '../record-store';
 import { assertReferencesExist } from './references';
-import { findStudyInput, listStudyItems, sortByOrder } from './study-items';
+import { findStudyInput, listStudyItems } from './study-items';
 
 type PredictedPaperInput = RecordInputs['predicted-papers'];
 

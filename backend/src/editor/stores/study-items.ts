@@ -21,7 +21,3 @@ export async function findStudyInput<Kind extends StudyContentKind>(
   const { id, ...input } = revision.content;
   return input;
 }
-
-export function sortByOrder<Item extends { order: number }>(items: Item[]): Item[] {
-  return items.toSorted((left, right) => left.order - right.order);
-}

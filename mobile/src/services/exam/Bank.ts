@@ -9,6 +9,7 @@ import {
 } from '@hoverbook/core/exam/paper-rule';
 import { listPaperQuestionIds, type PredictedPaper } from '@hoverbook/core/exam/predicted-paper';
 import type { Question } from '@hoverbook/core/exam/question';
+import { sortByOrder } from '@hoverbook/core/exam/sort-by-order';
 import type {
   StudyChange,
   StudyContent,
@@ -23,10 +24,6 @@ import type {
 
 export function getItemKey({ kind, id }: Pick<StudyChange, 'kind' | 'id'>): string {
   return `${kind}/${id}`;
-}
-
-function sortByOrder<Item extends { order: number }>(items: Item[]): Item[] {
-  return items.sort((left, right) => left.order - right.order);
 }
 
 function sortByChapter<Item extends { chapter: Chapter }>(items: Item[]): Item[] {

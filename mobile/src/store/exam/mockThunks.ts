@@ -8,10 +8,10 @@ import {
   type PaperDefinition,
   selectOption,
   startAttempt,
-  toggleIndex,
 } from '@hoverbook/core/exam/live-attempt';
 import { drawPaper } from '@hoverbook/core/exam/paper-drawing';
 import type { PaperFormat } from '@hoverbook/core/exam/paper-rule';
+import { toggleIndex } from '@hoverbook/core/exam/selection';
 import { advanceLogicalTime } from '@hoverbook/core/exam/study-event';
 import { v4 as createUuid } from 'uuid';
 import { createSeed } from '../../services/exam/createSeed';

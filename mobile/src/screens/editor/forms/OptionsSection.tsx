@@ -1,14 +1,11 @@
-import {
-  type QuestionFormValues,
-  rearrangeOptions,
-  toggleAnswer,
-} from '@hoverbook/core/editor/question-form';
+import { type QuestionFormValues, rearrangeOptions } from '@hoverbook/core/editor/question-form';
 import {
   JUDGE_OPTIONS,
   MAX_OPTION_COUNT,
   OPTION_LETTERS,
   type QuestionInput,
 } from '@hoverbook/core/exam/question';
+import { toggleAnswer } from '@hoverbook/core/exam/selection';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { type PropsWithChildren, use } from 'react';

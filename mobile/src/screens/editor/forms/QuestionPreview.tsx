@@ -1,6 +1,6 @@
 import { type Language, localizeResource } from '@hoverbook/core/common/language';
-import { toggleAnswer } from '@hoverbook/core/editor/question-form';
 import type { QuestionInput } from '@hoverbook/core/exam/question';
+import { toggleAnswer } from '@hoverbook/core/exam/selection';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';

@@ -1,6 +1,6 @@
-import { toggleIndex } from '@hoverbook/core/exam/live-attempt';
 import type { Question } from '@hoverbook/core/exam/question';
 import { isCorrectSelection } from '@hoverbook/core/exam/scoring';
+import { toggleIndex } from '@hoverbook/core/exam/selection';
 import { useCallback, useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useDevice } from '../../../device/DeviceContext';
