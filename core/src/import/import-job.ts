@@ -39,7 +39,7 @@ export const importDefaultsSchema = z
   .partial();
 export type ImportDefaults = z.infer<typeof importDefaultsSchema>;
 
-export const DEFAULT_FIELDS = importDefaultsSchema.keyof().options;
+const DEFAULT_FIELDS = importDefaultsSchema.keyof().options;
 export const DEFAULT_FIELD_NAMES: Record<keyof ImportDefaults, LocalizedText> = {
   categories: { zh: '执照类别', en: 'Licence categories' },
   chapter: { zh: '章节', en: 'Chapter' },
