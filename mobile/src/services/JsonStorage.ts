@@ -1,14 +1,9 @@
 import { type KeyValueStorage, MAX_KEYS_PER_STORAGE_CALL } from '../device/Device';
+import { splitIntoBatches } from './lists';
 import { SerialQueue } from './SerialQueue';
 import { CACHE_KEY_PREFIX } from './storageKeys';
 
-function splitIntoBatches(keys: string[]): string[][] {
-  const batches: string[][] = [];
-  for (let offset = 0; offset < keys.length; offset += MAX_KEYS_PER_STORAGE_CALL) {
-    batches.push(keys.slice(offset, offset + MAX_KEYS_PER_STORAGE_CALL));
-  }
-  return batches;
-}
+const splitKeys = (keys: string[]) => splitIntoBatches(keys, MAX_KEYS_PER_STORAGE_CALL);
 
 /** JSON values in the device's storage. Operations run in the order in which they were called. */
 export class JsonStorage {
@@ -18,7 +13,7 @@ export class JsonStorage {
 
   async readValues<Value>(keys: string[]): Promise<(Value | undefined)[]> {
     await this.writeQueue.waitForTasks();
-    const reads = splitIntoBatches(keys).map(batch => this.readBatch<Value>(batch));
+    const reads = splitKeys(keys).map(batch => this.readBatch<Value>(batch));
     return (await Promise.all(reads)).flat();
   }
 
@@ -52,7 +47,7 @@ export class JsonStorage {
 
   /** Writes any number of entries, in order. A failure leaves the earlier ones written. */
   async writeInBatches(values: Record<string, unknown>): Promise<void> {
-    for (const batch of splitIntoBatches(Object.keys(values))) {
+    for (const batch of splitKeys(Object.keys(values))) {
       await this.writeValues(Object.fromEntries(batch.map(key => [key, values[key]])));
     }
   }
@@ -74,7 +69,7 @@ export class JsonStorage {
   }
 
   private async removeInBatches(keys: string[]): Promise<void> {
-    for (const batch of splitIntoBatches(keys)) await this.storage.removeMany(batch);
+    for (const batch of splitKeys(keys)) await this.storage.removeMany(batch);
   }
 
   private async findKeys(prefix: string): Promise<string[]> {

@@ -2,6 +2,7 @@ import { type Attempt, listAttemptAnswers } from '@hoverbook/core/exam/attempt';
 import type { StudyEvent } from '@hoverbook/core/exam/study-event';
 import type { StudyRecord } from '@hoverbook/core/exam/study-upload';
 import type { JsonStorage } from '../JsonStorage';
+import { listRange } from '../lists';
 import { SerialQueue } from '../SerialQueue';
 import { VISITOR_ID } from '../storageKeys';
 import {
@@ -14,7 +15,7 @@ import { prepareEventWrites, readAllEvents, readProgress } from './eventHistorie
 import { copyPracticeSessions } from './practiceStorage';
 import type { ProgressEntry } from './ProgressIndex';
 import { MAX_EVENTS_PER_WRITE, splitRecords } from './recordBatches';
-import { getStudyKey, listRange } from './studyKeys';
+import { getStudyKey } from './studyKeys';
 
 interface LogHead {
   /** Records awaiting upload have the indexes from `outboxStart` up to `outboxEnd`. */

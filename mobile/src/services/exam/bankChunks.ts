@@ -1,4 +1,5 @@
 import type { StudyChange } from '@hoverbook/core/exam/study-content';
+import { splitIntoBatches } from '../lists';
 import { getItemKey } from './Bank';
 
 const MAX_CHUNK_BYTES = 500_000;
@@ -12,18 +13,7 @@ export interface BankChunk {
 }
 
 function splitBySize(items: StudyChange[]): StudyChange[][] {
-  const groups: StudyChange[][] = [];
-  let groupLength = Infinity;
-  for (const item of items) {
-    const itemLength = JSON.stringify([item]).length;
-    if (groupLength + itemLength > MAX_CHUNK_LENGTH) {
-      groups.push([]);
-      groupLength = 0;
-    }
-    groups.at(-1)?.push(item);
-    groupLength += itemLength;
-  }
-  return groups;
+  return splitIntoBatches(items, MAX_CHUNK_LENGTH, item => JSON.stringify([item]).length);
 }
 
 /**

@@ -6,8 +6,9 @@ import {
 } from '@hoverbook/core/exam/progress';
 import { compareEvents, type StudyEvent } from '@hoverbook/core/exam/study-event';
 import type { JsonStorage } from '../JsonStorage';
+import { groupItems, listRange } from '../lists';
 import type { ProgressEntry } from './ProgressIndex';
-import { getStudyKey, listRange } from './studyKeys';
+import { getStudyKey } from './studyKeys';
 
 // An answer rewrites one shard and one page, so these bound the size of its write.
 const SHARD_COUNT = 900;
@@ -30,16 +31,6 @@ function getShardIndex(id: string): number {
   let hash = 0;
   for (let index = 0; index < id.length; index++) hash = (hash * 31 + id.charCodeAt(index)) >>> 0;
   return hash % SHARD_COUNT;
-}
-
-function groupItems<Key, Item>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const group = groups.get(getKey(item)) ?? [];
-    group.push(item);
-    groups.set(getKey(item), group);
-  }
-  return groups;
 }
 
 /** Puts the events of each shard together, so that a batch of them rewrites few shards. */

@@ -4,7 +4,8 @@ import type {
   SavedSession,
 } from '@hoverbook/core/exam/practice-session';
 import type { JsonStorage } from '../JsonStorage';
-import { getStudyKey, listRange } from './studyKeys';
+import { listRange } from '../lists';
+import { getStudyKey } from './studyKeys';
 
 // An answer rewrites one page, however long the session is.
 const ENTRIES_PER_PAGE = 25;
