@@ -1,6 +1,7 @@
 import { MAX_POST_IMAGES, MAX_POST_LENGTH, MAX_POST_MODELS } from '@hoverbook/core/community/post';
 import Trash from 'lucide-react-native/icons/trash';
 import { Button } from '../../components/Button';
+import { ModelTagsField } from '../../components/catalog/ModelTagsField';
 import { FormTextField } from '../../components/form/FormTextField';
 import { ImageUploadField } from '../../components/form/ImageUploadField';
 import { useConfirmDiscard } from '../../components/form/useConfirmDiscard';
@@ -17,7 +18,6 @@ import { removeDraft } from '../../store/circle/postDraft';
 import { publishPost, updatePost } from '../../store/circle/postThunks';
 import { useAppDispatch, useIsOnline } from '../../store/hooks';
 import { hasPendingUploads } from '../../store/imageUploads';
-import { ModelTagsField } from './ModelTagsField';
 import { type PostDraftOptions, usePostDraft } from './usePostDraft';
 
 export function PostForm({ title, ...draftOptions }: PostDraftOptions & { title: string }) {

@@ -16,8 +16,9 @@ import { usePendingInvitationCount } from '../../store/nearby/usePendingInvitati
 import { LocationSharingRow } from '../nearby/LocationSharingRow';
 import { AccountSection } from './AccountSection';
 import { MeShortcuts } from './MeShortcuts';
-import { ProfileHero, VisitorHero } from './ProfileHero';
+import { ProfileHero } from './ProfileHero';
 import { SettingsSection } from './SettingsSection';
+import { VisitorHero } from './VisitorHero';
 
 export default function MeScreen({ navigation }: TabScreenProps<'Me'>) {
   const t = useStrings(meStrings);

@@ -3,12 +3,10 @@ import { useIsFocused } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
 import { Hero } from '../../components/Hero';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { commonStrings } from '../../i18n/commonStrings';
 import { formatCity } from '../../i18n/formatCity';
 import { formatDate } from '../../i18n/formatDates';
 import { meStrings } from '../../i18n/meStrings';
@@ -75,29 +73,6 @@ export function ProfileHero({ user }: { user: User }) {
         <Statistic label={t('likeCount')} count={summary?.receivedLikeCount} />
         <Statistic label={t('droneCount')} count={summary?.ownedModels.length} />
       </Row>
-    </Hero>
-  );
-}
-
-export function VisitorHero() {
-  const t = useStrings(meStrings);
-  const tCommon = useStrings(commonStrings);
-  const navigation = useAppNavigation();
-  return (
-    <Hero>
-      <Column gap="xs">
-        <Text variant="title" color="onHero">
-          {t('visitorTitle')}
-        </Text>
-        <Text variant="footnote" color="onHeroSecondary">
-          {t('visitorMessage')}
-        </Text>
-      </Column>
-      <Button
-        label={tCommon('signIn')}
-        variant="hero"
-        onPress={() => navigation.navigate('SignIn')}
-      />
     </Hero>
   );
 }

@@ -5,6 +5,7 @@ import { getDistanceKm } from '@hoverbook/core/geo/distance';
 import type { Place } from '@hoverbook/core/places/place';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
+import { listBrandNames } from '../../components/catalog/useBrandOptions';
 import { TintedIcon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import type { Option } from '../../components/options';
@@ -16,7 +17,6 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { space } from '../../theme/tokens';
 import { PlaceActions } from './PlaceActions';
 import { getCityName, PLACE_SYMBOLS } from './placeDisplay';
-import { listBrandNames } from './useBrandOptions';
 
 interface PlaceCardProps {
   place: Place;

@@ -7,6 +7,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { listBrandNames, useBrandOptions } from '../../components/catalog/useBrandOptions';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { ListGroup, ListRow } from '../../components/ListRow';
@@ -27,7 +28,6 @@ import { usePosition } from '../../store/places/usePosition';
 import { useOfflineCopy } from '../../store/useOfflineCopy';
 import { PlaceActions } from './PlaceActions';
 import { createPlacePin, formatRegion, getPostalAddress, PLACE_SYMBOLS } from './placeDisplay';
-import { listBrandNames, useBrandOptions } from './useBrandOptions';
 
 const MAP_RADIUS_KM = 11;
 const RING_RADII_KM = [5, 10];

@@ -5,6 +5,7 @@ import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
+import { useBrandOptions } from '../../components/catalog/useBrandOptions';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/form/SearchField';
 import { useSearchQuery } from '../../components/form/useSearchQuery';
@@ -21,7 +22,6 @@ import { PLACE_SYMBOLS } from './placeDisplay';
 import { PlaceFilterBar } from './PlaceFilterBar';
 import { PlaceList } from './PlaceList';
 import { PlaceMap } from './PlaceMap';
-import { useBrandOptions } from './useBrandOptions';
 
 export default function PlacesScreen({ route: { params }, navigation }: ScreenProps<'Places'>) {
   const { kind, brandId, licenceCategory } = params;

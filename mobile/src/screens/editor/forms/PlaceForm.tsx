@@ -7,6 +7,7 @@ import {
 } from '@hoverbook/core/places/place-input';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { useBrandOptions } from '../../../components/catalog/useBrandOptions';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { PickerField } from '../../../components/form/PickerField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
@@ -14,7 +15,6 @@ import { CityPicker } from '../../../components/map/CityPicker';
 import { createOptions } from '../../../components/options';
 import { editorFieldStrings } from '../../../i18n/editorFieldStrings';
 import { useLanguage, useStrings } from '../../../i18n/strings';
-import { useBrandOptions } from '../../places/useBrandOptions';
 import type { ResourceFormProps } from '../editSession';
 import { CategoriesField } from '../fields/CategoriesField';
 import type { ControlProps } from '../fields/fieldProps';

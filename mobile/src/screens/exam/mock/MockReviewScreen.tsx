@@ -18,11 +18,12 @@ import { space } from '../../../theme/tokens';
 import { AnswerSheet } from '../question/AnswerSheet';
 import { BookmarkButton } from '../question/BookmarkButton';
 import { Explanation } from '../question/Explanation';
+import { getOutcome } from '../question/getOutcome';
 import { QuestionPager } from '../question/QuestionPager';
 import { QuestionSettings } from '../question/QuestionSettings';
 import { QuestionToolbar } from '../question/QuestionToolbar';
 import { QuestionView } from '../question/QuestionView';
-import { getOutcome, Verdict } from '../question/Verdict';
+import { Verdict } from '../question/Verdict';
 import type { ReviewFilter } from '../routes';
 import { AttemptGate } from './AttemptGate';
 

@@ -26,7 +26,8 @@ export default function DrillScreen({ route }: ScreenProps<'Drill'>) {
   // A link may carry any kind.
   const drillKind = DRILL_KINDS.find(kind => kind === route.params.kind) ?? DRILL_KINDS[0];
   const title = DRILLS[drillKind].name[useLanguage()];
-  const { answerCount, wrongCount } = useGetProgress()(getDrillProgressId(drillKind));
+  const getProgress = useGetProgress();
+  const { answerCount, wrongCount } = getProgress(getDrillProgressId(drillKind));
   const [seed, setSeed] = useState(createSeed);
   const [selection, setSelection] = useState<number[]>([]);
   const question = useMemo(

@@ -18,9 +18,10 @@ import { selectGetProgress } from '../../../store/exam/studySlice';
 import { useAppSelector, useAppStore } from '../../../store/hooks';
 import { size } from '../../../theme/tokens';
 import { Explanation } from '../question/Explanation';
+import { getOutcome } from '../question/getOutcome';
 import { Prerendered } from '../question/Prerendered';
 import { QuestionOptions, QuestionStem } from '../question/QuestionView';
-import { getOutcome, Verdict } from '../question/Verdict';
+import { Verdict } from '../question/Verdict';
 import { usePracticeAnswer } from './PracticeAnswersContext';
 
 const VISIBLE_OPTIONS_HEIGHT = 5 * size.button;

@@ -10,7 +10,7 @@ import { practiceStrings } from '../../../i18n/practiceStrings';
 import { questionStrings } from '../../../i18n/questionStrings';
 import { useStrings } from '../../../i18n/strings';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { getOutcome } from '../question/Verdict';
+import { getOutcome } from '../question/getOutcome';
 import { QuestionCard } from '../QuestionCard';
 import { StatRow } from '../StatRow';
 

@@ -1,17 +1,12 @@
 import { OPTION_LETTERS } from '@hoverbook/core/exam/question';
-import { isCorrectSelection } from '@hoverbook/core/exam/scoring';
 import { Text } from '../../../components/Text';
 import { questionStrings } from '../../../i18n/questionStrings';
 import { useStrings } from '../../../i18n/strings';
 import { Row } from '../../../components/Layout';
+import { getOutcome } from './getOutcome';
 import type { ShownQuestion } from './QuestionView';
 
 const OUTCOME_TONES = { correct: 'green', wrong: 'red', blank: 'orange' } as const;
-
-export function getOutcome(question: Pick<ShownQuestion, 'answer'>, selection: number[] | null) {
-  if (!selection?.length) return 'blank';
-  return isCorrectSelection(question, selection) ? 'correct' : 'wrong';
-}
 
 interface VerdictProps {
   question: ShownQuestion;

@@ -4,13 +4,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ModelPickerSheet } from '../../components/catalog/ModelPickerSheet';
-import { Chip } from '../../components/Chip';
-import { Field } from '../../components/form/Field';
-import { Row } from '../../components/Layout';
 import { circleStrings } from '../../i18n/circleStrings';
 import { useLanguage, useStrings } from '../../i18n/strings';
 import { space } from '../../theme/tokens';
+import { Chip } from '../Chip';
+import { Field } from '../form/Field';
+import { Row } from '../Layout';
+import { ModelPickerSheet } from './ModelPickerSheet';
 
 interface ModelTagsFieldProps {
   label: string;

@@ -1,13 +1,12 @@
 import { localizeResource } from '@hoverbook/core/common/language';
-import type { Option } from '../../components/options';
 import { useLanguage } from '../../i18n/strings';
-import { useListBrandsQuery } from '../../store/catalog/catalogApi';
-import { useOfflineCopy } from '../../store/useOfflineCopy';
+import { useBrands } from '../../store/catalog/catalogQueries';
+import type { Option } from '../options';
 
 /** Each brand's id and name. Empty until the brands have loaded. */
 export function useBrandOptions(): Option<string>[] {
   const language = useLanguage();
-  const { currentData: brands = [] } = useOfflineCopy(useListBrandsQuery());
+  const { currentData: brands = [] } = useBrands();
   return brands.map(brand => ({ value: brand.id, label: localizeResource(brand, language).name }));
 }
 
