@@ -53,7 +53,7 @@ test('5,000 questions read back offline from rows of at most 500 kB (scenario 20
   ).toBeLessThanOrEqual(500_000);
 });
 
-test('a download that is cut midway leaves the old bank whole (scenario 20)', async () => {
+test('a download that is interrupted leaves the old bank whole (scenario 20)', async () => {
   reviseAllQuestions();
   let requestIndex = 0;
   server.network.chooseFault = () => (requestIndex++ >= 3 ? 'dropRequest' : undefined);

@@ -23,10 +23,10 @@ async function createMemberPhone(email?) {
   return Object.assign(phone, { user: await phone.signIn(email) });
 }
 
-/** Syncs over a network that fails from the request with the index `cutIndex` onwards. */
-async function syncWithCut(phone, cutIndex, fault) {
+/** Syncs over a network that fails from the request with the index `firstFailureIndex` onwards. */
+async function runInterruptedSync(phone, firstFailureIndex, fault) {
   let requestIndex = 0;
-  server.network.chooseFault = () => (requestIndex++ >= cutIndex ? fault : undefined);
+  server.network.chooseFault = () => (requestIndex++ >= firstFailureIndex ? fault : undefined);
   await phone.syncLog();
   server.network.chooseFault = () => undefined;
 }
@@ -76,7 +76,7 @@ test("a new phone's 5 answers join an account's 500 (scenario 6)", async () => {
   expect([oldPhone.countAnswers(), newPhone.countAnswers(), serverCount]).toEqual([505, 505, 505]);
 });
 
-test('a download cut after its first page keeps that page', async () => {
+test('a download interruptedSync after its first page keeps that page', async () => {
   const oldPhone = await createMemberPhone();
   await oldPhone.practiseQuestions(
     Array.from({ length: FEED_PAGE_SIZE + 1 }, (_, index) => questions[index % questions.length]),
@@ -84,19 +84,19 @@ test('a download cut after its first page keeps that page', async () => {
   );
   await oldPhone.syncLog();
   const newPhone = await createMemberPhone();
-  await syncWithCut(newPhone, 1, 'dropRequest');
+  await runInterruptedSync(newPhone, 1, 'dropRequest');
 
   expect(newPhone.countAnswers()).toBe(FEED_PAGE_SIZE);
 });
 
 describe.each(['dropRequest', 'dropResponse'])('with the fault %s', fault => {
   test.each([0, 1, 2, 3])(
-    'a sync cut at request %i delivers everything later, once (scenario 7)',
-    async cutIndex => {
+    'a sync interrupted at request %i delivers everything later, once (scenario 7)',
+    async firstFailureIndex => {
       const phone = await createMemberPhone();
       // One more than an upload may carry, so the sync takes four requests.
       for (let count = 0; count < 21; count++) await phone.sitShortMock();
-      await syncWithCut(phone, cutIndex, fault);
+      await runInterruptedSync(phone, firstFailureIndex, fault);
       await phone.restartApp();
       await phone.syncLog();
 
@@ -108,17 +108,20 @@ describe.each(['dropRequest', 'dropResponse'])('with the fault %s', fault => {
 
 test("a visitor's work goes to the first account only (scenario 8)", async () => {
   const phone = await createPhone(server);
-  const countWork = () => [phone.getAttempts().length, phone.listWrongIds().length];
+  const countAttemptsAndWrongAnswers = () => [
+    phone.getAttempts().length,
+    phone.listWrongIds().length,
+  ];
   await phone.sitShortMock();
   await phone.practiseQuestions(questions.slice(0, 30), WRONG_OPTION);
   await phone.signIn('first@example.test');
   await phone.signOut();
 
   await phone.signIn('second@example.test');
-  expect(countWork()).toEqual([0, 0]);
+  expect(countAttemptsAndWrongAnswers()).toEqual([0, 0]);
   await phone.signOut();
   await phone.signIn('first@example.test');
-  expect(countWork()).toEqual([1, 30]);
+  expect(countAttemptsAndWrongAnswers()).toEqual([1, 30]);
 });
 
 test("a sync that is under way at sign-out never uploads under the next member's token", async () => {
@@ -167,7 +170,7 @@ test('a phone uploads its log again after the server is restored from a backup',
   expect(server.exam.listRecords(phone.user.id)).toHaveLength(4);
 });
 
-test('any interleaving of devices, retries, cuts and restores ends in the same state', async () => {
+test('any interleaving of devices, retries, interruptions and restores ends in the same state', async () => {
   const optionIndex = fc.constantFrom(CORRECT_OPTION, WRONG_OPTION);
   const step = fc.record({
     action: fc.constantFrom(
@@ -177,7 +180,7 @@ test('any interleaving of devices, retries, cuts and restores ends in the same s
       'mock',
       'sync',
       'sync',
-      'cut',
+      'interruptedSync',
       'restart',
       'shiftClock',
       'restore',
@@ -185,7 +188,7 @@ test('any interleaving of devices, retries, cuts and restores ends in the same s
     phoneIndex: fc.nat(2),
     questionIndex: fc.nat(2),
     optionIndex,
-    cutIndex: fc.nat(1),
+    firstFailureIndex: fc.nat(1),
     fault: fc.constantFrom('dropRequest', 'dropResponse', 'unavailable'),
     offsetMs: fc.integer({ min: -2 * DAY_MS, max: 2 * DAY_MS }),
   });
@@ -202,7 +205,8 @@ test('any interleaving of devices, retries, cuts and restores ends in the same s
       ),
     mock: (phone, { optionIndex }) => phone.sitShortMock(optionIndex),
     sync: phone => phone.syncLog(),
-    cut: (phone, { cutIndex, fault }) => syncWithCut(phone, cutIndex, fault),
+    interruptedSync: (phone, { firstFailureIndex, fault }) =>
+      runInterruptedSync(phone, firstFailureIndex, fault),
     restart: phone => phone.restartApp(),
     shiftClock: (phone, { offsetMs }) => (phone.clocks.wallMs += offsetMs),
     restore: () => server.exam.recordRows.splice(-2),
