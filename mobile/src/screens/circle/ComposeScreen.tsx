@@ -1,8 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
+import { LoadingScreen } from '../../components/LoadingScreen';
 import { MemberGate } from '../../components/MemberGate';
-import { QueryView } from '../../components/QueryView';
-import { Screen, ScrollContent } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { circleStrings } from '../../i18n/circleStrings';
 import { useStrings } from '../../i18n/strings';
 import type { ScreenProps } from '../../navigation/routes';
@@ -28,13 +28,7 @@ function DraftLoader({ title, draftKey, postId }: DraftLoaderProps) {
   }, [dispatch, draftKey]);
 
   if (postId && !post) {
-    return (
-      <Screen title={title}>
-        <ScrollContent>
-          <QueryView query={postQuery}>{() => null}</QueryView>
-        </ScrollContent>
-      </Screen>
-    );
+    return <LoadingScreen title={title} query={postQuery} />;
   }
   if (!readResult) return <Screen title={title} />;
   return <PostForm title={title} draftKey={draftKey} post={post} {...readResult} />;

@@ -3,8 +3,7 @@ import type { EditableRecord, RecordInputs } from '@hoverbook/core/editor/record
 import type { Resource } from '@hoverbook/core/editor/resources';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ComponentType, useState } from 'react';
-import { type QueryResult, QueryView } from '../../components/QueryView';
-import { Screen, ScrollContent } from '../../components/Screen';
+import { LoadingScreen } from '../../components/LoadingScreen';
 import { editorStrings } from '../../i18n/editorStrings';
 import { useStrings } from '../../i18n/strings';
 import type { ScreenProps } from '../../navigation/routes';
@@ -37,23 +36,13 @@ const RESOURCE_FORMS: { [Name in Resource]: ComponentType<ResourceFormProps<Name
   places: PlaceForm,
 };
 
-function LoadingForm({ resource, query }: { resource: Resource; query: QueryResult<unknown> }) {
-  const t = useStrings(editorStrings);
-  return (
-    <Screen title={t(resource)}>
-      <ScrollContent>
-        <QueryView query={query}>{() => null}</QueryView>
-      </ScrollContent>
-    </Screen>
-  );
-}
-
 interface RecordEditorProps<Name extends Resource> extends RecordPreset {
   resource: Name;
   id?: string;
 }
 
 function RecordEditor<Name extends Resource>({ resource, id, ...preset }: RecordEditorProps<Name>) {
+  const t = useStrings(editorStrings);
   const dispatch = useAppDispatch();
   const bank = useAppSelector(state => state.bank);
   // Copied out of the query cache, so that no refetch or sign-out replaces an open form.
@@ -73,14 +62,14 @@ function RecordEditor<Name extends Resource>({ resource, id, ...preset }: Record
     setRecord(remote);
   }
 
-  if (id && !record) return <LoadingForm resource={resource} query={query} />;
+  if (id && !record) return <LoadingScreen title={t(resource)} query={query} />;
   if (RESOURCE_DEFINITIONS[resource].group === 'examBank' && !bank.bank) {
     const bankQuery = {
       error: bank.updateError,
       isFetching: false,
       refetch: () => dispatch(updateBank()),
     };
-    return <LoadingForm resource={resource} query={bankQuery} />;
+    return <LoadingScreen title={t(resource)} query={bankQuery} />;
   }
 
   const ResourceForm: ComponentType<ResourceFormProps<Name>> = RESOURCE_FORMS[resource];

@@ -15,16 +15,6 @@ import { selectIsStudyReady } from '../../store/exam/examHooks';
 import { retryExamRestore } from '../../store/exam/examService';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
-export function LoadingScreen(headerProps: ScreenHeaderProps) {
-  return (
-    <Screen {...headerProps}>
-      <ScrollContent>
-        <Skeleton />
-      </ScrollContent>
-    </Screen>
-  );
-}
-
 function StudyFallback() {
   const t = useStrings(examHomeStrings);
   const tCommon = useStrings(commonStrings);

@@ -1,9 +1,8 @@
 import type { User } from '@hoverbook/core/account/user';
 import type { ModelTag } from '@hoverbook/core/community/model-tag';
 import { useState } from 'react';
+import { LoadingScreen } from '../../components/LoadingScreen';
 import { MemberGate } from '../../components/MemberGate';
-import { QueryView } from '../../components/QueryView';
-import { Screen, ScrollContent } from '../../components/Screen';
 import { meStrings } from '../../i18n/meStrings';
 import { useStrings } from '../../i18n/strings';
 import { useGetProfileSummaryQuery } from '../../store/account/accountApi';
@@ -24,14 +23,6 @@ export default function EditProfileScreen() {
   if (user && query.currentData) setProfile({ user, ownedModels: query.currentData.ownedModels });
 
   return (
-    <MemberGate title={title}>
-      {() => (
-        <Screen title={title}>
-          <ScrollContent>
-            <QueryView query={query}>{() => null}</QueryView>
-          </ScrollContent>
-        </Screen>
-      )}
-    </MemberGate>
+    <MemberGate title={title}>{() => <LoadingScreen title={title} query={query} />}</MemberGate>
   );
 }

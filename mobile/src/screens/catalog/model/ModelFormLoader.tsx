@@ -1,9 +1,8 @@
 import type { OwnModelData } from '@hoverbook/core/catalog/member-data';
 import type { Model } from '@hoverbook/core/catalog/model';
 import { type ReactNode, useState } from 'react';
+import { LoadingScreen } from '../../../components/LoadingScreen';
 import { MemberGate } from '../../../components/MemberGate';
-import { QueryView } from '../../../components/QueryView';
-import { Screen, ScrollContent } from '../../../components/Screen';
 import { useGetOwnModelDataQuery } from '../../../store/catalog/activityApi';
 import { useModel } from '../../../store/catalog/catalogQueries';
 import { useUser } from '../../../store/hooks';
@@ -32,13 +31,7 @@ export function ModelFormLoader({ modelId, title, children: renderForm }: ModelF
   return (
     <MemberGate title={title}>
       {() => (
-        <Screen title={title}>
-          <ScrollContent>
-            <QueryView<unknown> query={modelQuery.currentData ? ownDataQuery : modelQuery}>
-              {() => null}
-            </QueryView>
-          </ScrollContent>
-        </Screen>
+        <LoadingScreen title={title} query={modelQuery.currentData ? ownDataQuery : modelQuery} />
       )}
     </MemberGate>
   );

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { ErrorState } from '../../../components/ErrorState';
-import { Screen, ScrollContent } from '../../../components/Screen';
+import { LoadingScreen } from '../../../components/LoadingScreen';
 import { type AttemptReview, useGetAttemptReviewQuery } from '../../../store/exam/attemptApi';
-import { LoadingScreen, StudyGate } from '../StudyGate';
+import { StudyGate } from '../StudyGate';
 
 interface AttemptGateProps {
   id: string;
@@ -11,16 +10,9 @@ interface AttemptGateProps {
 }
 
 function AttemptLoader({ id, title, children: renderScreen }: AttemptGateProps) {
-  const { currentData, error, refetch } = useGetAttemptReviewQuery(id);
-  if (currentData) return renderScreen(currentData);
-  if (!error) return <LoadingScreen title={title} />;
-  return (
-    <Screen title={title}>
-      <ScrollContent>
-        <ErrorState error={error} onRetry={refetch} />
-      </ScrollContent>
-    </Screen>
-  );
+  const query = useGetAttemptReviewQuery(id);
+  if (query.currentData) return renderScreen(query.currentData);
+  return <LoadingScreen title={title} query={query} />;
 }
 
 /** Renders a screen once a finished attempt and its question revisions have loaded. */

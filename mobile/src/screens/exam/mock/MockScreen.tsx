@@ -1,13 +1,14 @@
 import Timer from 'lucide-react-native/icons/timer';
 import { useEffect } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
+import { LoadingScreen } from '../../../components/LoadingScreen';
 import { Screen, ScrollContent } from '../../../components/Screen';
 import { mockStrings } from '../../../i18n/mockStrings';
 import { useStrings } from '../../../i18n/strings';
 import type { ScreenProps } from '../../../navigation/routes';
 import { selectVisibleMock } from '../../../store/exam/mockSlice';
 import { useAppSelector } from '../../../store/hooks';
-import { LoadingScreen, StudyGate } from '../StudyGate';
+import { StudyGate } from '../StudyGate';
 import { MockRunner } from './MockRunner';
 
 /** A restored mock skips `StudyGate`: it holds its own questions and outlasts a change of owner. */
