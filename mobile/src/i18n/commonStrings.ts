@@ -19,6 +19,7 @@ export const commonStrings = defineStrings('common', {
   clear: { zh: '清除', en: 'Clear' },
   close: { zh: '关闭', en: 'Close' },
   delete: { zh: '删除', en: 'Delete' },
+  cannotUndo: { zh: '删除后无法恢复。', en: 'This cannot be undone.' },
   done: { zh: '完成', en: 'Done' },
   edit: { zh: '编辑', en: 'Edit' },
   goBack: { zh: '返回上一页', en: 'Go back' },

@@ -40,7 +40,6 @@ export const modelStrings = defineStrings('model', {
     en: 'The median counts purchases from the last {{count}} days.',
   },
   deletePriceTitle: { zh: '删除这条报价？', en: 'Delete your price report?' },
-  cannotUndo: { zh: '删除后无法恢复。', en: 'This cannot be undone.' },
 
   weightClass: { zh: '{{name}}无人机', en: '{{name}} class' },
   licenceNeeded: { zh: '需要操控员执照', en: 'Licence needed' },

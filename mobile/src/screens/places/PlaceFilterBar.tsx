@@ -2,52 +2,19 @@ import type { Province } from '@hoverbook/core/geo/regions';
 import { PLACE_KINDS } from '@hoverbook/core/places/place';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { HorizontalScroller } from '../../components/HorizontalScroller';
 import { Column } from '../../components/Layout';
+import { OptionChip } from '../../components/OptionChip';
 import { createCategoryOptions, type Option } from '../../components/options';
-import { OptionSheet } from '../../components/OptionSheet';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { commonStrings } from '../../i18n/commonStrings';
 import { mapStrings } from '../../i18n/mapStrings';
 import { placeStrings } from '../../i18n/placeStrings';
 import { useLanguage, useStrings } from '../../i18n/strings';
 import type { PositionStatus } from '../../store/places/usePosition';
 import { space } from '../../theme/tokens';
 import type { PlacesParamList } from './routes';
-
-interface OptionChipProps<Value> {
-  title: string;
-  options: Option<Value>[];
-  value: Value | undefined;
-  onChange(value: Value | undefined): void;
-}
-
-function OptionChip<Value>({ title, options, value, onChange }: OptionChipProps<Value>) {
-  const tCommon = useStrings(commonStrings);
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Chip
-        label={options.find(option => option.value === value)?.label ?? title}
-        highlighted={value !== undefined}
-        trailingIcon={ChevronDown}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <OptionSheet
-          title={title}
-          options={[{ value: undefined, label: tCommon('all') }, ...options]}
-          value={value}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-}
 
 interface PlaceFilterBarProps {
   params: PlacesParamList['Places'];

@@ -8,6 +8,7 @@ import dayjs from 'dayjs';
 import { useController } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { DeleteButton } from '../../../components/DeleteButton';
 import { CalendarDateField } from '../../../components/form/CalendarDateField';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
@@ -26,7 +27,6 @@ import {
   useSavePurchasePriceMutation,
 } from '../../../store/catalog/activityApi';
 import { useIsOnline } from '../../../store/hooks';
-import { DeleteButton } from '../DeleteButton';
 import { ModelFormHeading } from './ModelFormHeading';
 import { type ModelFormData, ModelFormLoader } from './ModelFormLoader';
 

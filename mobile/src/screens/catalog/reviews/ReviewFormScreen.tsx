@@ -5,6 +5,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { DeleteButton } from '../../../components/DeleteButton';
 import { Field } from '../../../components/form/Field';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
@@ -21,7 +22,6 @@ import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { useDeleteReviewMutation, useSaveReviewMutation } from '../../../store/catalog/activityApi';
 import { useIsOnline } from '../../../store/hooks';
 import { space } from '../../../theme/tokens';
-import { DeleteButton } from '../DeleteButton';
 import { ModelFormHeading } from '../model/ModelFormHeading';
 import { type ModelFormData, ModelFormLoader } from '../model/ModelFormLoader';
 

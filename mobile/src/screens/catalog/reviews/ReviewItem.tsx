@@ -1,5 +1,6 @@
 import type { Review } from '@hoverbook/core/catalog/review';
 import { Avatar } from '../../../components/Avatar';
+import { DeleteButton } from '../../../components/DeleteButton';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useDevice } from '../../../device/DeviceContext';
@@ -8,7 +9,6 @@ import { modelStrings } from '../../../i18n/modelStrings';
 import { useLanguage, useStrings } from '../../../i18n/strings';
 import { useDeleteReviewMutation } from '../../../store/catalog/activityApi';
 import { useUser } from '../../../store/hooks';
-import { DeleteButton } from '../DeleteButton';
 import { Stars } from './Stars';
 
 export function ReviewByline({ review }: { review: Review }) {

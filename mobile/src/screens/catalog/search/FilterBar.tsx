@@ -1,18 +1,15 @@
 import type { ModelFilters } from '@hoverbook/core/catalog/model-query';
 import { SCENARIO_NAMES, SCENARIOS } from '@hoverbook/core/catalog/scenarios';
-import { localizeResource } from '@hoverbook/core/common/language';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
+import { useBrandOptions } from '../../../components/catalog/useBrandOptions';
 import { Chip } from '../../../components/Chip';
 import { HorizontalScroller } from '../../../components/HorizontalScroller';
-import { OptionSheet } from '../../../components/OptionSheet';
+import { OptionChip } from '../../../components/OptionChip';
+import { createOptions } from '../../../components/options';
 import { searchStrings } from '../../../i18n/searchStrings';
 import { useLanguage, useStrings } from '../../../i18n/strings';
-import { useBrands } from '../../../store/catalog/catalogQueries';
 import { formatPriceFilter, PriceFilterSheet } from './PriceFilterSheet';
-
-const FILTER_NAMES = ['brand', 'scenario', 'price', 'weight'] as const;
-type FilterName = (typeof FILTER_NAMES)[number];
 
 const WEIGHT_RANGES = [
   { labelKey: 'under250G', minWeightG: undefined, maxWeightG: 249.99 },
@@ -30,18 +27,10 @@ interface FilterBarProps {
 export function FilterBar({ filters, onChange }: FilterBarProps) {
   const t = useStrings(searchStrings);
   const language = useLanguage();
-  const [openFilter, setOpenFilter] = useState<FilterName>();
-  const brands = useBrands().currentData ?? [];
+  const brandOptions = useBrandOptions();
+  const [isPriceSheetOpen, setIsPriceSheetOpen] = useState(false);
 
-  const anyOption = { value: undefined, label: t('any') };
-  const brandOptions = brands.map(brand => ({
-    value: brand.id,
-    label: localizeResource(brand, language).name,
-  }));
-  const scenarioOptions = SCENARIOS.map(value => ({
-    value,
-    label: SCENARIO_NAMES[value][language],
-  }));
+  const priceLabel = formatPriceFilter(filters, language);
   const weightOptions = WEIGHT_RANGES.map(({ labelKey }) => ({
     value: labelKey,
     label: t(labelKey),
@@ -49,14 +38,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps) {
   const weightKey = WEIGHT_RANGES.find(
     range => range.minWeightG === filters.minWeightG && range.maxWeightG === filters.maxWeightG,
   )?.labelKey;
-  const selectedLabels: Record<FilterName, string | undefined> = {
-    brand: brandOptions.find(option => option.value === filters.brandId)?.label,
-    scenario: filters.scenario && SCENARIO_NAMES[filters.scenario][language],
-    price: formatPriceFilter(filters, language),
-    weight: weightKey && t(weightKey),
-  };
 
-  const closeSheet = () => setOpenFilter(undefined);
   const updateFilters = (changes: ModelFilters) => onChange({ ...filters, ...changes });
 
   function selectWeightRange(labelKey: string | undefined) {
@@ -67,44 +49,39 @@ export function FilterBar({ filters, onChange }: FilterBarProps) {
   return (
     <>
       <HorizontalScroller>
-        {FILTER_NAMES.map(name => (
-          <Chip
-            key={name}
-            label={selectedLabels[name] ?? t(name)}
-            highlighted={selectedLabels[name] !== undefined}
-            trailingIcon={ChevronDown}
-            onPress={() => setOpenFilter(name)}
-          />
-        ))}
-      </HorizontalScroller>
-      {openFilter === 'brand' && (
-        <OptionSheet
+        <OptionChip
           title={t('brand')}
-          options={[anyOption, ...brandOptions]}
+          allLabel={t('any')}
+          options={brandOptions}
           value={filters.brandId}
           onChange={brandId => updateFilters({ brandId })}
-          onClose={closeSheet}
         />
-      )}
-      {openFilter === 'scenario' && (
-        <OptionSheet
+        <OptionChip
           title={t('scenario')}
-          options={[anyOption, ...scenarioOptions]}
+          allLabel={t('any')}
+          options={createOptions(SCENARIOS, SCENARIO_NAMES, language)}
           value={filters.scenario}
           onChange={scenario => updateFilters({ scenario })}
-          onClose={closeSheet}
         />
-      )}
-      {openFilter === 'price' && (
-        <PriceFilterSheet range={filters} onChange={updateFilters} onClose={closeSheet} />
-      )}
-      {openFilter === 'weight' && (
-        <OptionSheet
+        <Chip
+          label={priceLabel ?? t('price')}
+          highlighted={priceLabel !== undefined}
+          trailingIcon={ChevronDown}
+          onPress={() => setIsPriceSheetOpen(true)}
+        />
+        <OptionChip
           title={t('weight')}
-          options={[anyOption, ...weightOptions]}
+          allLabel={t('any')}
+          options={weightOptions}
           value={weightKey}
           onChange={selectWeightRange}
-          onClose={closeSheet}
+        />
+      </HorizontalScroller>
+      {isPriceSheetOpen && (
+        <PriceFilterSheet
+          range={filters}
+          onChange={updateFilters}
+          onClose={() => setIsPriceSheetOpen(false)}
         />
       )}
     </>

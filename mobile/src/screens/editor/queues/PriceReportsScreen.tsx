@@ -9,6 +9,7 @@ import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { ModelPickerSheet } from '../../../components/catalog/ModelPickerSheet';
 import { Chip } from '../../../components/Chip';
+import { DeleteButton } from '../../../components/DeleteButton';
 import { EmptyState } from '../../../components/EmptyState';
 import { HorizontalScroller } from '../../../components/HorizontalScroller';
 import { Column, Row } from '../../../components/Layout';
@@ -20,7 +21,6 @@ import { formatDate } from '../../../i18n/formatDates';
 import { useLanguage, useStrings } from '../../../i18n/strings';
 import { useDeletePurchasePriceMutation } from '../../../store/catalog/activityApi';
 import { useListPriceReportsInfiniteQuery } from '../../../store/editor/editorApi';
-import { DeleteButton } from '../../catalog/DeleteButton';
 import { EditorGate } from '../EditorGate';
 
 /** A report further than this from the retail price is marked for a second look. */

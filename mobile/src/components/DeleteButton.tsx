@@ -1,11 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { IconButton } from '../../components/IconButton';
-import { useConfirm } from '../../components/OverlayHost';
-import { useToast } from '../../components/useToast';
-import { commonStrings } from '../../i18n/commonStrings';
-import { modelStrings } from '../../i18n/modelStrings';
-import { useStrings } from '../../i18n/strings';
-import { useIsOnline } from '../../store/hooks';
+import { commonStrings } from '../i18n/commonStrings';
+import { useStrings } from '../i18n/strings';
+import { useIsOnline } from '../store/hooks';
+import { IconButton } from './IconButton';
+import { useConfirm } from './OverlayHost';
+import { useToast } from './useToast';
 
 interface DeleteButtonProps {
   confirmationTitle: string;
@@ -13,8 +12,7 @@ interface DeleteButtonProps {
 }
 
 export function DeleteButton({ confirmationTitle, onDelete }: DeleteButtonProps) {
-  const t = useStrings(modelStrings);
-  const tCommon = useStrings(commonStrings);
+  const t = useStrings(commonStrings);
   const confirm = useConfirm();
   const toast = useToast();
   const isOnline = useIsOnline();
@@ -23,7 +21,7 @@ export function DeleteButton({ confirmationTitle, onDelete }: DeleteButtonProps)
     const isConfirmed = await confirm({
       title: confirmationTitle,
       message: t('cannotUndo'),
-      confirmLabel: tCommon('delete'),
+      confirmLabel: t('delete'),
       isDestructive: true,
     });
     if (isConfirmed) await onDelete().catch(toast.showError);
@@ -33,7 +31,7 @@ export function DeleteButton({ confirmationTitle, onDelete }: DeleteButtonProps)
     <IconButton
       icon={Trash}
       color="secondary"
-      label={tCommon('delete')}
+      label={t('delete')}
       disabled={!isOnline}
       onPress={confirmAndDelete}
     />
