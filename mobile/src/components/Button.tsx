@@ -14,7 +14,6 @@ const LABEL_COLORS = {
   plain: 'accent',
   danger: 'onAccent',
   hero: 'heroStart',
-  heroSecondary: 'onHero',
 } satisfies Record<string, ColorName>;
 
 export interface ButtonProps {
@@ -87,9 +86,4 @@ const useStyles = createStyles(({ colors }) => ({
   plain: {},
   danger: { backgroundColor: colors.danger },
   hero: { backgroundColor: colors.onHero },
-  heroSecondary: {
-    backgroundColor: colors.heroWell,
-    borderWidth: size.border,
-    borderColor: colors.heroBorder,
-  },
 }));

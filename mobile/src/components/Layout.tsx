@@ -2,7 +2,7 @@ import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
 import { createStyleLookup } from '../theme/createStyleLookup';
 import { space, type SpaceName } from '../theme/tokens';
 
-export interface LayoutProps extends ViewProps {
+interface LayoutProps extends ViewProps {
   gap?: SpaceName;
   padding?: SpaceName;
   align?: FlexStyle['alignItems'];

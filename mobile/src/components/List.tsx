@@ -6,10 +6,7 @@ import { ListCell } from './ListCell';
 import { useContentPadding } from './Screen';
 import { useRefreshControl } from './useRefreshControl';
 
-export interface ListProps<Item> extends Pick<
-  FlashListProps<Item>,
-  'onEndReached' | 'getItemType'
-> {
+export interface ListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached'> {
   items: readonly Item[];
   getKey(item: Item): string;
   /** Rows are recycled: keep their state in the store or in `useRecyclingState`. */

@@ -8,16 +8,13 @@ import { Column } from './Layout';
 import { List, type ListProps } from './List';
 import { type QueryResult, QueryView } from './QueryView';
 
-export interface PagedQuery<Item> extends QueryResult<{ pages: { items: Item[] }[] }> {
+interface PagedQuery<Item> extends QueryResult<{ pages: { items: Item[] }[] }> {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   fetchNextPage(): unknown;
 }
 
-interface PagedListProps<Item> extends Pick<
-  ListProps<Item>,
-  'getKey' | 'renderItem' | 'header' | 'getItemType'
-> {
+interface PagedListProps<Item> extends Pick<ListProps<Item>, 'getKey' | 'renderItem' | 'header'> {
   query: PagedQuery<Item>;
   empty: ReactElement;
 }

@@ -6,14 +6,15 @@ import { avatarSize, radius, space } from '../theme/tokens';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
 
+const ROW_COUNT = 5;
 const LINE_WIDTHS = ['70%', '95%', '40%'] as const;
 
-export function Skeleton({ rowCount = 5 }: { rowCount?: number }) {
+export function Skeleton() {
   const t = useStrings(commonStrings);
   const styles = useStyles();
   return (
     <Column accessible role="progressbar" aria-label={t('loading')} gap="md">
-      {Array.from({ length: rowCount }, (_, index) => (
+      {Array.from({ length: ROW_COUNT }, (_, index) => (
         <Card key={index}>
           <Row gap="md">
             <View style={styles.picture} />

@@ -5,7 +5,7 @@ import { useTheme } from '../theme/ThemeContext';
 import type { ColorName, ToneName } from '../theme/themes';
 import { fontFamily, maxFontScale, type TextVariant, typography } from '../theme/tokens';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   /** Overrides `color` with the text colour of a tone. */

@@ -1,7 +1,7 @@
 import { Pressable, type PressableProps, StyleSheet, type ViewProps } from 'react-native';
 import { opacity } from '../theme/tokens';
 
-export type TouchableProps = Omit<PressableProps, 'style'> & Pick<ViewProps, 'style'>;
+type TouchableProps = Omit<PressableProps, 'style'> & Pick<ViewProps, 'style'>;
 
 /** The base of everything that can be tapped: a button role and a visible pressed state. */
 export function Touchable({ style, ...props }: TouchableProps) {

@@ -7,8 +7,8 @@ interface StringEntry extends LocalizedText {
   enSingular?: string;
 }
 
-export type Translate<Key> = (key: Key, values?: Record<string, string | number>) => string;
-export type Strings<Key> = Record<Language, Translate<Key>>;
+type Translate<Key> = (key: Key, values?: Record<string, string | number>) => string;
+type Strings<Key> = Record<Language, Translate<Key>>;
 
 const i18n = createInstance();
 // React Native renders text, never markup, so interpolated values need no escaping.

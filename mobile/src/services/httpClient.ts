@@ -15,7 +15,7 @@ const RETRY_DELAY_MS = 300;
 // Plain HTTP is accepted for loopback only, where the token never leaves the machine.
 const SECURE_URL_PATTERN = /^(https:\/\/|http:\/\/(localhost|127\.0\.0\.1)(:\d+)?(\/|$))/;
 
-export interface HttpClientHooks {
+interface HttpClientHooks {
   getRequestContext(): { token: string | null; deviceId: string; language: Language };
   onTokenRefused(token: string): void;
   onReachabilityChange(isReachable: boolean): void;

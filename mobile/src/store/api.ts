@@ -7,7 +7,7 @@ import type { Services } from '../services/Services';
 
 const MAX_FRESH_AGE_SECONDS = 30;
 
-export interface ApiRequest extends AxiosRequestConfig {
+interface ApiRequest extends AxiosRequestConfig {
   /** Pass one key for every try of the same create. A POST without one gets a new key. */
   idempotencyKey?: string;
 }

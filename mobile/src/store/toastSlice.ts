@@ -1,7 +1,7 @@
 import type { LocalizedText } from '@hoverbook/core/common/language';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface Toast {
+interface Toast {
   message: string | LocalizedText;
   kind: 'success' | 'info' | 'error';
 }

@@ -13,7 +13,7 @@ export interface Viewport {
 }
 
 /** `x` and `y` translate the picture after it is scaled about the viewport's center. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
   scale: number;
 }
 

@@ -14,7 +14,7 @@ const DOWNLOAD_BATCH_SIZE = 25_000;
 
 type RecordPage = FeedPage<StudyRecord>;
 
-export interface SyncTarget {
+interface SyncTarget {
   userId: string;
   isSignedIn(): boolean;
   onUpdate(update: LogUpdate): void;

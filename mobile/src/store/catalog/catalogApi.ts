@@ -9,8 +9,8 @@ import { api, PAGE_NUMBER_OPTIONS } from '../api';
 /** The API's limit. Importing it from core's paging module would load zod at start-up. */
 export const MAX_PAGE_SIZE = 100;
 
-export type ModelListParams = Partial<Omit<ModelQuery, 'page' | 'ids'>>;
-export type ArticleListParams = Partial<Omit<ArticleQuery, 'page'>>;
+type ModelListParams = Partial<Omit<ModelQuery, 'page' | 'ids'>>;
+type ArticleListParams = Partial<Omit<ArticleQuery, 'page'>>;
 
 export const getModelUrl = (id: string) => `/models/${encodeURIComponent(id)}`;
 

@@ -4,7 +4,7 @@ import { getOwnerKey } from '../../services/storageKeys';
 import type { AppThunk } from '../createAppStore';
 import { createFormImages, type FormImage } from '../imageUploads';
 
-export interface DraftFields {
+interface DraftFields {
   text: string;
   images: FormImage[];
   models: ModelTag[];

@@ -7,7 +7,7 @@ import type { EditorOverview, RecordFilters, RecordIdentity } from '@hoverbook/c
 import type { Resource } from '@hoverbook/core/editor/resources';
 import { api, PAGE_NUMBER_OPTIONS } from '../api';
 
-export interface RecordAddress {
+interface RecordAddress {
   resource: Resource;
   id: string;
 }

@@ -17,7 +17,7 @@ export function getMemberAccess(access: MockAccess, userId: string): MockAccess 
   return { ownerId, isHidden: ownerId !== userId };
 }
 
-export interface RunningMock extends LiveAttempt {
+interface RunningMock extends LiveAttempt {
   access: MockAccess;
 }
 

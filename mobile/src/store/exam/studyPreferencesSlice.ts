@@ -8,7 +8,7 @@ import { saveValues } from '../saveValues';
 const STUDY_PREFERENCES_KEY = getDeviceKey('study-preferences');
 
 export const QUESTION_TEXT_SIZES = ['standard', 'large', 'largest'] as const;
-export type QuestionTextSize = (typeof QUESTION_TEXT_SIZES)[number];
+type QuestionTextSize = (typeof QUESTION_TEXT_SIZES)[number];
 
 interface StudyPreferences {
   category: LicenceCategory;

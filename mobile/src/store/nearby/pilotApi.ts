@@ -13,7 +13,7 @@ import { BLOCKS_TAG } from './blockApi';
 const PAGE_SIZE = 50;
 
 /** `city` is a city's code or `AUTO_CITY`. */
-export type PilotSearch = { cell: string; radius: RadiusKm } | { cell?: undefined; city: string };
+type PilotSearch = { cell: string; radius: RadiusKm } | { cell?: undefined; city: string };
 
 export const pilotApi = api.enhanceEndpoints({ addTagTypes: [BLOCKS_TAG] }).injectEndpoints({
   endpoints: build => ({

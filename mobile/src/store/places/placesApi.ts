@@ -4,7 +4,7 @@ import type { PlaceFilters } from '@hoverbook/core/places/place-query';
 import { convertInvalidIdError } from '../../services/apiError';
 import { api, PAGE_NUMBER_OPTIONS } from '../api';
 
-export const placesApi = api.enhanceEndpoints({ addTagTypes: ['Place'] }).injectEndpoints({
+const placesApi = api.enhanceEndpoints({ addTagTypes: ['Place'] }).injectEndpoints({
   endpoints: build => ({
     listPlaces: build.infiniteQuery<Page<Place>, PlaceFilters & { pageSize?: number }, number>({
       infiniteQueryOptions: PAGE_NUMBER_OPTIONS,

@@ -27,7 +27,7 @@ const CELL_APPEARANCE = {
   blank: { tone: 'grey', icon: undefined },
 } as const;
 
-export interface SheetCell {
+interface SheetCell {
   number: number;
   state: (typeof CELL_STATES)[number];
   isFlagged?: boolean;
