@@ -12,6 +12,8 @@ export const size = {
   input: 50,
   button: 52,
   dialogMaxWidth: 360,
+  chartHeight: 140,
+  minTextColumnWidth: 140,
 } as const;
 
 export const mapSize = {

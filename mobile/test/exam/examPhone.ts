@@ -8,7 +8,7 @@ import { selectVisibleMock } from '../../src/store/exam/mockSlice';
 import {
   drawMockPaper,
   finishMock,
-  selectMockOption,
+  chooseMockOption,
   showMockQuestion,
   startMock,
 } from '../../src/store/exam/mockThunks';
@@ -86,7 +86,7 @@ export async function createPhone(server) {
     async answerMockQuestions(startIndex: number, endIndex: number, optionIndex = CORRECT_OPTION) {
       for (let index = startIndex; index < endIndex; index++) {
         await store.dispatch(showMockQuestion(index));
-        await store.dispatch(selectMockOption(optionIndex));
+        await store.dispatch(chooseMockOption(optionIndex));
       }
     },
     async sitShortMock(optionIndex = CORRECT_OPTION) {

@@ -15,13 +15,10 @@ import { studyStrings } from '../../i18n/studyStrings';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useBank } from '../../store/exam/examHooks';
 import { useTheme } from '../../theme/ThemeContext';
-import { radius } from '../../theme/tokens';
+import { radius, size } from '../../theme/tokens';
 import { StudyGate } from '../exam/StudyGate';
 import { NoContent } from './NoContent';
 import { SourceNote } from './SourceNote';
-
-/** The two versions stack when a column would be narrower than this at the standard text size. */
-const MIN_COLUMN_WIDTH = 140;
 
 const VERSIONS = [
   { field: 'before', icon: X, tone: 'grey' },
@@ -33,7 +30,8 @@ function RuleChangeCard({ change }: { change: RuleChange }) {
   const language = useLanguage();
   const navigation = useAppNavigation();
   const { tones } = useTheme();
-  const flexBasis = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
+  // The two versions stack when a column would be narrower than `flexBasis`.
+  const flexBasis = size.minTextColumnWidth * useWindowDimensions().fontScale;
   const keyPoint = useBank().findItem('key-point', change.keyPointId);
   return (
     <Card

@@ -150,7 +150,7 @@ function updateSheet(getSheet: (attempt: LiveAttempt) => AttemptSheet): AppThunk
 
 export const tickMock = () => updateSheet(({ sheet }) => sheet);
 
-export const selectMockOption = (optionIndex: number) =>
+export const chooseMockOption = (optionIndex: number) =>
   updateSheet(attempt => selectOption(attempt, optionIndex));
 
 export const showMockQuestion = (questionIndex: number) =>

@@ -43,7 +43,7 @@ export function ReleaseCard({ model }: { model: Model }) {
 }
 
 const styles = StyleSheet.create({
-  card: { width: thumbnailWidth.shelf },
+  card: { width: thumbnailWidth.card },
   picture: { width: '100%', aspectRatio: MODEL_PICTURE_RATIO },
   badge: { position: 'absolute', top: space.sm, left: space.sm },
 });

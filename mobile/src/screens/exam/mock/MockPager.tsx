@@ -6,7 +6,7 @@ import { useDevice } from '../../../device/DeviceContext';
 import { questionStrings } from '../../../i18n/questionStrings';
 import { useStrings } from '../../../i18n/strings';
 import { selectMockQuestionIndex, selectMockSelection } from '../../../store/exam/mockSelectors';
-import { selectMockOption, showMockQuestion } from '../../../store/exam/mockThunks';
+import { chooseMockOption, showMockQuestion } from '../../../store/exam/mockThunks';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../../store/hooks';
 import { QuestionPager } from '../question/QuestionPager';
 import { QuestionOptions, QuestionStem } from '../question/QuestionView';
@@ -27,7 +27,7 @@ function MockOptions({ paper, question, index }: MockPageProps) {
       // A press can end after its page has been hidden.
       if (selectMockQuestionIndex(store.getState()) !== index) return;
       device.triggerHaptic('selection');
-      void store.dispatch(selectMockOption(optionIndex));
+      void store.dispatch(chooseMockOption(optionIndex));
     },
     [device, store, index],
   );

@@ -6,7 +6,6 @@ import { useStrings } from '../../../i18n/strings';
 import { useTheme } from '../../../theme/ThemeContext';
 import { size, space, typography } from '../../../theme/tokens';
 
-const CHART_HEIGHT = 140;
 const PLOT_INSET = space.xl;
 const LABEL_WIDTH = space.xl;
 const LABEL_FONT = { fontFamily: typography.badge.fontFamily, fontSize: typography.badge.fontSize };
@@ -23,7 +22,7 @@ export function ScoreTrend({ scores, passScore }: ScoreTrendProps) {
   const [width, setWidth] = useState(0);
   const minScore = Math.min(...scores, passScore) - 1;
   const getY = (score: number) =>
-    PLOT_INSET + ((100 - score) / (100 - minScore)) * (CHART_HEIGHT - PLOT_INSET - space.sm);
+    PLOT_INSET + ((100 - score) / (100 - minScore)) * (size.chartHeight - PLOT_INSET - space.sm);
   const points = scores.map((score, index) => ({
     score,
     x: PLOT_INSET + (index / (scores.length - 1)) * (width - 2 * PLOT_INSET),
@@ -37,7 +36,7 @@ export function ScoreTrend({ scores, passScore }: ScoreTrendProps) {
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={styles.chart}
     >
-      <Svg width={width} height={CHART_HEIGHT}>
+      <Svg width={width} height={size.chartHeight}>
         <Line
           x1={0}
           x2={width}
@@ -84,4 +83,4 @@ export function ScoreTrend({ scores, passScore }: ScoreTrendProps) {
   );
 }
 
-const styles = StyleSheet.create({ chart: { height: CHART_HEIGHT, overflow: 'hidden' } });
+const styles = StyleSheet.create({ chart: { height: size.chartHeight, overflow: 'hidden' } });
