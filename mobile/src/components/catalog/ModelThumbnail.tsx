@@ -1,5 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { MODEL_PICTURE_RATIO, thumbnailWidth } from '../../theme/catalogTokens';
+import { createStyles } from '../../theme/ThemeContext';
 import { radius } from '../../theme/tokens';
 import { Picture } from '../Picture';
 
@@ -10,11 +11,18 @@ interface ModelThumbnailProps {
 }
 
 export function ModelThumbnail({ model, size }: ModelThumbnailProps) {
-  const [url = ''] = model.images;
+  const styles = useStyles();
+  const [url] = model.images;
   const width = size ? thumbnailWidth[size] : '100%';
+  // React Native's Image warns about an empty URI.
+  if (!url) return <View style={[styles.thumbnail, { width }]} />;
   return <Picture url={url} thumbnail style={[styles.thumbnail, { width }]} />;
 }
 
-const styles = StyleSheet.create({
-  thumbnail: { aspectRatio: MODEL_PICTURE_RATIO, borderRadius: radius.md },
-});
+const useStyles = createStyles(({ colors }) => ({
+  thumbnail: {
+    aspectRatio: MODEL_PICTURE_RATIO,
+    borderRadius: radius.md,
+    backgroundColor: colors.well,
+  },
+}));
