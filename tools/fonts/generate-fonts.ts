@@ -17,7 +17,7 @@ const SOURCE_FILES = {
 };
 
 // Noto Sans SC draws these full-width, which leaves gaps in English, so the system font draws them.
-const EXCLUDED_CHARACTER_PATTERN = /[·‘’]/g;
+const EXCLUDED_CHARACTER_PATTERN = /[·‘’…]/g;
 
 function listBaseCharacters(): string {
   const latin1Codes = Array.from({ length: 0xe0 }, (_, index) => 0x20 + index);
