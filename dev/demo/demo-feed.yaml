@@ -50,7 +50,18 @@ posts:
   - author: 云端阿杰
     hoursAgo: 5
     text: 年度九宫格。一年飞了 214 个架次，零炸机，最喜欢的还是第一张。
-    pictures: [misty-ridges-at-sunrise, rice-terraces, desert-dunes, salt-ponds, river-bend, autumn-forest-road, snow-peaks, tea-hills, city-at-dusk]
+    pictures:
+      [
+        misty-ridges-at-sunrise,
+        rice-terraces,
+        desert-dunes,
+        salt-ponds,
+        river-bend,
+        autumn-forest-road,
+        snow-peaks,
+        tea-hills,
+        city-at-dusk,
+      ]
     modelIds: [dji-mavic-4-pro]
     likeCount: 24
     comments:
@@ -141,7 +152,8 @@ posts:
   - author: 小满的镜头
     hoursAgo: 130
     text: 南方的山水田园，六张。已经开始盼着春天了。
-    pictures: [rapeseed-in-bloom, tea-hills, rice-terraces, karst-peaks-at-sunset, river-bend, island-lake]
+    pictures:
+      [rapeseed-in-bloom, tea-hills, rice-terraces, karst-peaks-at-sunset, river-bend, island-lake]
     modelIds: [dji-mini-3-pro]
     likeCount: 18
   - author: 晨风 Chen

@@ -47,14 +47,12 @@ function resumeWithBank(
   questions,
   { scopeQuestions = questions, isSample = false, answeredCount = 2 } = {},
 ) {
-  const savedEntries = bank
-    .slice(0, 4)
-    .map(({ id }, index) => ({
-      id,
-      revision: 1,
-      seed: index,
-      selection: index < answeredCount ? [0] : null,
-    }));
+  const savedEntries = bank.slice(0, 4).map(({ id }, index) => ({
+    id,
+    revision: 1,
+    seed: index,
+    selection: index < answeredCount ? [0] : null,
+  }));
   const { entries, index } = resumeSession(
     { entries: savedEntries, index: 2 },
     {
