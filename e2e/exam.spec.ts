@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@hoverbook/core/common/time';
 import { findButton, findText, goOffline, openTab, signIn } from './support/app';
 import {
   answerPracticeQuestion,
@@ -10,7 +11,6 @@ import {
 import { createMember, runSql } from './support/stack';
 import { expect, test } from './support/test';
 
-const MINUTE_MS = 60_000;
 const START_MS = Date.parse('2027-03-01T09:00:00+08:00');
 
 async function reopenAppAt(page, timeMs: number) {

@@ -3,7 +3,7 @@ import { createFakeSocket } from './fakeSocket';
 
 const ANDROID_MAX_ROW_BYTES = 2 * 1024 * 1024;
 
-const countBytes = (values: Iterable<string>) =>
+export const countBytes = (values: Iterable<string>) =>
   [...values].reduce((total, value) => total + Buffer.byteLength(value), 0);
 
 function assertKeyCount(keys: string[]) {
@@ -66,7 +66,6 @@ export function createFakeDevice(apiUrl: string, overrides: Partial<Device> = {}
   let token = null;
   let uncaughtErrorListener = null;
   let elapsedMs = 0;
-  let clockOffsetMs = 0;
 
   return {
     apiUrl,
@@ -76,7 +75,7 @@ export function createFakeDevice(apiUrl: string, overrides: Partial<Device> = {}
       insets: { top: 47, right: 0, bottom: 34, left: 0 },
     },
     getLocale: () => 'en-GB',
-    getTimeMs: () => Date.now() + elapsedMs + clockOffsetMs,
+    getTimeMs: () => Date.now() + elapsedMs,
     getMonotonicTimeMs: () => process.uptime() * 1000 + elapsedMs,
     storage: createFakeStorage(),
     tokenStore: {
@@ -118,8 +117,6 @@ export function createFakeDevice(apiUrl: string, overrides: Partial<Device> = {}
     emitUncaughtError: (error: unknown) => uncaughtErrorListener(error),
     /** Time passes: both clocks advance. */
     advanceTime: (durationMs: number) => void (elapsedMs += durationMs),
-    /** The user changes the wall clock: the monotonic clock does not move. */
-    shiftWallClock: (offsetMs: number) => void (clockOffsetMs += offsetMs),
     ...overrides,
   };
 }

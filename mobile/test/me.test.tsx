@@ -1,7 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getOwnerKey } from '../src/services/storageKeys';
 import { createFakeDevice } from './fakeDevice';
-import { openTab, pressButton, pressElement, renderApp, storeSession } from './renderApp';
+import {
+  chooseOption,
+  openTab,
+  pressButton,
+  pressElement,
+  renderApp,
+  storeSession,
+} from './renderApp';
 import { startInMemoryServer } from './server/inMemoryServer';
 
 let server;
@@ -39,7 +46,7 @@ test.each([
 test('choosing a language changes the app at once', async () => {
   await openMeAsMember();
   await pressButton(/Language/);
-  fireEvent.press(await screen.findByRole('radio', { name: '简体中文' }));
+  await chooseOption('简体中文');
   expect(await screen.findByText('设置')).toBeVisible();
 });
 

@@ -5,7 +5,7 @@ import { findCityByName } from '@hoverbook/core/geo/regions';
 import { createPilotLocation } from '@hoverbook/core/nearby/pilot-location';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeDevice } from './fakeDevice';
-import { openTab, pressButton, renderApp, storeSession } from './renderApp';
+import { chooseOption, openTab, pressButton, renderApp, storeSession } from './renderApp';
 import { startInMemoryServer } from './server/inMemoryServer';
 
 const POSITION = { lat: 22.5567, lng: 114.0316 };
@@ -86,7 +86,7 @@ test.each([
     expect(await screen.findByText(expectedMessage)).toBeVisible();
 
     fireEvent.press(screen.getAllByRole('button', { name: 'Choose a city' })[0]);
-    fireEvent.press(await screen.findByRole('radio', { name: 'Chengdu' }));
+    await chooseOption('Chengdu');
     expect(await screen.findByText('Owl')).toBeVisible();
   },
 );

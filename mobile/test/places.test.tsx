@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { Linking } from 'react-native';
 import { SAMPLE_PLACES } from '../../core/test/sample-places';
 import { createFakeDevice } from './fakeDevice';
-import { pressButton, renderAppFromLink } from './renderApp';
+import { chooseOption, pressButton, renderAppFromLink } from './renderApp';
 import { startInMemoryServer } from './server/inMemoryServer';
 
 const BEIJING_DEALER_PATH = `places/${SAMPLE_PLACES[3].id}`;
@@ -17,8 +17,6 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 const openLink = path => renderAppFromLink(device, path);
-
-const chooseOption = async name => fireEvent.press(await screen.findByRole('radio', { name }));
 
 async function expectListedNames(expectedNames) {
   const listNames = () =>

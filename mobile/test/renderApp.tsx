@@ -30,6 +30,10 @@ export async function pressButton(name: string | RegExp) {
   await pressElement(await screen.findByRole('button', { name }));
 }
 
+export async function chooseOption(name: string | RegExp, role = 'radio') {
+  await pressElement(await screen.findByRole(role, { name }));
+}
+
 /** Leaves `device` as an earlier sign-in would have, and returns `{token, user}`. */
 export async function storeSession(server, device, email = 'pilot@example.test', profile = {}) {
   const login = server.createSession(email, { needsNickname: false, ...profile });

@@ -2,7 +2,7 @@ import { HOUR_MS, SECOND_MS } from '@hoverbook/core/common/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { START_MS } from '../../../core/test/exam-factories';
 import { createFakeDevice } from '../fakeDevice';
-import { openTab, pressButton, renderApp, storeSession } from '../renderApp';
+import { chooseOption, openTab, pressButton, renderApp, storeSession } from '../renderApp';
 import { startExamServer } from './examPhone';
 
 const CORRECT_TEXT = /120米/;
@@ -30,10 +30,6 @@ async function openExamTab() {
 async function restartApp() {
   screen.unmount();
   await openExamTab();
-}
-
-async function chooseOption(name, role = 'radio') {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 async function returnToForegroundAt(nextElapsedMs) {

@@ -1,6 +1,7 @@
 import { createAnswerEvent, START_MS } from '../../../core/test/exam-factories';
 import { getExamServices } from '../../src/services/exam/ExamServices';
 import { getCacheKey } from '../../src/services/storageKeys';
+import { countBytes } from '../fakeDevice';
 import { CORRECT_OPTION, createPhone, startExamServer, WRONG_OPTION } from './examPhone';
 
 let server;
@@ -14,8 +15,6 @@ beforeEach(async () => {
 });
 afterEach(() => server.close());
 
-const countBytes = values =>
-  [...values].reduce((total, value) => total + Buffer.byteLength(value), 0);
 const getPhoneServices = () =>
   phone.dispatch((_dispatch, _getState, services) => getExamServices(services));
 const listRevisions = () => [

@@ -76,7 +76,7 @@ test("a new phone's 5 answers join an account's 500 (scenario 6)", async () => {
   expect([oldPhone.countAnswers(), newPhone.countAnswers(), serverCount]).toEqual([505, 505, 505]);
 });
 
-test('a download interruptedSync after its first page keeps that page', async () => {
+test('a download interrupted after its first page keeps that page', async () => {
   const oldPhone = await createMemberPhone();
   await oldPhone.practiseQuestions(
     Array.from({ length: FEED_PAGE_SIZE + 1 }, (_, index) => questions[index % questions.length]),
