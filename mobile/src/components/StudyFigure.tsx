@@ -10,7 +10,7 @@ import { fontFamily } from '../theme/tokens';
 const MAX_WIDTH = 440;
 const FULL_SIZE = { width: '100%', height: '100%' };
 
-const figureStrings = defineStrings('figure', {
+const figureStrings = defineStrings({
   label: { zh: '示意图：{{labels}}', en: 'Figure: {{labels}}' },
 });
 
