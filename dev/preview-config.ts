@@ -31,6 +31,11 @@ export function createPreviewConfig(apiUrl: string): InlineConfig {
         transform: { define: REACT_NATIVE_GLOBALS },
       },
     },
-    build: { reportCompressedSize: false, rolldownOptions: { moduleTypes: MODULE_TYPES } },
+    build: {
+      // main.tsx preloads every screen, so the entry needs no table of chunks to preload.
+      modulePreload: false,
+      reportCompressedSize: false,
+      rolldownOptions: { moduleTypes: MODULE_TYPES },
+    },
   };
 }

@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const aboutStrings = defineStrings('about', {
+export const aboutStrings = defineStrings({
   tagline: { zh: '考证、选机、约飞', en: 'Pass the exam, choose a drone, fly together' },
   version: { zh: '版本 {{version}}', en: 'Version {{version}}' },
   contentSection: { zh: '关于内容', en: 'About the content' },

@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const accountStrings = defineStrings('account', {
+export const accountStrings = defineStrings({
   welcome: { zh: '登录飞手册', en: 'Sign in to Hoverbook' },
   benefits: {
     zh: '同步学习进度，结识附近飞友。\n首次登录会自动创建账号。',

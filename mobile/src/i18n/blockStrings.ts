@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const blockStrings = defineStrings('block', {
+export const blockStrings = defineStrings({
   block: { zh: '屏蔽', en: 'Block' },
   confirmTitle: { zh: '屏蔽“{{nickname}}”？', en: 'Block {{nickname}}?' },
   confirmMessage: {

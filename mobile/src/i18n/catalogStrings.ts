@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const catalogStrings = defineStrings('catalog', {
+export const catalogStrings = defineStrings({
   searchCatalog: { zh: '搜索机型或文章', en: 'Search drones' },
   photographyShort: { zh: '日常航拍', en: 'Photo' },
   newReleases: { zh: '新品上市', en: 'New releases' },

@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const circleStrings = defineStrings('circle', {
+export const circleStrings = defineStrings({
   latest: { zh: '最新', en: 'Latest' },
   hot: { zh: '热门', en: 'Hot' },
   newPost: { zh: '发动态', en: 'New post' },
@@ -13,7 +13,7 @@ export const circleStrings = defineStrings('circle', {
   noOwnPostsTitle: { zh: '你还没有发过动态', en: 'You have not posted yet' },
 
   post: { zh: '动态', en: 'Post' },
-  deletedMember: { zh: '已注销用户', en: 'Deleted member' },
+  deletedMember: { zh: '已注销用户', en: 'Deleted account' },
   editedTime: { zh: '{{time}} · 已编辑', en: '{{time}} · Edited' },
   showMore: { zh: '展开全文', en: 'Show more' },
   showLess: { zh: '收起', en: 'Show less' },

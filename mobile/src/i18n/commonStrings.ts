@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const commonStrings = defineStrings('common', {
+export const commonStrings = defineStrings({
   appName: { zh: '飞手册', en: 'Hoverbook' },
   tabCatalog: { zh: '选机', en: 'Catalog' },
   tabExam: { zh: '考证', en: 'Exam' },

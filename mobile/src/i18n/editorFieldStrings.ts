@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const editorFieldStrings = defineStrings('editorField', {
+export const editorFieldStrings = defineStrings({
   inEnglish: { zh: '{{label}}（英文）', en: '{{label}} in English' },
   withUnit: { zh: '{{label}}（{{unit}}）', en: '{{label}} ({{unit}})' },
   listSeparator: { zh: '、', en: ', ' },

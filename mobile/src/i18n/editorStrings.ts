@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const editorStrings = defineStrings('editor', {
+export const editorStrings = defineStrings({
   title: { zh: '编辑工作台', en: 'Editor area' },
   editorsOnlyTitle: { zh: '仅限编辑使用', en: 'For editors only' },
   editorsOnlyMessage: {

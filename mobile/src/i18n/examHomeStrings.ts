@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const examHomeStrings = defineStrings('examHome', {
+export const examHomeStrings = defineStrings({
   restoreFailedTitle: { zh: '学习数据读取失败', en: 'Your study data could not be read' },
   restoreFailedMessage: {
     zh: '请重试。如果仍然失败，请重启手机。',

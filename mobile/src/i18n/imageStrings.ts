@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const imageStrings = defineStrings('image', {
+export const imageStrings = defineStrings({
   addPictures: { zh: '添加图片', en: 'Add pictures', enSingular: 'Add a picture' },
   picture: { zh: '第 {{number}} 张图片', en: 'Picture {{number}}' },
   removePicture: { zh: '移除第 {{number}} 张图片', en: 'Remove picture {{number}}' },

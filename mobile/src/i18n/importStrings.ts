@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const importStrings = defineStrings('import', {
+export const importStrings = defineStrings({
   fromFile: { zh: '选择文件', en: 'From a file' },
   fromText: { zh: '粘贴文本', en: 'Paste text' },
   chooseFile: { zh: '选择文件', en: 'Choose a file' },
@@ -72,7 +72,7 @@ export const importStrings = defineStrings('import', {
 });
 
 export const importKindStrings = {
-  questions: defineStrings('importQuestions', {
+  questions: defineStrings({
     title: { zh: '导入题目', en: 'Import questions' },
     heading: { zh: '导入现有题库', en: 'Bring in a question bank' },
     help: {
@@ -105,7 +105,7 @@ export const importKindStrings = {
       en: 'Phones get them with their next bank update.',
     },
   }),
-  places: defineStrings('importPlaces', {
+  places: defineStrings({
     title: { zh: '导入网点', en: 'Import places' },
     heading: { zh: '导入网点名录', en: 'Bring in a directory' },
     help: {

@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const invitationStrings = defineStrings('invitation', {
+export const invitationStrings = defineStrings({
   inboxTitle: { zh: '约飞邀请', en: 'Invitations' },
   received: { zh: '收到的', en: 'Received' },
   sent: { zh: '发出的', en: 'Sent' },

@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const manoeuvreStrings = defineStrings('manoeuvre', {
+export const manoeuvreStrings = defineStrings({
   play: { zh: '播放', en: 'Play' },
   pause: { zh: '暂停', en: 'Pause' },
   previousPhase: { zh: '上一阶段', en: 'Previous phase' },

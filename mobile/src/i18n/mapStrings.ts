@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const mapStrings = defineStrings('map', {
+export const mapStrings = defineStrings({
   map: { zh: '地图', en: 'Map' },
   zoomIn: { zh: '放大', en: 'Zoom in' },
   zoomOut: { zh: '缩小', en: 'Zoom out' },

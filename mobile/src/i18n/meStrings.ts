@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const meStrings = defineStrings('me', {
+export const meStrings = defineStrings({
   visitorTitle: { zh: '你好，飞手', en: 'Hello, pilot' },
   visitorMessage: {
     zh: '登录后可同步学习进度、收藏机型，和附近飞友约飞。',

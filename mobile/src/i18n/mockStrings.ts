@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const mockStrings = defineStrings('mock', {
+export const mockStrings = defineStrings({
   mockExam: { zh: '模拟考试', en: 'Mock exam' },
   standardHint: {
     zh: '单选、多选、判断都有，标准比真考更严。',

@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const modelStrings = defineStrings('model', {
+export const modelStrings = defineStrings({
   title: { zh: '机型详情', en: 'Model' },
   illustration: { zh: '示意图', en: 'Illustration' },
   picture: { zh: '第 {{number}} 张图片，共 {{count}} 张', en: 'Picture {{number}} of {{count}}' },

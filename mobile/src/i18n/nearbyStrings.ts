@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const nearbyStrings = defineStrings('nearby', {
+export const nearbyStrings = defineStrings({
   introTitle: { zh: '找到身边的飞友', en: 'Find someone to fly with' },
   introMessage: {
     zh: '登录后看看附近谁在飞，约上一起飞。',

@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const placeStrings = defineStrings('places', {
+export const placeStrings = defineStrings({
   dealerTab: { zh: '经销商', en: 'Dealers' },
   repairTab: { zh: '维修点', en: 'Repairs' },
   schoolTab: { zh: '培训机构', en: 'Schools' },

@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const practiceStrings = defineStrings('practice', {
+export const practiceStrings = defineStrings({
   practice: { zh: '练习', en: 'Practice' },
   questionCount: { zh: '{{count}} 题', en: '{{count}} questions', enSingular: '1 question' },
   masteredOf: { zh: '已掌握 {{mastered}}/{{total}}', en: '{{mastered}} of {{total}} mastered' },

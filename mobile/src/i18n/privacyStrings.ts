@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const privacyStrings = defineStrings('privacy', {
+export const privacyStrings = defineStrings({
   summary: {
     zh: '你的信息只保存在本机和飞手册自己的服务器上。我们不投放广告，不做跨应用追踪，也不出售数据。',
     en: "Your data stays on this phone and on Hoverbook's own server. There are no adverts, no tracking across apps, and nothing is sold.",

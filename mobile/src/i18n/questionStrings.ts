@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const questionStrings = defineStrings('question', {
+export const questionStrings = defineStrings({
   position: { zh: '第 {{number}} 题，共 {{total}} 题', en: 'Question {{number}} of {{total}}' },
   scenario: { zh: '情景题', en: 'Scenario' },
   multiHint: { zh: '选出全部正确项，多选、少选都不得分', en: 'Select every correct option' },

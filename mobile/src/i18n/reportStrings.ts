@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const reportStrings = defineStrings('report', {
+export const reportStrings = defineStrings({
   report: { zh: '举报动态', en: 'Report post' },
   spam: { zh: '广告或诈骗', en: 'Spam or a scam' },
   abuse: { zh: '辱骂或骚扰', en: 'Abuse or harassment' },

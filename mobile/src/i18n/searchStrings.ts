@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const searchStrings = defineStrings('search', {
+export const searchStrings = defineStrings({
   history: { zh: '搜索历史', en: 'Recent searches' },
   clearHistory: { zh: '清除搜索历史', en: 'Clear search history' },
   popular: { zh: '大家都在看', en: 'Popular now' },

@@ -1,5 +1,4 @@
-import { type Language, LANGUAGES, type LocalizedText } from '@hoverbook/core/common/language';
-import { createInstance } from 'i18next';
+import type { Language, LocalizedText } from '@hoverbook/core/common/language';
 import { createContext, useContext } from 'react';
 
 interface StringEntry extends LocalizedText {
@@ -10,36 +9,22 @@ interface StringEntry extends LocalizedText {
 type Translate<Key> = (key: Key, values?: Record<string, string | number>) => string;
 type Strings<Key> = Record<Language, Translate<Key>>;
 
-const i18n = createInstance();
-// React Native renders text, never markup, so interpolated values need no escaping.
-void i18n.init({
-  resources: {},
-  initAsync: false,
-  supportedLngs: LANGUAGES,
-  interpolation: { escapeValue: false },
-});
+const PLACEHOLDER_PATTERN = /\{\{(\w+)\}\}/g;
+
+function fillPlaceholders(template: string, values: PlaceholderValues | undefined): string {
+  if (!values) return template;
+  return template.replace(PLACEHOLDER_PATTERN, (_, name: string) => String(values[name] ?? ''));
+}
 
 /** Declares an area's texts with both languages side by side, so that neither can be left out. */
-export function defineStrings<Key extends string>(
-  namespace: string,
-  entries: Record<Key, StringEntry>,
-): Strings<Key> {
-  for (const [key, entry] of Object.entries<StringEntry>(entries)) {
-    i18n.addResource('zh', namespace, key, entry.zh);
-    i18n.addResource('en', namespace, key, entry.en);
-    if (entry.enSingular) i18n.addResource('en', namespace, `${key}_singular`, entry.enSingular);
-  }
-  // Hermes has no Intl.PluralRules, so the singular is selected as an i18next context.
-  const createTranslate =
-    (language: Language): Translate<string> =>
-    (key, values) =>
-      i18n.t(key, {
-        lng: language,
-        ns: namespace,
-        replace: values,
-        context: values?.count === 1 ? 'singular' : undefined,
-      });
-  return { zh: createTranslate('zh'), en: createTranslate('en') };
+export function defineStrings<Key extends string>(entries: Record<Key, StringEntry>): Strings<Key> {
+  return {
+    zh: (key, values) => fillPlaceholders(entries[key].zh, values),
+    en(key, values) {
+      const { en, enSingular = en } = entries[key];
+      return fillPlaceholders(values?.count === 1 ? enSingular : en, values);
+    },
+  };
 }
 
 export const LanguageContext = createContext<Language>('zh');

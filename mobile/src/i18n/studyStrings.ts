@@ -1,6 +1,6 @@
 import { defineStrings } from './strings';
 
-export const studyStrings = defineStrings('study', {
+export const studyStrings = defineStrings({
   keyPoints: { zh: '考点笔记', en: 'Key points' },
   searchKeyPoints: { zh: '搜索考点', en: 'Search key points' },
   noMatchTitle: { zh: '没有找到考点', en: 'No key points found' },
