@@ -6,7 +6,8 @@ interface StringEntry extends LocalizedText {
   enSingular?: string;
 }
 
-type Translate<Key> = (key: Key, values?: Record<string, string | number>) => string;
+type PlaceholderValues = Record<string, string | number>;
+type Translate<Key> = (key: Key, values?: PlaceholderValues) => string;
 type Strings<Key> = Record<Language, Translate<Key>>;
 
 const PLACEHOLDER_PATTERN = /\{\{(\w+)\}\}/g;
