@@ -51,8 +51,11 @@ export class PilotService {
   }
 
   async listNearbyPilots(viewer: Viewer, query: NearbyQuery): Promise<NearbyPage> {
-    await this.quotas.consumeQuota(this.dataSource.manager, viewer.id, 'search');
-    const { matches, total, cityCode } = await this.findMatches(viewer, query);
+    // The search runs during the quota's commit. Past the quota, its result is discarded.
+    const [{ matches, total, cityCode }] = await Promise.all([
+      this.findMatches(viewer, query),
+      this.quotas.consumeQuota(this.dataSource.manager, viewer.id, 'search'),
+    ]);
     return { ...createPage(query, await this.addProfiles(matches), total), cityCode };
   }
 
