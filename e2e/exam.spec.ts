@@ -175,6 +175,30 @@ test('the explanation stays hidden until the question is answered', async ({ pag
   await expect(findText(page, (await getShownQuestion(page)).en.explanation)).toBeHidden();
 });
 
+test('the hidden explanation adds nothing to the scrollable height', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/exam/practice/type?type=judge');
+  const scrollView = page.locator('[tabindex="0"]').filter({ has: findStem(page) });
+
+  expect(await scrollView.evaluate(view => view.scrollHeight - view.clientHeight)).toBe(0);
+});
+
+test('a wrong answer scrolls its explanation into view on a small screen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/exam/practice/new?kind=figure');
+  await answerPracticeQuestion(page, 'wrong');
+
+  await expect(findText(page, (await getShownQuestion(page)).en.explanation)).toBeInViewport();
+});
+
+test('the Tab key skips the hidden explanation and the next question', async ({ page }) => {
+  await page.goto('/exam/practice/type?type=single');
+  await expect(page.getByTestId('question-stem')).toHaveCount(2);
+  await page.getByRole('radio').last().press('Tab');
+
+  await expect(findButton(page, /bookmark/i)).toBeFocused();
+});
+
 test('a swipe that starts on an option moves on without answering', async ({ page }) => {
   await page.goto('/exam/practice/type?type=single');
   await swipeLeftFromOption(page);

@@ -36,6 +36,10 @@ body,
   cursor: grab;
   touch-action: none;
 }
+/* A transparent element would still take the keyboard focus and match a search of the page. */
+[data-testid='prerendered'][aria-hidden='true'] {
+  visibility: hidden;
+}
 .external-app {
   width: 248px;
   border: 0;

@@ -5,7 +5,7 @@ import { hasChangedKey } from '@hoverbook/core/exam/progress';
 import type { Question } from '@hoverbook/core/exam/question';
 import { CORRECT_STREAK_TO_LEAVE } from '@hoverbook/core/exam/wrong-answer-book';
 import { memo, type RefObject, useRef, useState } from 'react';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
@@ -78,17 +78,19 @@ const FeedbackCard = memo(function FeedbackCard({
   }
 
   return (
-    <Prerendered isShown={isRevealed} onLayout={revealExplanation}>
-      <Card gap="sm">
-        <Column>
-          {isRevealed && (
-            <Verdict question={question} optionOrder={optionOrder} selection={selection} />
-          )}
-          {selection && <WrongAnswerStatus questionId={question.id} />}
-        </Column>
-        <Explanation question={question} />
-      </Card>
-    </Prerendered>
+    <View onLayout={revealExplanation}>
+      <Prerendered isShown={isRevealed} style={!isRevealed && styles.hiddenFeedback}>
+        <Card gap="sm">
+          <Column>
+            {isRevealed && (
+              <Verdict question={question} optionOrder={optionOrder} selection={selection} />
+            )}
+            {selection && <WrongAnswerStatus questionId={question.id} />}
+          </Column>
+          <Explanation question={question} />
+        </Card>
+      </Prerendered>
+    </View>
   );
 });
 
@@ -134,4 +136,9 @@ export const PracticePage = memo(function PracticePage({
       <PracticeFeedback {...partProps} scrollRef={scrollRef} />
     </ScrollContent>
   );
+});
+
+const styles = StyleSheet.create({
+  // Has its final width, but adds nothing to the scrollable height.
+  hiddenFeedback: { position: 'absolute', right: 0, bottom: 0, left: 0 },
 });

@@ -45,6 +45,8 @@ export const OptionButton = memo(function OptionButton(props: OptionButtonProps)
       aria-checked={isSelected}
       aria-label={`${letter}. ${text}${hasVerdict ? ` (${t(`${state}Option`)})` : ''}`}
       disabled={!onSelect}
+      // An answered option keeps the keyboard focus.
+      tabIndex={0}
       onPress={() => onSelect?.(optionIndex)}
       style={[styles.option, styles[state]]}
     >

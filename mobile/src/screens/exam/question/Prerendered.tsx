@@ -1,12 +1,22 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
 
-interface PrerenderedProps extends ViewProps {
+const HIDDEN_STYLE: ViewStyle = { opacity: 0, pointerEvents: 'none' };
+
+interface PrerenderedProps extends Pick<ViewProps, 'children' | 'style'> {
   isShown: boolean;
 }
 
-/** Mounted before it is shown. Unlike `Activity`, showing it reruns no effect of its children. */
-export function Prerendered({ isShown, style, ...props }: PrerenderedProps) {
-  return <View {...props} aria-hidden={!isShown} style={[style, !isShown && styles.hidden]} />;
+/** Mounted and laid out before it is shown. `display: 'none'` would leave the layout to the tap. */
+export function Prerendered({ isShown, style, children }: PrerenderedProps) {
+  return (
+    <View
+      testID="prerendered"
+      aria-hidden={!isShown}
+      // Flattening this view when it is shown would reparent its native children.
+      collapsable={false}
+      style={[style, !isShown && HIDDEN_STYLE]}
+    >
+      {children}
+    </View>
+  );
 }
-
-const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -5,6 +5,8 @@ import { space } from '../../../theme/tokens';
 import { Prerendered } from './Prerendered';
 import { SwipeArea } from './SwipeArea';
 
+const PRERENDER_DELAY_MS = 50;
+
 interface QuestionPagerProps<Item> {
   items: readonly Item[];
   index: number;
@@ -16,8 +18,11 @@ interface QuestionPagerProps<Item> {
 function useDeferredIndex(index: number): number | null {
   const [deferredIndex, setDeferredIndex] = useState<number | null>(null);
   useEffect(() => {
-    const frameId = requestAnimationFrame(() => startTransition(() => setDeferredIndex(index)));
-    return () => cancelAnimationFrame(frameId);
+    const timer = setTimeout(
+      () => startTransition(() => setDeferredIndex(index)),
+      PRERENDER_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
   }, [index]);
   return deferredIndex;
 }
@@ -50,7 +55,11 @@ export function QuestionPager<Item>({
         {listMountedIndexes(index, deferredIndex).map(
           pageIndex =>
             items[pageIndex] && (
-              <Prerendered key={pageIndex} isShown={pageIndex === index} style={styles.page}>
+              <Prerendered
+                key={pageIndex}
+                isShown={pageIndex === index}
+                style={StyleSheet.absoluteFill}
+              >
                 {renderPage(items[pageIndex], pageIndex)}
               </Prerendered>
             ),
@@ -62,5 +71,4 @@ export function QuestionPager<Item>({
 
 const styles = StyleSheet.create({
   progress: { paddingHorizontal: space.lg, paddingBottom: space.md },
-  page: { flex: 1 },
 });
