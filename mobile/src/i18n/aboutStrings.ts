@@ -6,8 +6,8 @@ export const aboutStrings = defineStrings({
   contentSection: { zh: '关于内容', en: 'About the content' },
   authorship: { zh: '由 AI 模型编写', en: 'Written by AI models' },
   authorshipDetail: {
-    zh: '内置的题目、考点笔记和文章均由 AI 模型编写和核对，可能有误。',
-    en: 'The built-in questions, notes and articles are model-written and model-checked. They may contain mistakes.',
+    zh: '内置的题目、考点笔记和文章均由 AI 模型编写，题目另经模型核对，仍可能有误。',
+    en: 'The built-in questions, notes and articles are model-written, and the questions are model-checked. They may contain mistakes.',
   },
   bank: { zh: '不是民航局官方题库', en: "Not CAAC's question bank" },
   bankDetail: {
