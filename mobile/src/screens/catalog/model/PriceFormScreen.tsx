@@ -6,13 +6,9 @@ import { MAX_PRICE_REPORT_AGE_DAYS } from '@hoverbook/core/catalog/purchase-pric
 import { getChinaDate } from '@hoverbook/core/common/time';
 import dayjs from 'dayjs';
 import { useController } from 'react-hook-form';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { DeleteButton } from '../../../components/DeleteButton';
 import { CalendarDateField } from '../../../components/form/CalendarDateField';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { Screen, ScrollContent } from '../../../components/Screen';
 import { useToast } from '../../../components/useToast';
 import { useDevice } from '../../../device/DeviceContext';
 import { commonStrings } from '../../../i18n/commonStrings';
@@ -26,8 +22,7 @@ import {
   useDeletePurchasePriceMutation,
   useSavePurchasePriceMutation,
 } from '../../../store/catalog/activityApi';
-import { useIsOnline } from '../../../store/hooks';
-import { ModelFormHeading } from './ModelFormHeading';
+import { ModelFormFrame } from './ModelFormFrame';
 import { type ModelFormData, ModelFormLoader } from './ModelFormLoader';
 
 const FIELDS_BY_REFUSAL_CODE: Record<string, keyof PurchasePriceInput> = {
@@ -40,7 +35,6 @@ function PriceForm({ model, purchasePrice }: ModelFormData) {
   const tCommon = useStrings(commonStrings);
   const language = useLanguage();
   const toast = useToast();
-  const isOnline = useIsOnline();
   const today = getChinaDate(useDevice().getTimeMs());
   const [savePrice] = useSavePurchasePriceMutation();
   const [deletePrice] = useDeletePurchasePriceMutation();
@@ -65,52 +59,38 @@ function PriceForm({ model, purchasePrice }: ModelFormData) {
   });
 
   return (
-    <Screen
+    <ModelFormFrame
       title={t('reportPrice')}
-      actions={
-        purchasePrice && (
-          <DeleteButton
-            confirmationTitle={t('deletePriceTitle')}
-            onDelete={() =>
-              deletePrice(purchasePrice.id)
-                .unwrap()
-                .then(() => leaveScreen())
-            }
-          />
-        )
-      }
-      footer={
-        <Button
-          label={tCommon('save')}
-          flex={1}
-          disabled={!isOnline}
-          loading={form.formState.isSubmitting}
-          onPress={submitPrice}
-        />
+      model={model}
+      isSaving={form.formState.isSubmitting}
+      onSave={submitPrice}
+      deletion={
+        purchasePrice && {
+          confirmationTitle: t('deletePriceTitle'),
+          async onDelete() {
+            await deletePrice(purchasePrice.id).unwrap();
+            leaveScreen();
+          },
+        }
       }
     >
-      <ScrollContent>
-        <Card gap="lg">
-          <ModelFormHeading model={model} />
-          <FormTextField
-            control={form.control}
-            name="priceCny"
-            label={t('pricePaid')}
-            hint={t('pricePaidHint')}
-            inputMode="decimal"
-            autoFocus={!purchasePrice}
-          />
-          <CalendarDateField
-            label={t('purchaseDate')}
-            hint={t('purchaseDateHint', { count: MAX_PRICE_REPORT_AGE_DAYS })}
-            error={purchaseDate.fieldState.error?.message}
-            maximumDate={dayjs(today).endOf('day').toDate()}
-            value={purchaseDate.field.value}
-            onChange={purchaseDate.field.onChange}
-          />
-        </Card>
-      </ScrollContent>
-    </Screen>
+      <FormTextField
+        control={form.control}
+        name="priceCny"
+        label={t('pricePaid')}
+        hint={t('pricePaidHint')}
+        inputMode="decimal"
+        autoFocus={!purchasePrice}
+      />
+      <CalendarDateField
+        label={t('purchaseDate')}
+        hint={t('purchaseDateHint', { count: MAX_PRICE_REPORT_AGE_DAYS })}
+        error={purchaseDate.fieldState.error?.message}
+        maximumDate={dayjs(today).endOf('day').toDate()}
+        value={purchaseDate.field.value}
+        onChange={purchaseDate.field.onChange}
+      />
+    </ModelFormFrame>
   );
 }
 

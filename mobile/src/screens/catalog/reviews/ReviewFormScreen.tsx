@@ -3,15 +3,11 @@ import { REVIEW_MAX_LENGTH, reviewInputSchema } from '@hoverbook/core/catalog/re
 import Star from 'lucide-react-native/icons/star';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { DeleteButton } from '../../../components/DeleteButton';
 import { Field } from '../../../components/form/Field';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
-import { Screen, ScrollContent } from '../../../components/Screen';
 import { Touchable } from '../../../components/Touchable';
 import { useToast } from '../../../components/useToast';
 import { commonStrings } from '../../../i18n/commonStrings';
@@ -20,9 +16,8 @@ import { useStrings } from '../../../i18n/strings';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { useDeleteReviewMutation, useSaveReviewMutation } from '../../../store/catalog/activityApi';
-import { useIsOnline } from '../../../store/hooks';
 import { space } from '../../../theme/tokens';
-import { ModelFormHeading } from '../model/ModelFormHeading';
+import { ModelFormFrame } from '../model/ModelFormFrame';
 import { type ModelFormData, ModelFormLoader } from '../model/ModelFormLoader';
 
 function StarInput({ value, onChange }: { value: number; onChange(stars: number): void }) {
@@ -54,7 +49,6 @@ function ReviewForm({ model, review }: ModelFormData) {
   const t = useStrings(modelStrings);
   const tCommon = useStrings(commonStrings);
   const toast = useToast();
-  const isOnline = useIsOnline();
   const [saveReview] = useSaveReviewMutation();
   const [deleteReview] = useDeleteReviewMutation();
   const form = useSchemaForm(reviewInputSchema, {
@@ -76,47 +70,33 @@ function ReviewForm({ model, review }: ModelFormData) {
   });
 
   return (
-    <Screen
+    <ModelFormFrame
       title={t(review ? 'editReview' : 'writeReview')}
-      actions={
-        review && (
-          <DeleteButton
-            confirmationTitle={t('deleteReviewTitle')}
-            onDelete={() =>
-              deleteReview(review.id)
-                .unwrap()
-                .then(() => leaveScreen())
-            }
-          />
-        )
-      }
-      footer={
-        <Button
-          label={tCommon('save')}
-          flex={1}
-          disabled={!isOnline}
-          loading={form.formState.isSubmitting}
-          onPress={submitReview}
-        />
+      model={model}
+      isSaving={form.formState.isSubmitting}
+      onSave={submitReview}
+      deletion={
+        review && {
+          confirmationTitle: t('deleteReviewTitle'),
+          async onDelete() {
+            await deleteReview(review.id).unwrap();
+            leaveScreen();
+          },
+        }
       }
     >
-      <ScrollContent>
-        <Card gap="lg">
-          <ModelFormHeading model={model} />
-          <Field label={t('rating')} error={stars.fieldState.error && t('chooseRating')}>
-            <StarInput value={stars.field.value} onChange={stars.field.onChange} />
-          </Field>
-          <FormTextField
-            control={form.control}
-            name="text"
-            label={t('reviewText')}
-            placeholder={t('reviewPlaceholder')}
-            characterLimit={REVIEW_MAX_LENGTH}
-            multiline
-          />
-        </Card>
-      </ScrollContent>
-    </Screen>
+      <Field label={t('rating')} error={stars.fieldState.error && t('chooseRating')}>
+        <StarInput value={stars.field.value} onChange={stars.field.onChange} />
+      </Field>
+      <FormTextField
+        control={form.control}
+        name="text"
+        label={t('reviewText')}
+        placeholder={t('reviewPlaceholder')}
+        characterLimit={REVIEW_MAX_LENGTH}
+        multiline
+      />
+    </ModelFormFrame>
   );
 }
 
